@@ -1,0 +1,45 @@
+import { existsSync, readFileSync } from 'node:fs'
+import { escapeRegExp } from 'es-toolkit'
+
+function readJson (path) {
+  return JSON.parse(readFileSync(new URL(path, import.meta.url), 'utf8'))
+}
+
+// Jest loads CommonJS, so every installed package that ships ES modules goes through Babel.
+const esModulePackages = Object.keys(readJson('package-lock.json').packages)
+  .filter((directory) => directory && existsSync(new URL(directory, import.meta.url)))
+  .map((directory) => readJson(`${directory}/package.json`))
+  .filter((manifest) => manifest.type === 'module')
+  .map((manifest) => escapeRegExp(manifest.name))
+
+const reactNativePackages = ['[^/]*react-native[^/]*', '@[^/]+/react-native[^/]*', '@shopify/flash-list']
+
+const commonOptions = {
+  transform: { '\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${[...reactNativePackages, ...esModulePackages].join('|')})/)`],
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.js']
+}
+
+export default {
+  testTimeout: 30_000,
+  projects: [
+    {
+      ...commonOptions,
+      displayName: 'node',
+      testMatch: ['<rootDir>/test/{unit,integration}/**/*.test.js']
+    },
+    {
+      ...commonOptions,
+      displayName: 'react-native',
+      preset: '@react-native/jest-preset',
+      setupFilesAfterEnv: [...commonOptions.setupFilesAfterEnv, '<rootDir>/test/support/setup-react-native.js'],
+      testMatch: ['<rootDir>/test/{screens,platform}/**/*.test.{js,jsx}']
+    },
+    {
+      ...commonOptions,
+      displayName: 'interop',
+      testMatch: ['<rootDir>/test/interop/**/*.test.js']
+    }
+  ]
+}
