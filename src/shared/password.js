@@ -1,0 +1,16 @@
+import { z } from 'zod'
+
+export const MIN_PASSWORD_LENGTH = 4
+export const MAX_PASSWORD_LENGTH = 16
+
+function hasValidLength (password) {
+  const characterCount = [...password.normalize('NFC')].length
+  return characterCount >= MIN_PASSWORD_LENGTH && characterCount <= MAX_PASSWORD_LENGTH
+}
+
+/** The rule for the launch password and the transfer password. Issue messages are error codes. */
+export const passwordSchema = z.string().refine(hasValidLength, 'password-length')
+
+export const newPasswordSchema = z
+  .object({ password: passwordSchema, confirmation: z.string() })
+  .refine(({ password, confirmation }) => password === confirmation, { path: ['confirmation'], error: 'password-mismatch' })
