@@ -1,0 +1,1 @@
+export { assertOperationAllowed, AuthorizationErrorCode, Operation, selectDenialCode, selectIsOperationAllowed } from './rules.js'

@@ -1,0 +1,45 @@
+// The effects with which sagas reach services, protocols and promise-based code.
+import { buffers, eventChannel } from 'redux-saga'
+import { call, getContext, select, take } from 'redux-saga/effects'
+
+import { AppError, ErrorCode } from '#shared/errors.js'
+
+/** Progress reaches the store at most once in this interval. */
+export const PROGRESS_INTERVAL_MS = 100
+
+export const getServices = () => getContext('services')
+export const getProtocols = () => getContext('protocols')
+
+/** Yields `runSaga(saga, ...parameters)`, with which a protocol's callback runs a saga and awaits its result. */
+export const getSagaRunner = () => getContext('runSaga')
+
+/** Calls `operation(signal)`, a saga or an async function. The signal aborts when it ends or the caller is cancelled. */
+export function callWithSignal (operation) {
+  return call(function * () {
+    const controller = new AbortController()
+    try {
+      return yield call(operation, controller.signal)
+    } finally {
+      controller.abort(new AppError(ErrorCode.CANCELLED, 'the calling saga has ended'))
+    }
+  })
+}
+
+/** Calls `worker(value)` for each value of a service's `subscribe`, in order, until the caller is cancelled. */
+export function consumeSubscription (subscribe, worker) {
+  return call(function * () {
+    const channel = eventChannel(subscribe, buffers.expanding())
+    try {
+      while (true) yield call(worker, yield take(channel))
+    } finally {
+      channel.close()
+    }
+  })
+}
+
+/** Blocks until `predicate(state)` is true, which may be at once. */
+export function waitForState (predicate) {
+  return call(function * () {
+    while (!(yield select(predicate))) yield take('*')
+  })
+}

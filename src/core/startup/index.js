@@ -1,0 +1,2 @@
+export { runStartup } from './sagas.js'
+export { selectStartupErrorCode, selectStartupStatus, startupReducer, startupRetried, StartupStatus } from './slice.js'

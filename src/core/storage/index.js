@@ -1,0 +1,2 @@
+export { parseRecord, readRecord, writeRecord } from './records.js'
+export { readSchemaVersion, writeSchemaVersion } from './schema-version.js'

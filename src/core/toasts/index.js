@@ -1,0 +1,2 @@
+export { reportErrors, showErrorToast } from './sagas.js'
+export { selectToast, toastDismissed, toastShown, toastsReducer, ToastTone } from './slice.js'
