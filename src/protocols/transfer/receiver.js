@@ -1,0 +1,1 @@
+export function createReceiver () { throw new Error('createReceiver is not implemented') }

@@ -1,0 +1,1 @@
+export async function createSender () { throw new Error('createSender is not implemented') }
