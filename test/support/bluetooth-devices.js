@@ -1,0 +1,45 @@
+import crypto from 'node:crypto'
+
+import { createAdjustableClock } from '#dev/stand-ins/device-state.js'
+import { createSimulatedRadio } from '#dev/stand-ins/simulated-radio/index.js'
+import { createBluetoothTransport } from '#protocols/bluetooth/index.js'
+import { createId } from '#shared/create-id.js'
+import { registerCleanup } from './cleanup.js'
+
+/** The production Bluetooth transport on a simulated radio with `radioOptions`. */
+export function createBluetoothDevice (radioOptions) {
+  const radio = createSimulatedRadio(radioOptions)
+  const services = { crypto, clock: createAdjustableClock(), bluetoothCentral: radio.central, bluetoothPeripheral: radio.peripheral }
+  return { radio, transport: createBluetoothTransport(services) }
+}
+
+function createRole (device) {
+  const controller = new AbortController()
+  const stop = () => controller.abort()
+  registerCleanup(stop)
+  const errors = []
+  return { ...device, signal: controller.signal, stop, errors, onError: (error) => errors.push(error) }
+}
+
+export async function startAdvertising (device) {
+  const summary = { sessionId: createId(crypto), senderName: 'Mina', fileCount: 1, totalBytes: 1000, passwordRequired: false }
+  const sender = { ...createRole(device), summary, connections: [] }
+  const onConnection = (connection) => sender.connections.push(connection)
+  await device.transport.advertiseSession({ summary, onConnection, onError: sender.onError, signal: sender.signal })
+  return sender
+}
+
+export async function startDiscovery (device) {
+  const receiver = {
+    ...createRole(device),
+    sessions: [],
+    reportCount: 0,
+    joinSender: ({ summary: { sessionId } }, signal) => device.transport.joinSession({ endpoint: { sessionId }, signal })
+  }
+  function onSessions (sessions) {
+    receiver.sessions = sessions
+    receiver.reportCount += 1
+  }
+  await device.transport.discoverSessions({ onSessions, onError: receiver.onError, signal: receiver.signal })
+  return receiver
+}
