@@ -89,3 +89,15 @@ export function createAdjustableClock () {
     }
   }
 }
+
+/** `press` asks the newest handler first, as Android does, and returns whether one of them handled it. */
+export function createFakeBackButton () {
+  const handlers = new Set()
+  return {
+    subscribe (handler) {
+      handlers.add(handler)
+      return () => { handlers.delete(handler) }
+    },
+    press: () => [...handlers].reverse().some((handler) => handler())
+  }
+}

@@ -47,6 +47,7 @@ export const SystemSettingsPage = Object.freeze({ APP: 'app', WIFI: 'wifi', BLUE
  * @property {{ subscribe: Subscribe<NetworkState> }} network Reports the current state first.
  * @property {{ getState: () => string, subscribe: Subscribe<string> }} appState Values of AppState.
  * @property {{ subscribe: Subscribe<string> }} links `handout:` URLs, including the one that launched the app.
+ * @property {{ subscribe: (handler: () => boolean) => () => void }} backButton Android Back. The newest handler is asked first, and returns true to consume it.
  * @property {{ getWallTimeMs: () => number, getMonotonicTimeMs: () => number }} clock
  * @property {{ getDeviceName: () => Promise<string> }} deviceInfo
  * @property {{ setEnabled: (isEnabled: boolean) => void }} keepAwake

@@ -1,14 +1,14 @@
 import crypto from 'node:crypto'
 import { fileURLToPath } from 'node:url'
 
+import { createNodeFileSystem } from '#dev/node/node-file-system.js'
 import { createNodeHttp } from '#dev/node/node-http.js'
 import { createNodeTcp } from '#dev/node/node-tcp.js'
-import { createAdjustableClock, createFakeAppState, createFakeNetwork, createFakePermissions, createLaunchEventSource } from '#dev/stand-ins/device-state.js'
+import { createAdjustableClock, createFakeAppState, createFakeBackButton, createFakeNetwork, createFakePermissions, createLaunchEventSource } from '#dev/stand-ins/device-state.js'
 import { createMessageBus } from '#dev/stand-ins/message-bus.js'
 import { createSimulatedMdns } from '#dev/stand-ins/simulated-mdns.js'
 import { createSimulatedRadio } from '#dev/stand-ins/simulated-radio/index.js'
 import { createFakeKeepAwake, createFakeNotifications, createFakePicker, createFakeShare, createMemoryKeychain, createMemoryStorage } from './fake-services.js'
-import { createNodeFileSystem } from './node-file-system.js'
 
 /**
  * The services of one device in Node: real sockets, files and crypto, and fakes for the rest.
@@ -39,6 +39,7 @@ export function createNodeServices ({ rootDirectory, deviceName = 'Test phone', 
     permissions: createFakePermissions(),
     network: createFakeNetwork(),
     appState: createFakeAppState(),
+    backButton: createFakeBackButton(),
     links: createLaunchEventSource(),
     clock: createAdjustableClock(),
     deviceInfo: { getDeviceName: async () => deviceName },
