@@ -8,7 +8,7 @@ export const ToastTone = Object.freeze({ SUCCESS: 'success', INFO: 'info', ERROR
  * @property {object} [values] Interpolation values.
  * @property {string} [errorCode] Translated in the namespace of `textKey`, and interpolated as `reason`.
  * @property {string} [tone] A ToastTone; SUCCESS by default.
- * @property {{ labelKey: string, action?: object, path?: string }} [button] Dispatches `action` or opens `path`.
+ * @property {{ labelKey: string, action?: object, directoryId?: string | null }} [button] Dispatches `action`, or else opens the Library directory.
  */
 
 const slice = createSlice({

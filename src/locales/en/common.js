@@ -4,6 +4,9 @@ export default {
   cancel: 'Cancel',
   close: 'Close',
   done: 'Done',
+  dismiss: 'Dismiss',
+  show: 'Show',
+  percent: '{{percent}}%',
   save: 'Save',
   tryAgain: 'Try again',
   openSettings: 'Open Settings',
@@ -26,13 +29,14 @@ export default {
   duration: { seconds: '{{count}} s', minutes: '{{count}} min', hours: '{{count}} h', days: '{{count}} d' },
   sort: {
     title: 'Sort by',
+    order: 'Order',
     button: 'Sort by {{field}}, {{direction}}',
     fields: { name: 'Name', date: 'Date', size: 'Size', type: 'Type' },
     directions: { asc: 'Ascending', desc: 'Descending' }
   },
   startup: {
     failedTitle: 'Can’t open your files',
-    nothingChanged: 'Nothing has been changed or removed.'
+    failedMessage: '{{reason}} Nothing has been changed or removed.'
   },
   errors: {
     cancelled: 'It was cancelled.',

@@ -1,0 +1,23 @@
+import { Pressable } from 'react-native'
+
+import { opacities, sizes } from '#styles/metrics.js'
+import { createUseStyles } from '#views/hooks/use-theme.js'
+
+/** The base of every control: a role, a 44 pt target, and a pressed and a disabled look. */
+export function Touchable ({ role = 'button', disabled = false, style, pressedStyle, ...props }) {
+  const styles = useStyles()
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [styles.target, style, pressed && (pressedStyle ?? styles.pressed), disabled && styles.disabled]}
+      {...props}
+    />
+  )
+}
+
+const useStyles = createUseStyles(({ colors }) => ({
+  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+  pressed: { backgroundColor: colors.pressedBackground },
+  disabled: { opacity: opacities.disabled }
+}))

@@ -1,0 +1,54 @@
+import { format, isSameYear } from 'date-fns'
+import { secondsInDay, secondsInHour, secondsInMinute } from 'date-fns/constants'
+import prettyBytes from 'pretty-bytes'
+
+import { i18n } from '#locales/index.js'
+
+const BYTES_PER_MB = 1_000_000
+
+/** "412 KB" or "1.5 MB". */
+export function formatBytes (sizeBytes) {
+  return prettyBytes(sizeBytes, { maximumFractionDigits: sizeBytes < BYTES_PER_MB ? 0 : 1 }).toUpperCase()
+}
+
+/** "Jan 8" in the current year, and "Dec 18, 2026" in any other. */
+export function formatDate (date) {
+  return format(date, isSameYear(date, Date.now()) ? 'MMM d' : 'MMM d, yyyy')
+}
+
+/** The two largest units, such as "30 min", "24 h", "1 h 30 min" or "2 d 4 h". */
+export function formatDuration (durationSeconds) {
+  const totalSeconds = Math.max(1, Math.round(durationSeconds))
+  const days = totalSeconds > secondsInDay ? Math.floor(totalSeconds / secondsInDay) : 0
+  const countByUnit = {
+    days,
+    hours: Math.floor((totalSeconds - days * secondsInDay) / secondsInHour),
+    minutes: Math.floor(totalSeconds % secondsInHour / secondsInMinute),
+    seconds: totalSeconds % secondsInMinute
+  }
+  const units = Object.entries(countByUnit)
+  const firstIndex = units.findIndex(([, count]) => count > 0)
+  return units
+    .slice(firstIndex, firstIndex + 2)
+    .filter(([, count]) => count > 0)
+    .map(([unit, count]) => i18n.t(`duration.${unit}`, { count }))
+    .join(' ')
+}
+
+/** "09:41" in the last hour, and a duration before that. */
+export function formatCountdown (remainingSeconds) {
+  if (remainingSeconds >= secondsInHour) return formatDuration(remainingSeconds)
+  return [Math.floor(remainingSeconds / secondsInMinute), remainingSeconds % secondsInMinute]
+    .map((count) => String(count).padStart(2, '0'))
+    .join(':')
+}
+
+/** Joins the details that are present, as in "412 KB · Jan 8". */
+export function joinDetails (...details) {
+  return details.filter(Boolean).join(' · ')
+}
+
+/** Rounds down, so that "100%" means complete. */
+export function formatPercent (fraction) {
+  return i18n.t('percent', { percent: Math.floor(fraction * 100) })
+}

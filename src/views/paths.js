@@ -1,0 +1,26 @@
+import { generatePath } from 'react-router-native'
+
+/** Route patterns. The first segment names the tab that a page belongs to. Fill parameters in with `generatePath`. */
+export const Path = Object.freeze({
+  LIBRARY: '/library',
+  DIRECTORY: '/library/directories/:directoryId',
+  SEARCH: '/library/search',
+  VIEWER: '/library/files/:itemId',
+  SEND: '/send',
+  SEND_SESSION: '/send/session',
+  RECEIVE: '/receive',
+  SERVERS: '/servers',
+  ADD_SERVER: '/servers/new',
+  EDIT_SERVER: '/servers/:serverId/edit',
+  REMOTE_BROWSER: '/servers/:serverId/browser',
+  SETTINGS: '/settings'
+})
+
+export function getTabPath (pathname) {
+  return `/${pathname.split('/')[1]}`
+}
+
+/** `directoryId` null is the top of the Library. */
+export function getDirectoryPath (directoryId) {
+  return directoryId === null ? Path.LIBRARY : generatePath(Path.DIRECTORY, { directoryId })
+}
