@@ -1,0 +1,2 @@
+export { emailRequested, openInRequested, shareRequested } from './actions.js'
+export const exchangeSagas = []

@@ -1,0 +1,1 @@
+export { getPreviewKind, isPreviewable, MAX_PREVIEW_BYTES, PreviewKind } from './preview-kinds.js'
