@@ -1,0 +1,20 @@
+import { noop } from 'es-toolkit'
+
+/** The unit of local file access and of progress. OpenSSH serves it with a single READ or WRITE. */
+export const BLOCK_BYTES = 255 * 1024
+const MAX_IN_FLIGHT_COUNT = 8
+
+/** A bounded queue of requests in flight, whose results are taken in order. */
+export function createPipeline () {
+  const promises = []
+  return {
+    isEmpty: () => promises.length === 0,
+    isFull: () => promises.length >= MAX_IN_FLIGHT_COUNT,
+    addRequest (promise) {
+      // takeResult reports a rejection. Until then, and after an earlier one has ended the caller, it must not count as unhandled.
+      promise.catch(noop)
+      promises.push(promise)
+    },
+    takeResult: () => promises.shift()
+  }
+}

@@ -1,0 +1,34 @@
+import { MAX_POLICY_BYTES, POLICY_FILE_NAME, PolicyLocation, RemoteErrorCode } from '#protocols/remote-fs.js'
+import { AppError } from '#shared/errors.js'
+import { OpenFlag } from './packets.js'
+import { joinPath } from './paths.js'
+import { readAndClose } from './read-handle.js'
+import { openFile, readRange } from './requests.js'
+
+const { ACCESS_DENIED, PATH_NOT_FOUND } = RemoteErrorCode
+
+async function readPolicyFile (context, directory) {
+  const path = joinPath(directory, POLICY_FILE_NAME)
+  const handle = await openFile(context, path, OpenFlag.READ)
+  const bytes = await readAndClose(context, handle, () => readRange(context, { handle, offset: 0, length: MAX_POLICY_BYTES + 1 }))
+  if (bytes.length > MAX_POLICY_BYTES) {
+    throw new AppError(RemoteErrorCode.POLICY_TOO_LARGE, `${path} exceeds MAX_POLICY_BYTES ${MAX_POLICY_BYTES}`)
+  }
+  return bytes
+}
+
+export async function fetchPolicy (context) {
+  const candidates = [
+    // Some servers let a user read nothing outside the start directory.
+    { location: PolicyLocation.ROOT, directory: '/', absenceCodes: [PATH_NOT_FOUND, ACCESS_DENIED] },
+    { location: PolicyLocation.START_DIRECTORY, directory: context.startDirectory, absenceCodes: [PATH_NOT_FOUND] }
+  ]
+  for (const { location, directory, absenceCodes } of candidates) {
+    try {
+      return { bytes: await readPolicyFile(context, directory), location }
+    } catch (error) {
+      if (!absenceCodes.includes(error.code)) throw error
+    }
+  }
+  return null
+}

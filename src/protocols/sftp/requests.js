@@ -1,0 +1,140 @@
+// The requests of §6 and of OpenSSH PROTOCOL "SFTP protocol changes".
+import { concatBytes } from '@noble/hashes/utils.js'
+import { range } from 'es-toolkit'
+
+import { createProtocolError } from '#protocols/ssh/errors.js'
+import { encodeString, encodeText, encodeUint32, encodeUint64 } from '#protocols/ssh/wire.js'
+import { createStatusError, PacketType, readAttributes, readNames, StatusCode } from './packets.js'
+
+const NO_ATTRIBUTES = encodeUint32(0)
+const LIMITS_EXTENSION = 'limits@openssh.com'
+const STATVFS_EXTENSION = 'statvfs@openssh.com'
+// §3: every server should take reads and writes of this size.
+const DEFAULT_CHUNK_BYTES = 32_768
+
+/**
+ * What every request needs. `signal` belongs to the current RemoteFs call.
+ * @typedef {{ session: object, limits: { maxReadBytes: number, maxWriteBytes: number }, signal?: AbortSignal }} SftpContext
+ */
+
+/** Resolves to a reader of the response, or to null for the status EOF where `isEofAllowed`. */
+async function sendRequest ({ session, signal }, type, fields, { responseType = PacketType.STATUS, isEofAllowed = false } = {}) {
+  const { type: receivedType, reader } = await session.sendRequest({ type, fields, signal })
+  const statusCode = receivedType === PacketType.STATUS ? reader.readUint32() : StatusCode.OK
+  if (statusCode === StatusCode.EOF && isEofAllowed) return null
+  if (statusCode !== StatusCode.OK) {
+    throw createStatusError({ requestType: type, statusCode, statusText: reader.isAtEnd() ? '' : reader.readText() })
+  }
+  if (receivedType !== responseType) throw createProtocolError(`SFTP request type ${type} was answered with type ${receivedType}`)
+  return reader
+}
+
+export async function fetchLimits (context) {
+  if (context.session.extensions.get(LIMITS_EXTENSION) !== '1') {
+    return { maxReadBytes: DEFAULT_CHUNK_BYTES, maxWriteBytes: DEFAULT_CHUNK_BYTES }
+  }
+  const fields = [encodeText(LIMITS_EXTENSION)]
+  const reader = await sendRequest(context, PacketType.EXTENDED, fields, { responseType: PacketType.EXTENDED_REPLY })
+  reader.readUint64() // max-packet-length
+  // A server that enforces no limit sends 0.
+  return { maxReadBytes: reader.readUint64() || DEFAULT_CHUNK_BYTES, maxWriteBytes: reader.readUint64() || DEFAULT_CHUNK_BYTES }
+}
+
+/** Resolves to the bytes that the user may still write on the volume of `path`, or to Infinity if the server cannot tell. */
+export async function fetchAvailableBytes (context, path) {
+  if (context.session.extensions.get(STATVFS_EXTENSION) !== '2') return Infinity
+  const fields = [encodeText(STATVFS_EXTENSION), encodeText(path)]
+  const reader = await sendRequest(context, PacketType.EXTENDED, fields, { responseType: PacketType.EXTENDED_REPLY })
+  reader.readUint64() // f_bsize
+  const blockBytes = reader.readUint64()
+  reader.readUint64() // f_blocks
+  reader.readUint64() // f_bfree
+  return reader.readUint64() * blockBytes
+}
+
+export async function resolveRealPath (context, path) {
+  const entries = readNames(await sendRequest(context, PacketType.REALPATH, [encodeText(path)], { responseType: PacketType.NAME }))
+  if (entries.length !== 1) throw createProtocolError(`REALPATH was answered with ${entries.length} names`)
+  return entries[0].name
+}
+
+export async function fetchAttributes (context, path, { followLinks }) {
+  const type = followLinks ? PacketType.STAT : PacketType.LSTAT
+  return readAttributes(await sendRequest(context, type, [encodeText(path)], { responseType: PacketType.ATTRS }))
+}
+
+export async function openFile (context, path, flags) {
+  const fields = [encodeText(path), encodeUint32(flags), NO_ATTRIBUTES]
+  return (await sendRequest(context, PacketType.OPEN, fields, { responseType: PacketType.HANDLE })).readString()
+}
+
+export async function openDirectory (context, path) {
+  return (await sendRequest(context, PacketType.OPENDIR, [encodeText(path)], { responseType: PacketType.HANDLE })).readString()
+}
+
+/** Ignores `signal`, because an aborted call must release its handle too. */
+export async function closeHandle ({ session }, handle) {
+  await sendRequest({ session }, PacketType.CLOSE, [encodeString(handle)])
+}
+
+/** Ignores `signal`, because it cleans up after an aborted upload. */
+export async function removeFile ({ session }, path) {
+  await sendRequest({ session }, PacketType.REMOVE, [encodeText(path)])
+}
+
+export async function makeDirectory (context, path) {
+  await sendRequest(context, PacketType.MKDIR, [encodeText(path), NO_ATTRIBUTES])
+}
+
+export async function renameFile (context, sourcePath, destinationPath) {
+  await sendRequest(context, PacketType.RENAME, [encodeText(sourcePath), encodeText(destinationPath)])
+}
+
+/** Resolves to the next entries, and to none at the end of the directory. */
+export async function readDirectoryPage (context, handle) {
+  const options = { responseType: PacketType.NAME, isEofAllowed: true }
+  const reader = await sendRequest(context, PacketType.READDIR, [encodeString(handle)], options)
+  return reader ? readNames(reader) : []
+}
+
+function joinChunks (chunks) {
+  return chunks.length === 1 ? chunks[0] : concatBytes(...chunks)
+}
+
+/** A server may answer READ with fewer bytes, so the rest is requested until it reports EOF. */
+async function readChunk (context, { handle, offset, length }) {
+  const parts = []
+  let receivedBytes = 0
+  while (receivedBytes < length) {
+    const remainingBytes = length - receivedBytes
+    const fields = [encodeString(handle), encodeUint64(offset + receivedBytes), encodeUint32(remainingBytes)]
+    const reader = await sendRequest(context, PacketType.READ, fields, { responseType: PacketType.DATA, isEofAllowed: true })
+    if (!reader) break
+    const part = reader.readString()
+    if (part.length === 0 || part.length > remainingBytes) {
+      throw createProtocolError(`READ of ${remainingBytes} bytes was answered with ${part.length}`)
+    }
+    parts.push(part)
+    receivedBytes += part.length
+  }
+  return joinChunks(parts)
+}
+
+/** Resolves to fewer than `length` bytes only at the end of the file. */
+export async function readRange (context, { handle, offset, length }) {
+  const { maxReadBytes } = context.limits
+  const chunks = await Promise.all(range(0, length, maxReadBytes).map((start) => (
+    readChunk(context, { handle, offset: offset + start, length: Math.min(maxReadBytes, length - start) })
+  )))
+  // A file that is growing can yield data after a short chunk, which would leave a gap.
+  const shortIndex = chunks.findIndex((chunk) => chunk.length < maxReadBytes)
+  return joinChunks(shortIndex === -1 ? chunks : chunks.slice(0, shortIndex + 1))
+}
+
+export async function writeRange (context, { handle, offset, bytes }) {
+  const { maxWriteBytes } = context.limits
+  await Promise.all(range(0, bytes.length, maxWriteBytes).map((start) => {
+    const chunk = bytes.subarray(start, start + maxWriteBytes)
+    return sendRequest(context, PacketType.WRITE, [encodeString(handle), encodeUint64(offset + start), encodeUint32(chunk.length), chunk])
+  }))
+}

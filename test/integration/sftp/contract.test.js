@@ -1,0 +1,5 @@
+import { describeRemoteFsContract } from '#test/contracts/remote-fs-contract.js'
+import { startDevelopmentServer } from '#test/support/ssh/development-server.js'
+import { createSftpClient } from '#test/support/ssh/sftp-client.js'
+
+describeRemoteFsContract('the development SFTP server', async () => ({ ...await startDevelopmentServer(), remoteFs: createSftpClient() }))

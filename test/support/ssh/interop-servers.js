@@ -1,0 +1,99 @@
+import { execFileSync } from 'node:child_process'
+import { randomUUID } from 'node:crypto'
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs'
+import { machine } from 'node:os'
+import { hashSync } from 'bcryptjs'
+
+import { LOOPBACK_ADDRESS } from '#dev/node/loopback.js'
+import { createTemporaryDirectory } from '#test/support/cleanup.js'
+import { createDiskTree } from '#test/support/disk-tree.js'
+import { findProgram, startServerProcess } from '#test/support/server-process.js'
+
+const USERNAME = 'alice'
+const NOBODY_ID = 65534
+
+/** The fingerprint comes from `ssh-keygen -l`, so each connection that trusts it checks the client's fingerprint too. */
+function generateHostKeyFile (directory, keygenArguments = ['-t', 'ed25519']) {
+  const keygen = findProgram({ program: 'ssh-keygen', debianPackage: 'openssh-client' })
+  const keyPath = `${directory}/host-key`
+  execFileSync(keygen, ['-q', '-N', '', '-f', keyPath, ...keygenArguments])
+  const publicKeyLine = readFileSync(`${keyPath}.pub`, 'utf8')
+  const [, fingerprint] = execFileSync(keygen, ['-l', '-f', keyPath], { encoding: 'utf8' }).split(' ')
+  return { keyPath, publicKeyLine, hostKey: { algorithm: publicKeyLine.split(' ')[0], fingerprint } }
+}
+
+function prepareServer (keygenArguments) {
+  const stateDirectory = createTemporaryDirectory()
+  const directory = `${stateDirectory}/home`
+  mkdirSync(directory)
+  const { hostKey, ...keyFile } = generateHostKeyFile(stateDirectory, keygenArguments)
+  const login = { host: LOOPBACK_ADDRESS, basePath: '', username: USERNAME, password: randomUUID(), hostKey }
+  return { stateDirectory, directory, login, ...keyFile }
+}
+
+/** sshd never runs as root: under root it runs as "nobody", so permissions apply and no privilege separation is needed. */
+function getUnprivilegedUser () {
+  if (process.getuid() !== 0) return { uid: process.getuid(), gid: process.getgid(), setprivArguments: [] }
+  return { uid: NOBODY_ID, gid: NOBODY_ID, setprivArguments: [`--reuid=${NOBODY_ID}`, `--regid=${NOBODY_ID}`, '--clear-groups'] }
+}
+
+/** Returns the environment in which nss_wrapper shows sshd an account that the system does not have. */
+function createVirtualAccount ({ stateDirectory, directory, password, uid, gid }) {
+  writeFileSync(`${stateDirectory}/passwd`, `${USERNAME}:${hashSync(password, 4)}:${uid}:${gid}::${directory}:/bin/sh\n`)
+  writeFileSync(`${stateDirectory}/group`, `${USERNAME}:x:${gid}:\n`)
+  return {
+    LD_PRELOAD: findProgram({ program: `/usr/lib/${machine()}-linux-gnu/libnss_wrapper.so`, debianPackage: 'libnss-wrapper' }),
+    NSS_WRAPPER_PASSWD: `${stateDirectory}/passwd`,
+    NSS_WRAPPER_GROUP: `${stateDirectory}/group`
+  }
+}
+
+/** @param {{ keygenArguments?: string[], settings?: Record<string, string> }} [options] `settings` are sshd_config keywords. */
+export async function startOpenSsh ({ keygenArguments, settings } = {}) {
+  const sshd = findProgram({ program: 'sshd', debianPackage: 'openssh-server' })
+  const { stateDirectory, directory, login, keyPath, publicKeyLine } = prepareServer(keygenArguments)
+  const { uid, gid, setprivArguments } = getUnprivilegedUser()
+  const environment = createVirtualAccount({ stateDirectory, directory, password: login.password, uid, gid })
+  const grantOwnership = () => execFileSync('chown', ['-R', `${uid}:${gid}`, stateDirectory])
+  grantOwnership()
+
+  const sshdOptions = Object.entries({
+    ListenAddress: LOOPBACK_ADDRESS,
+    HostKey: keyPath,
+    PidFile: 'none',
+    UsePAM: 'no',
+    DisableForwarding: 'yes',
+    Subsystem: 'sftp internal-sftp',
+    ForceCommand: 'internal-sftp',
+    ...settings
+  }).flatMap(([keyword, value]) => ['-o', `${keyword}=${value}`])
+  const { port, getOutput } = await startServerProcess({
+    program: 'setpriv',
+    debianPackage: 'util-linux',
+    getArguments: (port) => [...setprivArguments, sshd, '-D', '-e', '-f', '/dev/null', '-p', String(port), ...sshdOptions],
+    environment
+  })
+
+  const diskTree = createDiskTree(directory)
+  const tree = {
+    ...diskTree,
+    writeFile (path, content) {
+      diskTree.writeFile(path, content)
+      grantOwnership()
+    }
+  }
+  return { directory, tree, publicKeyLine, getOutput, connectOptions: { ...login, port } }
+}
+
+export async function startRcloneSftp () {
+  const { stateDirectory, directory, login, keyPath } = prepareServer()
+  const { port } = await startServerProcess({
+    program: 'rclone',
+    debianPackage: 'rclone',
+    getArguments: (port) => [
+      'serve', 'sftp', directory, '--addr', `${LOOPBACK_ADDRESS}:${port}`, '--key', keyPath, '--authorized-keys', '',
+      '--user', login.username, '--pass', login.password, '--dir-cache-time', '0', '--config', '', '--cache-dir', stateDirectory
+    ]
+  })
+  return { directory, tree: createDiskTree(directory), connectOptions: { ...login, port } }
+}

@@ -1,0 +1,69 @@
+import { once } from 'node:events'
+import net from 'node:net'
+
+import { LOOPBACK_ADDRESS } from '#dev/node/loopback.js'
+import { registerCleanup } from './cleanup.js'
+
+/** @typedef {(chunk: Buffer, link: { forward: (bytes: Uint8Array) => void, cut: () => void }) => void} Fault */
+
+/** Forwards `byteCount` bytes, and then hands what follows to `fault`. */
+function applyAfter (byteCount, fault) {
+  let remainingBytes = byteCount
+  return (chunk, link) => {
+    const head = chunk.subarray(0, remainingBytes)
+    remainingBytes -= head.length
+    if (head.length > 0) link.forward(head)
+    if (head.length < chunk.length) fault(chunk.subarray(head.length), link)
+  }
+}
+
+export function cutAfter (byteCount) {
+  return applyAfter(byteCount, (_chunk, link) => link.cut())
+}
+
+/** Discards everything after `byteCount` bytes, and keeps the connection open. */
+export function stallAfter (byteCount, onStall = () => {}) {
+  return applyAfter(byteCount, () => onStall())
+}
+
+export function invertByteAt (offset) {
+  let isInverted = false
+  return applyAfter(offset, (chunk, link) => {
+    if (!isInverted) chunk[0] ^= 0xff
+    isInverted = true
+    link.forward(chunk)
+  })
+}
+
+function relay ({ source, destination, delayMs, getFault }) {
+  const schedule = (action) => delayMs > 0 ? setTimeout(action, delayMs) : action()
+  const link = {
+    forward: (bytes) => schedule(() => destination.writable && destination.write(bytes)),
+    cut: () => schedule(() => destination.destroySoon())
+  }
+  source.on('data', (chunk) => getFault() ? getFault()(chunk, link) : link.forward(chunk))
+  source.on('error', link.cut)
+  source.on('close', link.cut)
+}
+
+/**
+ * A loopback proxy that stops after the current test. Set `faults.toClient` or `faults.toServer` to a Fault at any time.
+ * @param {{ targetPort: number, delayMs?: number }} options `delayMs` applies to each direction.
+ */
+export async function startTcpProxy ({ targetPort, delayMs = 0 }) {
+  const faults = { toClient: null, toServer: null }
+  const clientSockets = new Set()
+  const server = net.createServer({ noDelay: true }, (clientSocket) => {
+    const serverSocket = net.connect({ host: LOOPBACK_ADDRESS, port: targetPort, noDelay: true })
+    clientSockets.add(clientSocket)
+    clientSocket.on('close', () => clientSockets.delete(clientSocket))
+    relay({ source: clientSocket, destination: serverSocket, delayMs, getFault: () => faults.toServer })
+    relay({ source: serverSocket, destination: clientSocket, delayMs, getFault: () => faults.toClient })
+  })
+  await once(server.listen(0, LOOPBACK_ADDRESS), 'listening')
+  registerCleanup(() => {
+    clientSockets.forEach((socket) => socket.destroy())
+    return once(server.close(), 'close')
+  })
+  return { port: server.address().port, faults, getConnectionCount: () => clientSockets.size }
+}
