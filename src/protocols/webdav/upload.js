@@ -4,7 +4,7 @@ import { createId } from '#shared/create-id.js'
 import { AppError } from '#shared/errors.js'
 import { fetchDirectory } from './directories.js'
 import { createStatusError, HttpStatus, isWriteSuccessful } from './http-status.js'
-import { fetchResource } from './propfind.js'
+import { assertUrlIsUnused, fetchResource } from './propfind.js'
 
 // A server may copy or scan the whole file between its last byte and the response.
 const PUT_TIMEOUT_MS = 60_000
