@@ -1,0 +1,76 @@
+// A typed name is validated and a name from outside is sanitized. Either way it is a valid Item name afterwards.
+import { z } from 'zod'
+
+import { i18n } from '#locales/index.js'
+
+const NameErrorCode = Object.freeze({
+  EMPTY: 'name-empty',
+  FORBIDDEN_CHARACTER: 'name-forbidden-character',
+  RESERVED: 'name-reserved',
+  TOO_LONG: 'name-too-long'
+})
+
+const MAX_NAME_LENGTH = 255
+const RESERVED_NAMES = ['.', '..']
+const EXTENSION = /\.[^.\s]{1,16}$/
+// "/", control characters and unpaired surrogates.
+const FORBIDDEN_CHARACTERS = /[/\p{Cc}\p{Cs}]/gu
+// These can make "fdp.exe" read as "exe.pdf".
+const BIDIRECTIONAL_OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/g
+
+function trimName (name) {
+  return name.replace(BIDIRECTIONAL_OVERRIDES, '').trim()
+}
+
+/** The message of each issue is a NameErrorCode. */
+export const typedNameSchema = z.string()
+  .overwrite(trimName)
+  .min(1, NameErrorCode.EMPTY)
+  .refine((name) => !RESERVED_NAMES.includes(name), NameErrorCode.RESERVED)
+  .refine((name) => !name.match(FORBIDDEN_CHARACTERS), NameErrorCode.FORBIDDEN_CHARACTER)
+  .refine((name) => [...name].length <= MAX_NAME_LENGTH, NameErrorCode.TOO_LONG)
+
+/** Two names are the same when their keys are equal. */
+export function getNameKey (name) {
+  return name.toLowerCase().normalize('NFC')
+}
+
+/** `extension` includes its dot. A directory has none, and neither has a name such as ".profile". */
+export function splitName (name, { isDirectory = false } = {}) {
+  const dotIndex = isDirectory ? -1 : name.search(EXTENSION)
+  return dotIndex > 0 ? { stem: name.slice(0, dotIndex), extension: name.slice(dotIndex) } : { stem: name, extension: '' }
+}
+
+/** Cuts `stem` at a character boundary, so that the name fits MAX_NAME_LENGTH with all of `ending`. */
+function joinName (stem, ending) {
+  if (stem.length + ending.length <= MAX_NAME_LENGTH) return stem + ending
+  return [...stem].slice(0, MAX_NAME_LENGTH - [...ending].length).join('').trimEnd() + ending
+}
+
+export function sanitizeName (untrustedName) {
+  const name = trimName(untrustedName.replace(FORBIDDEN_CHARACTERS, '_'))
+  const { stem, extension } = splitName(name)
+  const shortenedName = joinName(stem, extension)
+  return shortenedName === '' || RESERVED_NAMES.includes(shortenedName) ? i18n.t('library:untitled') : shortenedName
+}
+
+/** Returns `allocateName(name, { isDirectory })`, which adds " (2)", " (3)" and so on to a name that is taken. */
+export function createNameAllocator (existingNames) {
+  const takenKeys = new Set(Array.from(existingNames, getNameKey))
+  // Each name resumes at its last number. Counting from 2 every time would be quadratic for many equal names.
+  const lastNumberByKey = new Map()
+
+  return function allocateName (name, options) {
+    const key = getNameKey(name)
+    const { stem, extension } = splitName(name, options)
+    let uniqueName = name
+    let number = lastNumberByKey.get(key) ?? 1
+    while (takenKeys.has(getNameKey(uniqueName))) {
+      number += 1
+      uniqueName = joinName(stem, ` (${number})${extension}`)
+    }
+    lastNumberByKey.set(key, number)
+    takenKeys.add(getNameKey(uniqueName))
+    return uniqueName
+  }
+}

@@ -1,0 +1,79 @@
+import { call, select } from 'redux-saga/effects'
+
+import { getServices } from '#core/effects.js'
+import { createDirectoryItem, isDirectory, ItemSource } from '#core/library/item.js'
+import { sanitizeName } from '#core/library/names.js'
+import { selectReceivedDirectory, selectTree } from '#core/library/selectors.js'
+import { createTreeNameAllocator, hasDirectory } from '#core/library/tree.js'
+import { i18n } from '#locales/index.js'
+import { callExclusively, saveReceivedDirectoryId, saveRows } from './persistence.js'
+
+/** Returns the Item of a new directory, which is not saved yet. */
+function * prepareDirectory ({ parentId: requestedParentId, name, ...fields }) {
+  const tree = yield select(selectTree)
+  const parentId = hasDirectory(tree, requestedParentId) ? requestedParentId : null
+  const uniqueName = createTreeNameAllocator(tree)({ parentId, name: sanitizeName(name), isDirectory: true })
+  return createDirectoryItem(yield getServices(), { ...fields, parentId, name: uniqueName })
+}
+
+export function * createDirectory ({ payload: { parentId, name } }) {
+  yield callExclusively(function * () {
+    yield call(saveRows, [yield call(prepareDirectory, { parentId, name })])
+  })
+}
+
+/** Returns the id of "Received", whatever the user has renamed it to, and creates it when there is none. */
+export function * ensureReceivedDirectory () {
+  return yield callExclusively(function * () {
+    const existingDirectory = yield select(selectReceivedDirectory)
+    if (existingDirectory) return existingDirectory.id
+
+    const directory = yield call(prepareDirectory, { parentId: null, name: i18n.t('library:received'), source: ItemSource.RECEIVED })
+    // The id goes first. After a kill in between it names no row, whereas a row without it would lead to "Received (2)".
+    yield call(saveReceivedDirectoryId, directory.id)
+    yield call(saveRows, [directory])
+    return directory.id
+  })
+}
+
+function getSourcePath (directoryPath) {
+  return directoryPath.map(sanitizeName).join('/')
+}
+
+function findSessionDirectories (tree, sessionId) {
+  return sessionId ? Object.values(tree.itemsById).filter((item) => item.sessionId === sessionId && isDirectory(item)) : []
+}
+
+function * addDirectories ({ parentId: rootId, directoryPaths, fields = {} }) {
+  const services = yield getServices()
+  const tree = yield select(selectTree)
+  const allocateName = createTreeNameAllocator(tree)
+  const idsBySourcePath = new Map(findSessionDirectories(tree, fields.sessionId).map(({ sourcePath, id }) => [sourcePath, id]))
+  idsBySourcePath.set(getSourcePath([]), hasDirectory(tree, rootId) ? rootId : null)
+  const newDirectories = []
+
+  function resolveDirectoryId (directoryPath) {
+    const sourcePath = getSourcePath(directoryPath)
+    if (!idsBySourcePath.has(sourcePath)) {
+      const parentId = resolveDirectoryId(directoryPath.slice(0, -1))
+      const name = allocateName({ parentId, name: sanitizeName(directoryPath.at(-1)), isDirectory: true })
+      const directory = createDirectoryItem(services, { ...fields, parentId, name, sourcePath })
+      newDirectories.push(directory)
+      idsBySourcePath.set(sourcePath, directory.id)
+    }
+    return idsBySourcePath.get(sourcePath)
+  }
+
+  directoryPaths.forEach(resolveDirectoryId)
+  yield call(saveRows, newDirectories)
+  return (directoryPath) => idsBySourcePath.get(getSourcePath(directoryPath))
+}
+
+/**
+ * Creates `directoryPaths` and their ancestors below `parentId`, and returns `getDirectoryId(directoryPath)`.
+ * A directory that an earlier call created with the same `fields.sessionId` is reused. No other is merged into.
+ * @param {{ parentId: string | null, directoryPaths: string[][], fields?: Partial<import('#core/library/item.js').Item> }} options
+ */
+export function * createDirectories (options) {
+  return yield callExclusively(addDirectories, options)
+}

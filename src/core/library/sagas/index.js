@@ -1,0 +1,40 @@
+import { call, put, takeEvery } from 'redux-saga/effects'
+
+import {
+  deleteRequested,
+  importRequested,
+  moveRequested,
+  moveUndoRequested,
+  newDirectoryRequested,
+  renameRequested,
+  sortChanged
+} from '#core/library/slice.js'
+import { reportErrors, toastShown, ToastTone } from '#core/toasts/index.js'
+import { getErrorCode } from '#shared/errors.js'
+import { createDirectory } from './create-directories.js'
+import { importPickedFiles } from './import-files.js'
+import { moveItems, renameItem, undoMove } from './move-items.js'
+import { saveSort } from './persistence.js'
+import { deleteItems } from './remove-items.js'
+
+/** Like `reportErrors`, for an action that holds a typed name. The toast offers it again, so the name is not lost. */
+function offerRetry (worker, textKey) {
+  return function * (action) {
+    try {
+      yield call(worker, action)
+    } catch (error) {
+      const button = { labelKey: 'common:tryAgain', action }
+      yield put(toastShown({ textKey, errorCode: getErrorCode(error), tone: ToastTone.ERROR, button }))
+    }
+  }
+}
+
+export const librarySagas = [
+  takeEvery(importRequested.type, importPickedFiles),
+  takeEvery(newDirectoryRequested.type, offerRetry(createDirectory, 'library:newDirectoryFailed')),
+  takeEvery(renameRequested.type, offerRetry(renameItem, 'library:renameFailed')),
+  takeEvery(moveRequested.type, reportErrors(moveItems, 'library:moveFailed')),
+  takeEvery(moveUndoRequested.type, reportErrors(undoMove, 'library:undoFailed')),
+  takeEvery(deleteRequested.type, reportErrors(deleteItems, 'library:deleteFailed')),
+  takeEvery(sortChanged.type, reportErrors(saveSort, 'library:sortFailed'))
+]
