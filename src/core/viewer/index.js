@@ -1,1 +1,3 @@
-export { getPreviewKind, isPreviewable, MAX_PREVIEW_BYTES, PreviewKind } from './preview-kinds.js'
+export { TEXT_ENCODINGS } from './encodings.js'
+export { getMaxPreviewBytes, getPreviewErrorCode, isPreviewable } from './preview-kinds.js'
+export { createViewerSession, ViewerStatus } from './viewer-session.js'

@@ -1,0 +1,105 @@
+// Scrolling and zoom for every kind of file. A gesture only transforms the content; when it ends, the view is laid
+// out again at the new zoom, which keeps it sharp. An anchor names a point by its block (a child of #content) and by
+// fractions of that block's size, so it survives a zoom, a rotation and a reload.
+import { clamp, throttle } from 'es-toolkit'
+
+import { addDoubleTapListener, addPinchListener } from './gestures.js'
+
+/**
+ * @typedef {object} View Zoom 1 fits the screen.
+ * @property {number} minZoom
+ * @property {number} maxZoom
+ * @property {number} doubleTapZoom
+ * @property {Promise<unknown>} [firstRender] For a view that draws only after its first layout.
+ * @property {(layout: { zoom: number, width: number, height: number }) => void} applyLayout The size excludes the margins.
+ */
+
+const MARGIN = 12
+const TOP_LEFT = { x: 0, y: 0 }
+const ZOOM_DURATION_MS = 200
+const POSITION_INTERVAL_MS = 200
+
+const container = document.getElementById('container')
+export const content = document.getElementById('content')
+
+function getAnchor (point) {
+  const blocks = [...content.children]
+  const block = blocks.find((candidate) => candidate.getBoundingClientRect().bottom > point.y) ?? content.lastElementChild
+  const { left, top, width, height } = block.getBoundingClientRect()
+  return { blockIndex: blocks.indexOf(block), xFraction: (point.x - left) / width, yFraction: (point.y - top) / height }
+}
+
+function scrollToAnchor ({ blockIndex, xFraction, yFraction }, point) {
+  const block = content.children[blockIndex]
+  // A block of text that is off screen has only an estimated height.
+  block.style.contentVisibility = 'visible'
+  const { left, top, width, height } = block.getBoundingClientRect()
+  container.scrollBy(left + xFraction * width - point.x, top + yFraction * height - point.y)
+}
+
+function setTransformOrigin (point) {
+  const { left, top } = content.getBoundingClientRect()
+  content.style.transformOrigin = `${point.x - left}px ${point.y - top}px`
+}
+
+function startPinch ({ view, startZoom, startCenter, applyZoom }) {
+  const anchor = getAnchor(startCenter)
+  // Zooming out stops at the fitted size first.
+  const minZoom = startZoom > 1 ? 1 : view.minZoom
+  let zoom = startZoom
+  let endCenter = startCenter
+  setTransformOrigin(startCenter)
+  return {
+    update ({ scale, center }) {
+      zoom = clamp(startZoom * scale, minZoom, view.maxZoom)
+      endCenter = center
+      content.style.transform = `translate(${center.x - startCenter.x}px, ${center.y - startCenter.y}px) scale(${zoom / startZoom})`
+    },
+    end () {
+      content.style.transform = ''
+      applyZoom(zoom)
+      scrollToAnchor(anchor, endCenter)
+    }
+  }
+}
+
+async function toggleZoom ({ view, startZoom, point, applyZoom }) {
+  const anchor = getAnchor(point)
+  const zoom = startZoom === 1 ? view.doubleTapZoom : 1
+  if (!matchMedia('(prefers-reduced-motion: reduce)').matches) {
+    setTransformOrigin(point)
+    await content.animate({ transform: `scale(${zoom / startZoom})` }, { duration: ZOOM_DURATION_MS, easing: 'ease-out' }).finished
+  }
+  applyZoom(zoom)
+  scrollToAnchor(anchor, point)
+}
+
+/** Lays `view` out at `initialPosition`, or fitted and at its start, and follows gestures and size changes from then on. */
+export function showView ({ view, initialPosition, onPositionChange }) {
+  let zoom = initialPosition?.zoom ?? 1
+  let anchor = initialPosition?.anchor
+
+  const reportPosition = throttle(() => {
+    anchor = getAnchor(TOP_LEFT)
+    onPositionChange({ zoom, anchor })
+  }, POSITION_INTERVAL_MS, { edges: ['trailing'] })
+
+  function applyZoom (nextZoom) {
+    zoom = nextZoom
+    view.applyLayout({ zoom, width: container.clientWidth - 2 * MARGIN, height: container.clientHeight - 2 * MARGIN })
+    reportPosition()
+  }
+
+  function restorePosition () {
+    if (container.clientWidth === 0) return
+    applyZoom(zoom)
+    if (anchor) scrollToAnchor(anchor, TOP_LEFT)
+  }
+
+  content.style.setProperty('--margin', `${MARGIN}px`)
+  restorePosition()
+  window.addEventListener('resize', restorePosition)
+  container.addEventListener('scroll', reportPosition)
+  addPinchListener(container, (startCenter) => startPinch({ view, startZoom: zoom, startCenter, applyZoom }))
+  addDoubleTapListener(container, (point) => toggleZoom({ view, startZoom: zoom, point, applyZoom }))
+}
