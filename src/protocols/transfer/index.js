@@ -2,8 +2,8 @@
 export { MAX_DIRECTORY_DEPTH, MAX_FILE_BYTES, MAX_FILE_COUNT } from './limits.js'
 export { findExceededLimit, ManifestLimit } from './manifest.js'
 export { TransferReason } from './reasons.js'
-export { createReceiver } from './receiver.js'
-export { createSender } from './sender.js'
+export { createReceiver } from './receiver/receiver.js'
+export { createSender } from './sender/sender.js'
 export { PeerState, ReceiverState } from './states.js'
 
 /**

@@ -36,6 +36,18 @@ const REFUSAL_REASONS = [
   TransferReason.WRONG_PASSWORD
 ]
 
+const TRANSIENT_REASONS = [TransferReason.APP_IN_BACKGROUND, TransferReason.CONNECTION_LOST]
+
+const RESUMABLE_REASONS = [
+  ...TRANSIENT_REASONS,
+  TransferReason.DAMAGED_FILE,
+  TransferReason.DISK_FULL,
+  TransferReason.FILE_UNREADABLE,
+  TransferReason.PROTOCOL_VIOLATION,
+  TransferReason.SESSION_FULL,
+  TransferReason.STORAGE_FAILED
+]
+
 export function getReason (error) {
   const code = getErrorCode(error)
   return Object.values(TransferReason).includes(code) ? code : TransferReason.UNKNOWN
@@ -43,6 +55,16 @@ export function getReason (error) {
 
 export function isRefusal (reason) {
   return REFUSAL_REASONS.includes(reason)
+}
+
+/** The reason says nothing about the transfer itself, so a receiver reconnects at any stage. */
+export function isTransient (reason) {
+  return TRANSIENT_REASONS.includes(reason)
+}
+
+/** A receiver that has accepted reconnects, so that Retry can reach it. */
+export function isResumable (reason) {
+  return RESUMABLE_REASONS.includes(reason)
 }
 
 export function createProtocolError (message, cause) {

@@ -1,0 +1,45 @@
+// A frame is a 4-byte big-endian payload length, a 1-byte type and the payload.
+import { createProtocolError } from './reasons.js'
+
+const HEADER_BYTES = 5
+const TYPE_OFFSET = 4
+const FIRST_ENCRYPTED_TYPE = 16
+
+export const FrameType = Object.freeze({
+  HELLO: 1,
+  CHALLENGE: 2,
+  KEY_SHARE: 3,
+  WRONG_PROOF: 4,
+  REJECT: 5,
+  HEARTBEAT: 6,
+
+  AUTH: FIRST_ENCRYPTED_TYPE,
+  WELCOME: 17,
+  MANIFEST: 18,
+  ACCEPT: 19,
+  DECLINE: 20,
+  START: 21,
+  DATA: 22,
+  COMPLETE: 23,
+  CONFIRM: 24,
+  ABORT: 25
+})
+
+export function isEncryptedType (type) {
+  return type >= FIRST_ENCRYPTED_TYPE
+}
+
+export function encodeHeader ({ type, frameLength }) {
+  const header = new Uint8Array(HEADER_BYTES)
+  new DataView(header.buffer).setUint32(0, frameLength)
+  header[TYPE_OFFSET] = type
+  return header
+}
+
+/** Refuses an oversized frame by its header, before any of its payload is buffered. */
+export async function readFrame (byteReader, maxFrameBytes) {
+  const header = await byteReader.readBytes(HEADER_BYTES)
+  const frameLength = new DataView(header.buffer, header.byteOffset).getUint32(0)
+  if (frameLength > maxFrameBytes) throw createProtocolError(`frameLength ${frameLength} exceeds maxFrameBytes ${maxFrameBytes}`)
+  return { type: header[TYPE_OFFSET], header, payload: await byteReader.readBytes(frameLength) }
+}

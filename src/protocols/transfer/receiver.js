@@ -1,1 +1,0 @@
-export function createReceiver () { throw new Error('createReceiver is not implemented') }

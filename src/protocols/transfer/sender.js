@@ -1,1 +1,0 @@
-export async function createSender () { throw new Error('createSender is not implemented') }

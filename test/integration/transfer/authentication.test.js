@@ -1,0 +1,203 @@
+import crypto from 'node:crypto'
+import { toHex } from '@exodus/bytes/hex.js'
+import { delay, range } from 'es-toolkit'
+
+import { FrameType, isEncryptedType } from '#protocols/transfer/frames.js'
+import { PeerState, ReceiverState, TransferReason } from '#protocols/transfer/index.js'
+import { calculateProof, hashPassword } from '#protocols/transfer/key-exchange.js'
+import { createId } from '#shared/create-id.js'
+import { createConnectionPair } from '#test/support/fake-transport.js'
+import { advanceUntil, installFakeTime } from '#test/support/transfer/fake-time.js'
+import { createMessagePatch, createRecorder, encodeFrame, parseFrameBody } from '#test/support/transfer/links.js'
+import {
+  createFile, DONE_OUTCOME, hasReceiverEnded, joinReceiver, PASSWORD, runTransfer, startReceiver, startSender, waitForOutcome
+} from '#test/support/transfer/peers.js'
+
+const WRONG_PASSWORDS = ['wrong1', 'wrong1', 'wrong1']
+
+installFakeTime()
+
+async function runUntilEnded (sender, options) {
+  const receiver = startReceiver(sender, options)
+  await advanceUntil(() => hasReceiverEnded(receiver))
+  return receiver
+}
+
+describe('password', () => {
+  test('accepts the password in another Unicode normalization form', async () => {
+    const { outcome } = await runTransfer(await startSender({ password: '\u00dcber' }), { passwords: ['U\u0308ber'] })
+
+    expect(outcome).toEqual(DONE_OUTCOME)
+  })
+
+  test('asks again after a wrong password, with the remaining attempts', async () => {
+    const receiver = await joinReceiver(await startSender({ password: PASSWORD }), { passwords: ['wrong1', PASSWORD] })
+
+    expect(receiver.passwordRequests).toEqual([{ isRetry: false, remainingAttempts: 3 }, { isRetry: true, remainingAttempts: 2 }])
+  })
+
+  test('refuses a peer on both ends after three wrong proofs', async () => {
+    const sender = await startSender({ password: PASSWORD })
+
+    const outcome = await waitForOutcome(sender, startReceiver(sender, { passwords: WRONG_PASSWORDS }))
+
+    expect(outcome).toEqual({
+      sender: [PeerState.REFUSED, TransferReason.WRONG_PASSWORD],
+      receiver: [ReceiverState.REFUSED, TransferReason.WRONG_PASSWORD]
+    })
+  })
+
+  test('keeps refusing that peerId on a new connection', async () => {
+    const sender = await startSender({ password: PASSWORD })
+    const { peerId } = await runUntilEnded(sender, { passwords: WRONG_PASSWORDS })
+
+    const receiver = await runUntilEnded(sender, { peerId })
+
+    expect(receiver.reason).toBe(TransferReason.WRONG_PASSWORD)
+  })
+
+  test('gives no extra attempt to a connection that was challenged earlier', async () => {
+    const sender = await startSender({ password: PASSWORD })
+    const waitingReceiver = startReceiver(sender, { requestPassword: () => delay(5000).then(() => PASSWORD) })
+    await runUntilEnded(sender, { peerId: waitingReceiver.peerId, passwords: WRONG_PASSWORDS })
+
+    await advanceUntil(() => hasReceiverEnded(waitingReceiver))
+
+    expect(waitingReceiver.reason).toBe(TransferReason.WRONG_PASSWORD)
+  })
+
+  test('admits no one new after 30 wrong proofs, and tells the sender', async () => {
+    const sender = await startSender({ password: PASSWORD })
+    const receivers = range(10).map(() => startReceiver(sender, { passwords: WRONG_PASSWORDS }))
+    await advanceUntil(() => receivers.every(hasReceiverEnded))
+
+    const receiver = await runUntilEnded(sender)
+
+    expect([receiver.reason, sender.isLocked]).toEqual([TransferReason.SESSION_LOCKED, true])
+  })
+
+  test('lets a peer reconnect after wrong proofs under a copy of its peerId', async () => {
+    const sender = await startSender({ password: PASSWORD })
+    const receiver = await joinReceiver(sender)
+    await runUntilEnded(sender, { peerId: receiver.peerId, passwords: WRONG_PASSWORDS })
+
+    receiver.dropConnection()
+    await jest.advanceTimersByTimeAsync(1000)
+    sender.startTransfer()
+
+    expect(await waitForOutcome(sender, receiver)).toEqual(DONE_OUTCOME)
+  })
+
+  test('reconnects unnoticed when typing takes longer than the authentication timeout', async () => {
+    const sender = await startSender({ password: PASSWORD })
+    const onState = jest.fn()
+    startReceiver(sender, { onState, requestPassword: () => delay(150_000).then(() => PASSWORD) })
+
+    await advanceUntil(() => sender.peers[0]?.hasAccepted)
+
+    const { CONNECTING, AWAITING_PASSWORD, REVIEWING, AWAITING_START } = ReceiverState
+    expect(onState.mock.calls.map(([{ state }]) => state)).toEqual([CONNECTING, AWAITING_PASSWORD, CONNECTING, REVIEWING, AWAITING_START])
+  })
+
+  test('closes a connection that only sends heartbeats after 60 s', async () => {
+    const [senderEnd, receiverEnd] = createConnectionPair()
+    const close = jest.fn(senderEnd.close)
+    const sender = await startSender()
+    const startTimeMs = Date.now()
+    sender.acceptConnection({ ...senderEnd, close })
+    const timer = setInterval(() => receiverEnd.write(encodeFrame(FrameType.HEARTBEAT, '')), 7000)
+
+    await advanceUntil(() => close.mock.calls.length > 0)
+    clearInterval(timer)
+
+    expect(Date.now() - startTimeMs).toBe(60_000)
+  })
+})
+
+describe('challenge', () => {
+  test('aborts when a session that showed a lock asks for no password', async () => {
+    const receiver = await runUntilEnded(await startSender(), { summary: { passwordRequired: true } })
+
+    expect(receiver.reason).toBe(TransferReason.PASSWORD_DOWNGRADE)
+  })
+
+  test('aborts when the session asks for no password after one was typed', async () => {
+    const sender = await startSender({ password: PASSWORD })
+    const impostor = await startSender({ sessionId: sender.summary.sessionId })
+    const receiver = await joinReceiver(sender)
+
+    sender.acceptConnection = impostor.acceptConnection
+    receiver.dropConnection()
+    await advanceUntil(() => hasReceiverEnded(receiver))
+
+    expect(receiver.reason).toBe(TransferReason.PASSWORD_DOWNGRADE)
+  })
+
+  test('rejects a salt with another bcrypt cost', async () => {
+    const wrapSenderEnd = createMessagePatch(FrameType.CHALLENGE, { salt: `$2b$31$${'a'.repeat(22)}` })
+
+    const receiver = await runUntilEnded(await startSender({ password: PASSWORD }), { wrapSenderEnd })
+
+    expect(receiver.reason).toBe(TransferReason.PROTOCOL_VIOLATION)
+  })
+
+  test('does not join another session at the same endpoint', async () => {
+    const receiver = await runUntilEnded(await startSender(), { summary: { sessionId: createId(crypto) } })
+
+    expect(receiver.reason).toBe(TransferReason.CANCELLED)
+  })
+
+  test('fails when the hello was altered on the way', async () => {
+    const wrapReceiverEnd = createMessagePatch(FrameType.HELLO, { peerName: 'Someone else' })
+
+    const receiver = await runUntilEnded(await startSender(), { wrapReceiverEnd })
+
+    expect(receiver.reason).toBe(TransferReason.PROTOCOL_VIOLATION)
+  })
+
+  test('tells both ends that the receiver has a newer version', async () => {
+    const sender = await startSender()
+    const receiver = startReceiver(sender, { wrapReceiverEnd: createMessagePatch(FrameType.HELLO, { protocolVersion: 2 }) })
+
+    expect(await waitForOutcome(sender, receiver)).toEqual({
+      sender: [PeerState.REFUSED, TransferReason.NEWER_VERSION],
+      receiver: [ReceiverState.REFUSED, TransferReason.NEWER_VERSION]
+    })
+  })
+})
+
+describe('confidentiality', () => {
+  test('a recording of a session has no file name, content, password or proof', async () => {
+    const frames = []
+    const file = createFile({ name: 'Salaries.pdf', directoryPath: ['Personnel'], content: Buffer.from('confidential figures') })
+    const sender = await startSender({ files: [file], password: PASSWORD })
+    const { receiver } = await runTransfer(sender, { wrapSenderEnd: createRecorder(frames), wrapReceiverEnd: createRecorder(frames) })
+
+    const { salt, nonce } = parseFrameBody(frames.find(({ type }) => type === FrameType.CHALLENGE).bytes)
+    const passwordHash = hashPassword({ password: PASSWORD, salt })
+    const proof = calculateProof({ passwordHash, nonce })
+    const secrets = ['Salaries', 'Personnel', file.content, PASSWORD, passwordHash, Buffer.from(proof, 'hex'), receiver.resumeToken]
+    const encodedSecrets = secrets.map((secret) => Buffer.from(secret)).flatMap((bytes) => [bytes, toHex(bytes), bytes.toString('base64')])
+
+    const recording = Buffer.concat(frames.map(({ bytes }) => bytes))
+    expect(receiver.storedFileCount).toBe(1)
+    expect(encodedSecrets.filter((secret) => recording.includes(secret))).toEqual([])
+  })
+
+  test('the sender encrypts nothing for a peer with a wrong password', async () => {
+    const frames = []
+
+    await runUntilEnded(await startSender({ password: PASSWORD }), { passwords: WRONG_PASSWORDS, wrapSenderEnd: createRecorder(frames) })
+
+    expect(frames.filter(({ type }) => isEncryptedType(type))).toEqual([])
+  })
+
+  test('each attempt gets a new nonce and key share', async () => {
+    const frames = []
+
+    await runUntilEnded(await startSender({ password: PASSWORD }), { passwords: WRONG_PASSWORDS, wrapSenderEnd: createRecorder(frames) })
+
+    const challenges = frames.filter(({ type }) => type === FrameType.CHALLENGE).map(({ bytes }) => parseFrameBody(bytes))
+    expect(new Set(challenges.flatMap(({ nonce, keyShare }) => [nonce, keyShare])).size).toBe(6)
+  })
+})

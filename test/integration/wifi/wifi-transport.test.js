@@ -1,0 +1,111 @@
+import { noop, range } from 'es-toolkit'
+
+import { LOOPBACK_ADDRESS } from '#dev/node/loopback.js'
+import { createNodeTcp } from '#dev/node/node-tcp.js'
+import { createMessageBus } from '#dev/stand-ins/message-bus.js'
+import { createSimulatedMdns } from '#dev/stand-ins/simulated-mdns.js'
+import { PeerState } from '#protocols/transfer/index.js'
+import { createWifiTransport } from '#protocols/wifi/index.js'
+import { AppError, ErrorCode } from '#shared/errors.js'
+import { describeTransportContract } from '#test/contracts/transport-contract.js'
+import { registerCleanup } from '#test/support/cleanup.js'
+import { createFile, describeFiles, startReceiver, startSender } from '#test/support/transfer/peers.js'
+import { waitUntil } from '#test/support/wait-until.js'
+
+const SUMMARY = { sessionId: 'a1'.repeat(16), senderName: 'Aiko', fileCount: 1, totalBytes: 1, passwordRequired: false }
+
+function createTransport ({ bus = createMessageBus(), ...services } = {}) {
+  return createWifiTransport({ tcp: createNodeTcp(), mdns: createSimulatedMdns({ bus }), ...services })
+}
+
+async function startAdvertising ({ transport = createTransport(), ...options } = {}) {
+  const controller = new AbortController()
+  const stop = () => controller.abort()
+  registerCleanup(stop)
+  const defaults = { summary: SUMMARY, onConnection: (connection) => connection.close(), onError: noop, signal: controller.signal }
+  return { stop, ...await transport.advertiseSession({ ...defaults, ...options }) }
+}
+
+function joinSession (transport, { addresses = [LOOPBACK_ADDRESS], port, signal = new AbortController().signal }) {
+  return transport.joinSession({ endpoint: { addresses, port }, signal })
+}
+
+describeTransportContract(() => {
+  const bus = createMessageBus()
+  return () => createTransport({ bus })
+})
+
+describe('a sender with three addresses, two unreachable', () => {
+  const endpoint = { addresses: ['10.0.0.1', '10.0.0.2', '10.0.0.3'], port: 50000 }
+
+  function createFakeTcp () {
+    return {
+      openConnection: jest.fn(async ({ host }) => {
+        if (host !== '10.0.0.3') throw new AppError(ErrorCode.UNREACHABLE, `host ${host} is unreachable`)
+        return { host }
+      })
+    }
+  }
+
+  test('is joined at the reachable address', async () => {
+    expect(await joinSession(createTransport({ tcp: createFakeTcp() }), endpoint)).toEqual({ host: '10.0.0.3' })
+  })
+
+  test('is joined again without trying the other addresses', async () => {
+    const tcp = createFakeTcp()
+    const transport = createTransport({ tcp })
+    await joinSession(transport, endpoint)
+    tcp.openConnection.mockClear()
+
+    await joinSession(transport, endpoint)
+
+    expect(tcp.openConnection).toHaveBeenCalledTimes(1)
+  })
+})
+
+test('rejects a join as unreachable after advertising has stopped', async () => {
+  const { port, stop } = await startAdvertising()
+
+  stop()
+
+  await expect(joinSession(createTransport(), { port })).rejects.toMatchObject({ code: ErrorCode.UNREACHABLE })
+})
+
+test('listens on preferredPort again', async () => {
+  const { port, stop } = await startAdvertising()
+  stop()
+
+  expect((await startAdvertising({ preferredPort: port })).port).toBe(port)
+})
+
+test('listens on another port when preferredPort is taken', async () => {
+  const { port } = await startAdvertising()
+
+  expect((await startAdvertising({ preferredPort: port })).port).not.toBe(port)
+})
+
+test('closes its server when publishing fails', async () => {
+  const server = { port: 50000, close: jest.fn() }
+  const error = new AppError(ErrorCode.PERMISSION_DENIED, 'local network access is denied')
+  const transport = createTransport({ tcp: { startServer: async () => server }, mdns: { publishService: () => Promise.reject(error) } })
+
+  await expect(startAdvertising({ transport })).rejects.toBe(error)
+  expect(server.close).toHaveBeenCalled()
+})
+
+test('20 receivers finish while one more has stopped reading', async () => {
+  const sender = await startSender({ files: [createFile({ sizeBytes: 500_000 })], recommendedPeerCount: 21 })
+  const { port } = await startAdvertising({ summary: sender.summary, onConnection: sender.acceptConnection })
+  // Connected in process, because a socket's buffers would take the whole file and never block the sender.
+  const stalledReceiver = startReceiver(sender)
+  jest.spyOn(stalledReceiver.fileSystem, 'writeFile').mockReturnValue(new Promise(noop))
+  const openConnection = ({ signal }) => joinSession(createTransport(), { port, signal })
+  const receivers = range(20).map(() => startReceiver(sender, { openConnection }))
+  await waitUntil(() => sender.peers.filter((peer) => peer.hasAccepted).length === 21)
+
+  sender.startTransfer()
+  await waitUntil(() => receivers.every((receiver) => sender.findPeer(receiver).state === PeerState.DONE))
+
+  expect(receivers.map((receiver) => describeFiles(receiver.storedFiles))).toEqual(Array(20).fill(describeFiles(sender.files)))
+  expect(sender.findPeer(stalledReceiver).bytesSent).toBeLessThan(sender.summary.totalBytes)
+})

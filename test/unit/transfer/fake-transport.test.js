@@ -1,0 +1,4 @@
+import { describeTransportContract } from '#test/contracts/transport-contract.js'
+import { createFakeTransportNetwork } from '#test/support/fake-transport.js'
+
+describeTransportContract(() => createFakeTransportNetwork().createTransport)

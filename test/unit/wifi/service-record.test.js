@@ -1,0 +1,34 @@
+import { orderAddresses } from '#protocols/wifi/addresses.js'
+import { encodeTxt, parseService } from '#protocols/wifi/service-record.js'
+
+const SUMMARY = { sessionId: 'a1'.repeat(16), senderName: 'Aiko', fileCount: 3, totalBytes: 100, passwordRequired: false }
+
+function createService ({ txt, ...fields }) {
+  return { name: 'handout', addresses: ['192.168.1.2'], port: 50000, txt: { ...encodeTxt(SUMMARY), ...txt }, ...fields }
+}
+
+test('parses the summary that it encoded', () => {
+  expect(parseService(createService({}))).toEqual({ ...SUMMARY, endpoint: { addresses: ['192.168.1.2'], port: 50000 } })
+})
+
+test.each([
+  ['no session id', { txt: { id: undefined } }],
+  ['a malformed session id', { txt: { id: '../x' } }],
+  ['a negative file count', { txt: { files: '-1' } }],
+  ['a size that is not a number', { txt: { bytes: '1e999' } }],
+  ['an unknown password flag', { txt: { password: 'maybe' } }],
+  ['port 0', { port: 0 }],
+  ['no IP address', { addresses: ['printer.local'] }]
+])('ignores a record with %s', (_, fields) => {
+  expect(parseService(createService(fields))).toBeNull()
+})
+
+test('removes bidirectional overrides from the sender name', () => {
+  expect(parseService(createService({ txt: { name: '\u202eAiko' } })).senderName).toBe('Aiko')
+})
+
+test('orders private IPv4 addresses first and link-local ones last', () => {
+  const addresses = ['fe80::1%en0', 'fd00::1', '169.254.3.4', '100.64.0.1', '10.0.0.2']
+
+  expect(orderAddresses(addresses)).toEqual(['10.0.0.2', '100.64.0.1', 'fd00::1', 'fe80::1%en0', '169.254.3.4'])
+})
