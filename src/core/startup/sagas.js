@@ -7,7 +7,7 @@ import { loadExpiry, removeExpiredItems } from '#core/expiry/index.js'
 import { loadLibrary, removeOrphanedContent } from '#core/library/index.js'
 import { loadPolicies } from '#core/policy/index.js'
 import { loadServers } from '#core/servers/index.js'
-import { loadSettings } from '#core/settings/index.js'
+import { loadSettings, saveSettings } from '#core/settings/index.js'
 import { readSchemaVersion, writeSchemaVersion } from '#core/storage/index.js'
 import { AppError, ErrorCode, getErrorCode } from '#shared/errors.js'
 import { startupFailed, startupRetried, startupSucceeded } from './slice.js'
@@ -35,7 +35,7 @@ function * openStoredData () {
   if (isFreshInstall) yield call(assertNoContent)
   yield all([loadSettings, loadAppLock, loadPolicies, loadServers, loadLibrary, loadExpiry].map((loadDomain) => call(loadDomain)))
 
-  if (isFreshInstall) yield call(writeSchemaVersion)
+  if (isFreshInstall) yield all([call(writeSchemaVersion), call(saveSettings)])
   yield all([call(clearDirectory, fileSystem.temporaryDirectory), call(removeOrphanedContent)])
   yield call(removeExpiredItems)
 }

@@ -34,6 +34,25 @@ export default {
     fields: { name: 'Name', date: 'Date', size: 'Size', type: 'Type' },
     directions: { asc: 'Ascending', desc: 'Descending' }
   },
+  expiry: {
+    viewLimit: 'Viewing limit',
+    off: 'Off',
+    other: 'Other',
+    presets: { 600: '10 m', 1800: '30 m', 3600: '1 h', 86400: '24 h' },
+    explanation: 'Deleted {{duration}} after arriving. Your own copy stays.',
+    set: 'Set',
+    customAmount: 'Delete after',
+    customUnit: 'Unit',
+    customRange: 'A whole number, from {{min}} to {{max}}.',
+    units: { minutes: 'Minutes', hours: 'Hours', days: 'Days' },
+    deletesIn: 'Deletes in',
+    deletesInDuration: 'Deletes in {{duration}}',
+    timeLeft: 'Viewing time left',
+    notificationTitle: 'Viewing time is up',
+    notificationBody_one: 'A file was deleted from Handout.',
+    notificationBody_other: '{{count}} files were deleted from Handout.',
+    checkFailed: 'Couldn’t check viewing limits. {{reason}}'
+  },
   startup: {
     failedTitle: 'Can’t open your files',
     failedMessage: '{{reason}} Nothing has been changed or removed.'

@@ -9,7 +9,7 @@ import { useTheme } from '#views/hooks/use-theme.js'
 export function Chip ({ text, icon, color = 'secondaryText', borderColor = 'border', ...props }) {
   const { colors } = useTheme()
   return (
-    <View style={[styles.chip, { borderColor: colors[borderColor] }]} {...props}>
+    <View style={[styles.chip, { borderColor: colors[borderColor], backgroundColor: colors.background }]} {...props}>
       {icon && <Icon icon={icon} size={14} color={color} />}
       <Text variant='caption' color={color}>{text}</Text>
     </View>

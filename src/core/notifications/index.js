@@ -1,0 +1,1 @@
+export { showNotification } from './sagas.js'

@@ -1,0 +1,26 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { selectSettings, settingsChangeRequested } from '#core/settings/index.js'
+import { Button, ButtonRow } from './button.jsx'
+import { DeviceNameDialog } from './device-name-dialog.jsx'
+import { Notice } from './notice.jsx'
+
+/** Offers to replace the system's device name, until the user has renamed the device or kept the name. */
+export function DeviceNameNotice () {
+  const { t } = useTranslation('settings')
+  const dispatch = useDispatch()
+  const { deviceName, isDeviceNameConfirmed } = useSelector(selectSettings)
+  const [isDialogOpen, setIsDialogOpen] = useState(false)
+  if (isDeviceNameConfirmed) return null
+  return (
+    <Notice tone='info' text={t('deviceName.notice', { deviceName })}>
+      <ButtonRow>
+        <Button isCompact label={t('deviceName.keep')} onPress={() => dispatch(settingsChangeRequested({ isDeviceNameConfirmed: true }))} />
+        <Button isCompact label={t('deviceName.change')} onPress={() => setIsDialogOpen(true)} />
+      </ButtonRow>
+      {isDialogOpen && <DeviceNameDialog onClose={() => setIsDialogOpen(false)} />}
+    </Notice>
+  )
+}
