@@ -24,5 +24,5 @@ export function createAppStore ({ services, protocols = createProtocols(services
   // Actions carry passwords to their sagas, so Redux DevTools must not record them.
   const store = configureStore({ reducer: rootReducer, middleware: () => new Tuple(sagaMiddleware), devTools: false })
   const rootTask = sagaMiddleware.run(runRootSaga)
-  return { ...store, stopSagas: () => rootTask.cancel() }
+  return { ...store, runSaga, stopSagas: () => rootTask.cancel() }
 }

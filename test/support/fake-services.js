@@ -1,26 +1,5 @@
 // In-memory services. Each exposes what it holds or was asked to do, for assertions.
 
-export function createMemoryStorage () {
-  const values = new Map()
-  return {
-    values,
-    getAllKeys: async () => [...values.keys()],
-    getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, values.get(key) ?? null])),
-    setMany: async (entries) => Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
-    removeMany: async (keys) => keys.forEach((key) => values.delete(key))
-  }
-}
-
-export function createMemoryKeychain () {
-  const secrets = new Map()
-  return {
-    secrets,
-    getSecret: async (credentialRef) => secrets.get(credentialRef) ?? null,
-    setSecret: async (credentialRef, secret) => { secrets.set(credentialRef, secret) },
-    removeSecret: async (credentialRef) => { secrets.delete(credentialRef) }
-  }
-}
-
 /** Answers each `pickFiles` with the next queued selection, and as cancelled when there is none. */
 export function createFakePicker () {
   const selections = []

@@ -5,10 +5,11 @@ import { createNodeFileSystem } from '#dev/node/node-file-system.js'
 import { createNodeHttp } from '#dev/node/node-http.js'
 import { createNodeTcp } from '#dev/node/node-tcp.js'
 import { createAdjustableClock, createFakeAppState, createFakeBackButton, createFakeNetwork, createFakePermissions, createLaunchEventSource } from '#dev/stand-ins/device-state.js'
+import { createMemoryKeychain, createMemoryStorage } from '#dev/stand-ins/memory-storage.js'
 import { createMessageBus } from '#dev/stand-ins/message-bus.js'
 import { createSimulatedMdns } from '#dev/stand-ins/simulated-mdns.js'
 import { createSimulatedRadio } from '#dev/stand-ins/simulated-radio/index.js'
-import { createFakeKeepAwake, createFakeNotifications, createFakePicker, createFakeShare, createMemoryKeychain, createMemoryStorage } from './fake-services.js'
+import { createFakeKeepAwake, createFakeNotifications, createFakePicker, createFakeShare } from './fake-services.js'
 
 /**
  * The services of one device in Node: real sockets, files and crypto, and fakes for the rest.

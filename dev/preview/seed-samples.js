@@ -1,0 +1,33 @@
+import { call } from 'redux-saga/effects'
+
+import { waitForState } from '#core/effects.js'
+import { createDirectories, ItemSource, storeFiles, createTemporaryPath } from '#core/library/index.js'
+import { saveSettings } from '#core/settings/index.js'
+import { selectStartupStatus, StartupStatus } from '#core/startup/index.js'
+import { getServedFileUrl } from './relay-services.js'
+
+function * storeSampleFiles ({ services, sampleFiles }) {
+  const getDirectoryPath = ({ relativePath }) => relativePath.split('/').slice(0, -1)
+  const fields = { source: ItemSource.IMPORT }
+  const getDirectoryId = yield call(createDirectories, { parentId: null, directoryPaths: sampleFiles.map(getDirectoryPath), fields })
+
+  const files = yield Promise.all(sampleFiles.map(async (sampleFile) => {
+    const temporaryPath = createTemporaryPath(services)
+    await services.externalFiles.copyFile(getServedFileUrl(sampleFile.path), temporaryPath)
+    return {
+      ...fields,
+      temporaryPath,
+      parentId: getDirectoryId(getDirectoryPath(sampleFile)),
+      name: sampleFile.relativePath.split('/').at(-1),
+      sizeBytes: await services.fileSystem.getFileSize(temporaryPath)
+    }
+  }))
+  yield call(storeFiles, files)
+}
+
+/** Gives a fresh device the sample documents and servers, through the app's own sagas. */
+export function * seedSamples ({ services, samples }) {
+  yield waitForState((state) => selectStartupStatus(state) === StartupStatus.READY)
+  yield call(storeSampleFiles, { services, sampleFiles: samples.files })
+  yield call(saveSettings, { isDeviceNameConfirmed: true })
+}

@@ -1,0 +1,38 @@
+import { existsSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs'
+import { resolve, sep } from 'node:path'
+
+import { createNodeFileSystem } from '#dev/node/node-file-system.js'
+import { createMemoryKeychain, createMemoryStorage } from '#dev/stand-ins/memory-storage.js'
+
+/** Runs one call of an in-memory service against a Map that is kept in the JSON file `path`. */
+function persistService ({ path, createService }) {
+  const entries = new Map(existsSync(path) ? JSON.parse(readFileSync(path, 'utf8')) : [])
+  const service = createService(entries)
+  return async (method, parameters) => {
+    const result = await service[method](...parameters)
+    writeFileSync(`${path}.new`, JSON.stringify([...entries]))
+    renameSync(`${path}.new`, path)
+    return result
+  }
+}
+
+/** One preview device's storage, keychain and files, all below `deviceDirectory`. */
+export function createStorageFunctions (deviceDirectory) {
+  mkdirSync(deviceDirectory, { recursive: true })
+  const { contentDirectory, temporaryDirectory, exportDirectory, ...fileOperations } = createNodeFileSystem(deviceDirectory)
+
+  function assertInsideDevice (path) {
+    if (!resolve(path).startsWith(resolve(deviceDirectory) + sep)) throw new Error(`path ${path} is outside ${deviceDirectory}`)
+  }
+
+  return {
+    callStorage: persistService({ path: `${deviceDirectory}/storage.json`, createService: createMemoryStorage }),
+    callKeychain: persistService({ path: `${deviceDirectory}/keychain.json`, createService: createMemoryKeychain }),
+    getDirectories: () => ({ contentDirectory, temporaryDirectory, exportDirectory }),
+    callFileSystem (method, parameters) {
+      parameters.map((parameter) => parameter.path ?? parameter).filter((path) => typeof path === 'string').forEach(assertInsideDevice)
+      return fileOperations[method](...parameters)
+    },
+    eraseDevice: () => rmSync(deviceDirectory, { recursive: true, force: true })
+  }
+}
