@@ -1,8 +1,6 @@
 // Fills and inspects the Library of a started test device through the production sagas.
 import { readFileSync, writeFileSync } from 'node:fs'
-import { isPlainObject, memoize } from 'es-toolkit'
-import { runSaga, stdChannel } from 'redux-saga'
-import { call } from 'redux-saga/effects'
+import { isPlainObject } from 'es-toolkit'
 
 import {
   createDirectories,
@@ -17,23 +15,9 @@ import {
 } from '#core/library/index.js'
 import { createExternalFiles } from './test-device.js'
 
-const getSagaRunner = memoize(({ store, services }) => {
-  const options = { channel: stdChannel(), dispatch: store.dispatch, getState: store.getState, context: { services, runSaga: runInStore } }
-  function runInStore (saga, ...parameters) {
-    return new Promise((resolve, reject) => runSaga(options, function * () {
-      try {
-        resolve(yield call(saga, ...parameters))
-      } catch (error) {
-        reject(error)
-      }
-    }))
-  }
-  return runInStore
-}, { cache: new WeakMap(), getCacheKey: (device) => device.store })
-
 /** Runs `saga` against the store of `device`, and resolves to its result. */
 export function callSaga (device, saga, ...parameters) {
-  return getSagaRunner(device)(saga, ...parameters)
+  return device.store.runSaga(saga, ...parameters)
 }
 
 /** Imports `{ name: content }` and resolves to the Items, in that order. */

@@ -22,6 +22,7 @@ export default {
   openDirectory: 'Open {{name}}',
   name: 'Name',
   directoryName: 'Folder name',
+  newDirectoryLocation: 'In “{{name}}”',
 
   receivedFrom: 'From {{name}}',
   exportBanned: 'This file has a viewing limit, so it can’t be passed on.',
@@ -48,7 +49,7 @@ export default {
     promptTitle: 'Find a file',
     promptMessage: 'Type part of a name. Handout looks in every folder.',
     emptyTitle: 'No matches',
-    emptyMessage: 'No file or folder has “{{query}}” in its name.',
+    emptyMessage: 'No file or folder has “{{query}}” in its name. Try fewer letters.',
     resultCount_one: '{{count}} match',
     resultCount_other: '{{count}} matches',
     location: 'In {{path}}'
@@ -57,12 +58,12 @@ export default {
     moveTitle_one: 'Move {{count}} item to',
     moveTitle_other: 'Move {{count}} items to',
     current: 'Current folder',
-    blocked: 'Being moved',
-    createsIn: 'It will be created in “{{name}}”.'
+    moved: 'Being moved'
   },
   itemPicker: {
-    hint: 'Tick files or folders',
-    expiring: 'Has a viewing limit'
+    hint: 'Nothing selected yet',
+    expiring: 'Can’t be passed on',
+    excluded: '{{count}} with a viewing limit left out'
   },
   deleteDialog: {
     title_one: 'Delete {{count}} item?',
@@ -75,7 +76,8 @@ export default {
     inUseTitle: 'Can’t delete yet'
   },
 
-  importing: 'Importing {{number}} of {{count}}',
+  importing_one: 'Importing {{count}} file',
+  importing_other: 'Importing {{number}} of {{count}}',
   imported_one: 'Imported “{{name}}”.',
   imported_other: 'Imported {{count}} files.',
   importCancelled: 'Import cancelled. Nothing was added.',

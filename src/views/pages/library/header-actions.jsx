@@ -1,0 +1,53 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical'
+import DirectoryPlus from 'lucide-react-native/icons/folder-plus'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import Search from 'lucide-react-native/icons/search'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
+import { useNavigate } from 'react-router-native'
+
+import { sizes } from '#styles/metrics.js'
+import { IconButton } from '#views/components/button.jsx'
+import { NewDirectoryDialog } from '#views/components/library/new-directory-dialog.jsx'
+import { MenuSheet } from '#views/components/overlay/menu-sheet.jsx'
+import { useLayout } from '#views/hooks/use-layout.js'
+import { usePage } from '#views/hooks/use-page.js'
+import { Path } from '#views/paths.js'
+import { LIST_PANE_WIDTH } from './split-view.jsx'
+
+// The header's three icons and padding, and the text of its title and Import button at normal size.
+const FIXED_WIDTH = 180
+const TEXT_WIDTH = 150
+
+function useHasRoomForIcons () {
+  const { width, fontScale } = useWindowDimensions()
+  const headerWidth = useLayout().isTablet ? LIST_PANE_WIDTH : width
+  const backButtonWidth = usePage().goBack ? sizes.touchTarget : 0
+  return headerWidth >= backButtonWidth + FIXED_WIDTH + TEXT_WIDTH * fontScale
+}
+
+/** Search, New folder and Edit: as icons, or in a menu where the icons would cut the title off. */
+export function HeaderActions ({ directoryId, onEdit }) {
+  const { t } = useTranslation('library')
+  const navigate = useNavigate()
+  const hasRoomForIcons = useHasRoomForIcons()
+  const [isMenuOpen, setIsMenuOpen] = useState(false)
+  const [isNamingDirectory, setIsNamingDirectory] = useState(false)
+
+  const actions = [
+    { label: t('search'), icon: Search, onPress: () => navigate(Path.SEARCH) },
+    { label: t('newDirectory'), icon: DirectoryPlus, onPress: () => setIsNamingDirectory(true) },
+    onEdit && { label: t('edit'), icon: ListChecks, onPress: onEdit }
+  ].filter(Boolean)
+
+  return (
+    <>
+      {hasRoomForIcons
+        ? actions.map((action) => <IconButton key={action.label} {...action} />)
+        : <IconButton label={t('more')} icon={Ellipsis} onPress={() => setIsMenuOpen(true)} />}
+      {isMenuOpen && <MenuSheet title={t('tabs.library')} actions={actions} onClose={() => setIsMenuOpen(false)} />}
+      {isNamingDirectory && <NewDirectoryDialog parentId={directoryId} onClose={() => setIsNamingDirectory(false)} />}
+    </>
+  )
+}
