@@ -1,2 +1,3 @@
 export { emailRequested, openInRequested, shareRequested } from './actions.js'
-export const exchangeSagas = []
+export { ExchangeErrorCode } from './export-copies.js'
+export { exchangeSagas } from './sagas.js'
