@@ -5,7 +5,7 @@ const TIMEOUT_MS = 30 * 60_000
 /** Runs each test of the file on fake timers. Their cleanup is registered first, so it runs last. */
 export function installFakeTime () {
   beforeEach(() => {
-    jest.installFakeTimers()
+    jest.useFakeTimers()
     registerCleanup(async () => {
       await jest.advanceTimersByTimeAsync(0)
       jest.useRealTimers()
