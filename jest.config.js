@@ -12,7 +12,8 @@ const esModulePackages = Object.keys(readJson('package-lock.json').packages)
   .filter((manifest) => manifest.type === 'module')
   .map((manifest) => escapeRegExp(manifest.name))
 
-const reactNativePackages = ['[^/]*react-native[^/]*', '@[^/]+/react-native[^/]*', '@shopify/flash-list']
+// These resolve to untranspiled source or ES modules under the "react-native" condition.
+const reactNativePackages = ['[^/]*react-native[^/]*', '@[^/]+/react-native[^/]*', '@shopify/flash-list', 'immer', 'react-redux', 'react-router-native']
 
 const commonOptions = {
   transform: { '\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest' },
