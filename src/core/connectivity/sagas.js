@@ -1,12 +1,20 @@
 import { all, call, fork, put, select, take, takeEvery, takeLatest } from 'redux-saga/effects'
 
 import { consumeSubscription, getServices, waitForState } from '#core/effects.js'
-import { appForegrounded, callWithSystemDialog } from '#core/lifecycle/index.js'
+import { appBackgrounded, appForegrounded, callWithSystemDialog, selectIsSystemDialogOpen } from '#core/lifecycle/index.js'
 import { reportErrors } from '#core/toasts/index.js'
 import { TransportKind } from '#protocols/transport.js'
 import { Permission, PermissionStatus } from '#shared/services.js'
 import { PERMISSION_BY_TRANSPORT, selectPermissionStatus } from './selectors.js'
-import { bluetoothStateChanged, networkChanged, permissionRequested, permissionStatusChanged, systemSettingsRequested, transportRequested } from './slice.js'
+import {
+  bluetoothStateChanged,
+  networkChanged,
+  permissionRequested,
+  permissionStatusChanged,
+  suspensionChanged,
+  systemSettingsRequested,
+  transportRequested
+} from './slice.js'
 
 function * refreshPermission (permission) {
   const { permissions } = yield getServices()
@@ -54,7 +62,18 @@ function * watchBluetoothState () {
   yield consumeSubscription(bluetoothCentral.subscribeToState, function * (state) { yield put(bluetoothStateChanged(state)) })
 }
 
+/** Android reports the app's own picker or permission dialog as background, but keeps its connections open. */
+function * suspendTransports () {
+  if (!(yield select(selectIsSystemDialogOpen))) yield put(suspensionChanged(true))
+}
+
+function * resumeTransports () {
+  yield put(suspensionChanged(false))
+}
+
 export const connectivitySagas = [
+  takeEvery(appBackgrounded.type, suspendTransports),
+  takeEvery(appForegrounded.type, resumeTransports),
   fork(watchNetwork),
   fork(watchBluetoothState),
   fork(reportErrors(refreshAllPermissions, 'common:permissionCheckFailed')),

@@ -7,6 +7,8 @@ export const TransportStatus = Object.freeze({
   PERMISSION_REQUIRED: 'permissionRequired',
   PERMISSION_DENIED: 'permissionDenied',
   RADIO_OFF: 'radioOff',
+  /** Bluetooth is on, but needs the Wi-Fi radio too. */
+  WIFI_RADIO_OFF: 'wifiRadioOff',
   NO_NETWORK: 'noNetwork',
   UNSUPPORTED: 'unsupported'
 })
@@ -14,6 +16,9 @@ export const TransportStatus = Object.freeze({
 export const selectIsOnline = (state) => state.connectivity.network.isOnline
 export const selectIsWifiConnected = (state) => state.connectivity.network.isWifiConnected
 export const selectIpAddress = (state) => state.connectivity.network.ipAddress
+
+/** True while the app is in the background for a cause other than its own system dialog. */
+export const selectIsSuspended = (state) => state.connectivity.isSuspended
 
 /** Returns a PermissionStatus, or null before the first check. */
 export const selectPermissionStatus = (state, permission) => state.connectivity.permissionStatuses[permission] ?? null
@@ -45,11 +50,15 @@ export function selectTransportStatus (state, transport) {
   const status = TRANSPORT_STATUS_BY_PERMISSION_STATUS[permissionStatus] ?? TransportStatus.CHECKING
   if (status !== TransportStatus.READY) return status
 
-  // Bluetooth needs the Wi-Fi radio too. iOS does not report that radio, and an unknown state does not block.
+  // iOS does not report the Wi-Fi radio, and an unknown state does not block.
   const isWifiOff = network.isWifiEnabled === false
   if (transport === TransportKind.BLUETOOTH) {
-    return isWifiOff && bluetoothState === BluetoothState.ON ? TransportStatus.RADIO_OFF : TRANSPORT_STATUS_BY_BLUETOOTH_STATE[bluetoothState]
+    return isWifiOff && bluetoothState === BluetoothState.ON ? TransportStatus.WIFI_RADIO_OFF : TRANSPORT_STATUS_BY_BLUETOOTH_STATE[bluetoothState]
   }
   if (network.isWifiConnected) return TransportStatus.READY
   return isWifiOff ? TransportStatus.RADIO_OFF : TransportStatus.NO_NETWORK
+}
+
+export function selectIsTransportUsable (state, transport) {
+  return !selectIsSuspended(state) && selectTransportStatus(state, transport) === TransportStatus.READY
 }

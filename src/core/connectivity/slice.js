@@ -15,7 +15,8 @@ const slice = createSlice({
     // Optimistic until the first report, so that no offline state flashes at start.
     network: { isOnline: true, isWifiConnected: true, isWifiEnabled: null, ipAddress: null },
     bluetoothState: BluetoothState.UNKNOWN,
-    permissionStatuses: {}
+    permissionStatuses: {},
+    isSuspended: false
   },
   reducers: {
     networkChanged (state, { payload: network }) {
@@ -26,9 +27,12 @@ const slice = createSlice({
     },
     permissionStatusChanged (state, { payload: { permission, status } }) {
       state.permissionStatuses[permission] = status
+    },
+    suspensionChanged (state, { payload: isSuspended }) {
+      state.isSuspended = isSuspended
     }
   }
 })
 
 export const connectivityReducer = slice.reducer
-export const { networkChanged, bluetoothStateChanged, permissionStatusChanged } = slice.actions
+export const { networkChanged, bluetoothStateChanged, permissionStatusChanged, suspensionChanged } = slice.actions

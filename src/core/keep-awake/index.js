@@ -1,0 +1,2 @@
+export { keepAwakeSagas } from './sagas.js'
+export { selectIsAnyTransferActive } from './selectors.js'

@@ -1,0 +1,24 @@
+export { createJoinLink, formatAddress, parseAddress } from './join-address.js'
+export { receiveSessionSagas } from './sagas.js'
+export {
+  selectAddressPrompt,
+  selectDiscoveryErrorCode,
+  selectIsReceiveActive,
+  selectNearbySessions,
+  selectReceivedItems,
+  selectReceiveProgress,
+  selectReceiveSession,
+  selectStoredFileCount
+} from './selectors.js'
+export {
+  addressPromptClosed,
+  addressPromptOpened,
+  discoveryRequested,
+  joinRequested,
+  offerAccepted,
+  offerDeclined,
+  passwordSubmitted,
+  receiveSessionClosed,
+  receiveSessionReducer
+} from './slice.js'
+export { ReceiverState, TransferReason } from '#protocols/transfer/index.js'

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next'
+import { shallowEqual, useDispatch, useSelector } from 'react-redux'
+
+import { peerRetryRequested, PeerStatus, selectPeerCount, selectPeerIds, transferStarted } from '#core/send-session/index.js'
+import { Button, ButtonRow } from '#views/components/button.jsx'
+
+export function SessionFooter ({ hasStarted, hasUnfinishedPeers, onEnd }) {
+  const { t } = useTranslation('send')
+  const dispatch = useDispatch()
+  const hasReadyPeer = useSelector((state) => selectPeerCount(state, [PeerStatus.READY]) > 0)
+  const failedPeerIds = useSelector((state) => selectPeerIds(state, [PeerStatus.FAILED]), shallowEqual)
+  const retryFailedPeers = () => failedPeerIds.forEach((peerId) => dispatch(peerRetryRequested(peerId)))
+
+  if (!hasStarted) return <Button variant='filled' label={t('session.start')} disabled={!hasReadyPeer} onPress={() => dispatch(transferStarted())} />
+  if (!hasUnfinishedPeers) return <Button variant='filled' label={t('done')} onPress={onEnd} />
+  return (
+    <ButtonRow>
+      <Button label={t('session.stop')} onPress={onEnd} />
+      {failedPeerIds.length > 0 && <Button variant='filled' label={t('session.retry', { count: failedPeerIds.length })} onPress={retryFailedPeers} />}
+    </ButtonRow>
+  )
+}
