@@ -13,16 +13,12 @@ import {
   selectItem,
   storeFiles
 } from '#core/library/index.js'
+import { selectToast, toastDismissed } from '#core/toasts/index.js'
 import { createExternalFiles } from './test-device.js'
-
-/** Runs `saga` against the store of `device`, and resolves to its result. */
-export function callSaga (device, saga, ...parameters) {
-  return device.store.runSaga(saga, ...parameters)
-}
 
 /** Imports `{ name: content }` and resolves to the Items, in that order. */
 export function importFiles (device, contentByName, { parentId = null } = {}) {
-  return callSaga(device, importExternalFiles, { files: createExternalFiles(contentByName), parentId })
+  return device.store.runSaga(importExternalFiles, { files: createExternalFiles(contentByName), parentId })
 }
 
 function listEntries (tree, directoryPath = []) {
@@ -48,14 +44,23 @@ export async function storeItems (device, tree, { parentId = null, ...fields } =
   const directoryPaths = entries.filter((entry) => !('content' in entry)).map(({ path }) => path)
   const fileEntries = entries.filter((entry) => 'content' in entry)
 
-  const getDirectoryId = await callSaga(device, createDirectories, { parentId, directoryPaths, fields })
-  const files = await callSaga(device, storeFiles, fileEntries.map(({ path, content }) => (
+  const getDirectoryId = await device.store.runSaga(createDirectories, { parentId, directoryPaths, fields })
+  const files = await device.store.runSaga(storeFiles, fileEntries.map(({ path, content }) => (
     createTemporaryFile(device, { content, name: path.at(-1), parentId: getDirectoryId(path.slice(0, -1)), ...fields })
   )))
   return Object.fromEntries([
     ...directoryPaths.map((path) => [path.join('/'), device.select(selectItem, getDirectoryId(path))]),
     ...fileEntries.map(({ path }, index) => [path.join('/'), files[index]])
   ])
+}
+
+/** Dispatches a request to create, rename, move or delete. Resolves to its toast, or to null, once it has ended. */
+export async function dispatchChange (device, action) {
+  device.dispatch(toastDismissed())
+  device.dispatch(action)
+  // Changes run in order, so an empty one ends after the requested one.
+  await device.store.runSaga(storeFiles, [])
+  return device.select(selectToast)
 }
 
 export function readItemContent (device, item) {

@@ -1,3 +1,4 @@
+import { expiryCheckRequested } from '#core/expiry/index.js'
 import { deleteRequested, importRequested, moveRequested, selectItemsById } from '#core/library/index.js'
 import { selectToast } from '#core/toasts/index.js'
 import { killAtEveryWrite } from '#test/support/kill-harness.js'
@@ -48,5 +49,22 @@ test('a kill during a deletion leaves the directory whole or removes all of it',
     startOperation: ({ device, items }) => device.dispatch(deleteRequested({ itemIds: [items.Minutes.id] })),
     isComplete: hasToast,
     verify: ({ device }) => expect([INITIAL_TREE, { Old: {}, 'a.txt': 'first' }]).toContainEqual(readLibraryTree(device))
+  })
+})
+
+test('a kill during expiry leaves no expired file after the restart', async () => {
+  const viewLimitMs = 60_000
+
+  await killAtEveryWrite({
+    async setUp (device) {
+      await storeItems(device, INITIAL_TREE)
+      await storeItems(device, { 'b.txt': 'second', 'c.txt': 'third' }, { expiresAt: new Date(Date.now() + viewLimitMs).toISOString() })
+    },
+    startOperation ({ device }) {
+      device.services.clock.advanceTime(viewLimitMs)
+      device.dispatch(expiryCheckRequested())
+    },
+    isComplete: ({ device }) => device.services.notifications.shownNotifications.length > 0,
+    verify: ({ device }) => expect(readLibraryTree(device)).toEqual(INITIAL_TREE)
   })
 })

@@ -56,7 +56,12 @@ function * readRows () {
   const { storage } = yield getServices()
   const keys = (yield call(storage.getAllKeys)).filter((key) => key.startsWith(ITEM_KEY_PREFIX))
   const jsonByKey = yield call(storage.getMany, keys)
-  return keys.map((key) => parseRecord({ key, json: jsonByKey[key], schema: itemSchema }))
+  return keys.map((key) => {
+    const item = parseRecord({ key, json: jsonByKey[key], schema: itemSchema })
+    // A deletion that storage carried out only in part leaves a directory on screen, and files may have been put into it.
+    const hasParent = item.parentId === null || (ITEM_KEY_PREFIX + item.parentId) in jsonByKey
+    return hasParent ? item : { ...item, parentId: null }
+  })
 }
 
 export function * loadLibrary () {
