@@ -5,11 +5,11 @@ function readJson (path) {
   return JSON.parse(readFileSync(new URL(path, import.meta.url), 'utf8'))
 }
 
-// Jest loads CommonJS, so every installed package that ships ES modules goes through Babel.
+// Jest loads CommonJS, so every installed package that ships only ES modules goes through Babel.
 const esModulePackages = Object.keys(readJson('package-lock.json').packages)
   .filter((directory) => directory && existsSync(new URL(directory, import.meta.url)))
   .map((directory) => readJson(`${directory}/package.json`))
-  .filter((manifest) => manifest.type === 'module')
+  .filter((manifest) => manifest.type === 'module' && !JSON.stringify(manifest.exports ?? {}).includes('"require"'))
   .map((manifest) => escapeRegExp(manifest.name))
 
 // These resolve to untranspiled source or ES modules under the "react-native" condition.

@@ -67,7 +67,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     borderColor: colors.controlBorder,
     backgroundColor: colors.overlayBackground
   },
-  focused: { borderColor: colors.accent },
+  focused: { borderColor: colors.selection, boxShadow: `0 0 0 2px ${colors.selectionBackground}` },
   invalid: { borderColor: colors.error },
   readOnly: { opacity: opacities.disabled },
   // No lineHeight: it pushes the text of a single-line input off center on iOS.
