@@ -46,7 +46,7 @@ export const SystemSettingsPage = Object.freeze({ APP: 'app', WIFI: 'wifi', BLUE
  * @property {Permissions} permissions
  * @property {{ subscribe: Subscribe<NetworkState> }} network Reports the current state first.
  * @property {{ getState: () => string, subscribe: Subscribe<string> }} appState Values of AppState.
- * @property {{ subscribe: Subscribe<string> }} links `handout:` URLs, including the one that launched the app.
+ * @property {{ subscribe: Subscribe<string> }} links `handout://join` URLs, including the one that launched the app.
  * @property {{ subscribe: (handler: () => boolean) => () => void }} backButton Android Back. The newest handler is asked first, and returns true to consume it.
  * @property {{ getWallTimeMs: () => number, getMonotonicTimeMs: () => number }} clock
  * @property {{ getDeviceName: () => Promise<string> }} deviceInfo
@@ -73,7 +73,7 @@ export const SystemSettingsPage = Object.freeze({ APP: 'app', WIFI: 'wifi', BLUE
  * @property {() => Promise<string[]>} getAllKeys
  * @property {(keys: string[]) => Promise<Record<string, string | null>>} getMany
  * @property {(entries: Record<string, string>) => Promise<void>} setMany
- * @property {(keys: string[]) => Promise<void>} removeMany
+ * @property {(keys: string[]) => Promise<void>} removeMany A long list is removed in several writes, in its order.
  */
 
 /**
