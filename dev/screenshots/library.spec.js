@@ -1,0 +1,131 @@
+import { deleteRequested, itemsSaved, usageStarted } from '#core/library/slice.js'
+import { toastDismissed } from '#core/toasts/index.js'
+import { expect, test } from '#test/e2e/support/fixtures.js'
+import { captureScreen, setFormFactor } from './capture.js'
+
+const CROWDED = { formFactors: ['phone', 'small', 'large-text'] }
+const VIEW_LIMIT_MS = 10 * 60_000
+
+function findItem (device, itemName) {
+  return device.evaluate(({ store }, name) => Object.values(store.getState().library.tree.itemsById).find((item) => item.name === name), itemName)
+}
+
+/** Opens the sample documents, of which "Salary review.pdf" was received with a viewing limit. */
+async function openSampleLibrary (openDevice) {
+  const device = await openDevice({ hasSamples: true })
+  await expect(device.findText('Salary review.pdf')).toBeVisible()
+  const expiresAt = new Date(Date.now() + VIEW_LIMIT_MS).toISOString()
+  await device.dispatch(itemsSaved([{ ...await findItem(device, 'Salary review.pdf'), expiresAt, senderName: 'Front desk' }]))
+  return device
+}
+
+test('empty Library and import', async ({ openDevice }) => {
+  const device = await openDevice()
+  await captureScreen(device, 'library-empty', { isMainScreen: true })
+
+  await device.press('New folder')
+  await device.typeText('Folder name', '2026/2027')
+  await device.press('Create')
+  await captureScreen(device, 'library-new-directory-invalid', CROWDED)
+  await device.typeText('Folder name', 'Minutes')
+  await device.press('Create')
+  await device.press(/^Minutes/)
+  await captureScreen(device, 'library-empty-directory')
+
+  await device.importFiles({ 'January.pdf': 'minutes' })
+  await expect(device.findText('Imported')).toBeVisible()
+  await captureScreen(device, 'library-imported')
+
+  await device.evaluate(({ services: { externalFiles, fileSystem } }) => {
+    externalFiles.copyFile = (uri, path) => fileSystem.copyFile(`${path}.missing`, path)
+  })
+  await device.importFiles({ 'February.pdf': 'minutes' })
+  await expect(device.findText('Couldn’t import')).toBeVisible()
+  await captureScreen(device, 'library-import-failed')
+  await device.dispatch(toastDismissed())
+
+  await device.evaluate(({ services: { externalFiles, fileSystem } }) => {
+    externalFiles.copyFile = async (uri, path) => {
+      externalFiles.copyFile = () => new Promise(() => {})
+      await fileSystem.writeFile(path, Uint8Array.of(1))
+    }
+  })
+  await device.importFiles({ 'February.pdf': 'minutes', 'March.pdf': 'minutes', 'April.pdf': 'minutes' })
+  await expect(device.findText('Importing 2 of 3')).toBeVisible()
+  await captureScreen(device, 'library-importing')
+  await device.press('Cancel')
+
+  await device.dispatch(deleteRequested({ itemIds: [(await findItem(device, 'Minutes')).id] }))
+  await expect(device.findText('Folder deleted')).toBeVisible()
+  await captureScreen(device, 'library-missing-directory')
+})
+
+test('list and row menu', async ({ openDevice }) => {
+  const device = await openSampleLibrary(openDevice)
+  await captureScreen(device, 'library', { isMainScreen: true })
+
+  await device.press(/^Sort by/)
+  await captureScreen(device, 'library-sort')
+  await device.press('Close')
+
+  await device.press('More actions for Salary review.pdf')
+  await captureScreen(device, 'library-menu-expiring')
+  await device.press('Close')
+
+  await device.press('More actions for Board agenda.pdf')
+  await captureScreen(device, 'library-menu', CROWDED)
+  await device.press('Rename')
+  await captureScreen(device, 'library-rename')
+  await device.press('Cancel')
+
+  await setFormFactor(device, 'tablet')
+  await device.press(/^Salary review/)
+  await expect(device.findText('1 / 6')).toBeVisible()
+  await captureScreen(device, 'library-viewer', { formFactors: ['tablet', 'landscape'] })
+})
+
+test('Edit mode', async ({ openDevice }) => {
+  const device = await openSampleLibrary(openDevice)
+  await device.press('Edit')
+  await captureScreen(device, 'library-edit-none')
+  for (const name of [/^Minutes/, /^Board agenda/, /^Salary review/]) await device.press(name, 'checkbox')
+  await captureScreen(device, 'library-edit', { isMainScreen: true })
+
+  await device.press('Delete')
+  await captureScreen(device, 'library-delete', CROWDED)
+  await device.dispatch(usageStarted({ usageId: 'session', itemIds: [(await findItem(device, 'Board agenda.pdf')).id] }))
+  await captureScreen(device, 'library-delete-in-use')
+  await device.press('Close')
+
+  await device.press('Move')
+  await captureScreen(device, 'library-move-blocked')
+  await device.press('Cancel')
+  await device.press(/^Minutes/, 'checkbox')
+  await device.press('Move')
+  await captureScreen(device, 'library-move', { isMainScreen: true })
+  await device.press('2027')
+  await expect(device.findText('Moved 2 items')).toBeVisible()
+  await captureScreen(device, 'library-moved')
+})
+
+test('search and long names', async ({ openDevice }) => {
+  const device = await openSampleLibrary(openDevice)
+  await device.press(/^Minutes/)
+  await device.press(/^2027/)
+  await device.importFiles({
+    'Extraordinary general meeting of the shareholders, with all appendices (final).pdf': 'minutes',
+    '第十二回定時株主総会議事録および監査報告書の添付資料一式（最終版）.docx': 'minutes',
+    '見積書 📎.xlsx': 'estimate',
+    README: 'notes'
+  })
+  await expect(device.findText('Imported')).toBeVisible()
+  await device.dispatch(toastDismissed())
+  await captureScreen(device, 'library-long-names', { isMainScreen: true })
+
+  await device.press('Search')
+  await captureScreen(device, 'library-search-prompt')
+  await device.typeText('Search all files', 'ary')
+  await captureScreen(device, 'library-search', { isMainScreen: true })
+  await device.typeText('Search all files', 'holiday')
+  await captureScreen(device, 'library-search-empty')
+})
