@@ -87,7 +87,9 @@ export async function parseMultistatus (bytes, { signal } = {}) {
   for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES) {
     if (offset > 0) await delay(0)
     signal?.throwIfAborted()
-    parser.write(decoder.decode(bytes.subarray(offset, offset + SLICE_BYTES), { stream: true }))
+    const text = decoder.decode(bytes.subarray(offset, offset + SLICE_BYTES), { stream: true })
+    // A PHP server can emit a blank line before the XML declaration.
+    parser.write(offset === 0 ? text.trimStart() : text)
   }
   parser.close()
   return resources
