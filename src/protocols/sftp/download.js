@@ -1,6 +1,7 @@
+import { joinChunks } from '#protocols/ssh/wire.js'
 import { OpenFlag } from './packets.js'
 import { joinPath } from './paths.js'
-import { BLOCK_BYTES, createPipeline } from './pipeline.js'
+import { BLOCK_BYTES, createPipeline, LOCAL_BUFFER_BYTES } from './pipeline.js'
 import { readAndClose } from './read-handle.js'
 import { openFile, readRange } from './requests.js'
 
@@ -24,14 +25,20 @@ function createBlockReader (context, { handle, expectedBytes }) {
 }
 
 async function storeBlocks ({ fileSystem, signal }, { readBlock, localPath, onProgress }) {
+  const bufferedBlocks = []
+  let receivedBytes = 0
   let storedBytes = 0
   while (true) {
     const { bytes, isLast } = await readBlock()
     signal?.throwIfAborted()
-    if (storedBytes === 0) await fileSystem.writeFile(localPath, bytes)
-    else await fileSystem.appendFile(localPath, bytes)
-    storedBytes += bytes.length
-    onProgress?.(storedBytes)
+    bufferedBlocks.push(bytes)
+    receivedBytes += bytes.length
+    if (isLast || receivedBytes - storedBytes >= LOCAL_BUFFER_BYTES) {
+      const content = joinChunks(bufferedBlocks.splice(0))
+      await (storedBytes === 0 ? fileSystem.writeFile(localPath, content) : fileSystem.appendFile(localPath, content))
+      storedBytes = receivedBytes
+    }
+    onProgress?.(receivedBytes)
     if (isLast) return { sizeBytes: storedBytes }
   }
 }

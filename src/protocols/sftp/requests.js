@@ -1,9 +1,8 @@
 // The requests of §6 and of OpenSSH PROTOCOL "SFTP protocol changes".
-import { concatBytes } from '@noble/hashes/utils.js'
 import { range } from 'es-toolkit'
 
 import { createProtocolError } from '#protocols/ssh/errors.js'
-import { encodeString, encodeText, encodeUint32, encodeUint64 } from '#protocols/ssh/wire.js'
+import { encodeString, encodeText, encodeUint32, encodeUint64, joinChunks } from '#protocols/ssh/wire.js'
 import { createStatusError, PacketType, readAttributes, readNames, StatusCode } from './packets.js'
 
 const NO_ATTRIBUTES = encodeUint32(0)
@@ -95,10 +94,6 @@ export async function readDirectoryPage (context, handle) {
   const options = { responseType: PacketType.NAME, isEofAllowed: true }
   const reader = await sendRequest(context, PacketType.READDIR, [encodeString(handle)], options)
   return reader ? readNames(reader) : []
-}
-
-function joinChunks (chunks) {
-  return chunks.length === 1 ? chunks[0] : concatBytes(...chunks)
 }
 
 /** A server may answer READ with fewer bytes, so the rest is requested until it reports EOF. */

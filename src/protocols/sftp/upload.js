@@ -1,5 +1,5 @@
 // Nothing on the server is overwritten, and a file gets its name only when it is complete.
-import { noop } from 'es-toolkit'
+import { noop, range } from 'es-toolkit'
 import pTimeout from 'p-timeout'
 
 import { RemoteErrorCode } from '#protocols/remote-fs.js'
@@ -7,7 +7,7 @@ import { createTemporaryName } from '#protocols/temporary-name.js'
 import { AppError } from '#shared/errors.js'
 import { isStatusError, OpenFlag } from './packets.js'
 import { joinPath } from './paths.js'
-import { BLOCK_BYTES, createPipeline } from './pipeline.js'
+import { BLOCK_BYTES, createPipeline, LOCAL_BUFFER_BYTES } from './pipeline.js'
 import { closeHandle, fetchAttributes, fetchAvailableBytes, makeDirectory, openFile, removeFile, renameFile, writeRange } from './requests.js'
 
 const CLEANUP_TIMEOUT_MS = 2000
@@ -50,11 +50,15 @@ async function writeBlocks (context, { handle, localPath, sizeBytes, onProgress 
     onProgress?.(acknowledgedBytes)
   }
 
-  for (let offset = 0; offset < sizeBytes; offset += BLOCK_BYTES) {
-    const bytes = await context.fileSystem.readRange({ path: localPath, offset, length: Math.min(BLOCK_BYTES, sizeBytes - offset) })
-    const endOffset = offset + bytes.length
-    pipeline.addRequest(writeRange(context, { handle, offset, bytes }).then(() => endOffset))
+  async function writeBlock (offset, bytes) {
+    pipeline.addRequest(writeRange(context, { handle, offset, bytes }).then(() => offset + bytes.length))
     if (pipeline.isFull()) await awaitAcknowledgement()
+  }
+
+  for (let offset = 0; offset < sizeBytes; offset += LOCAL_BUFFER_BYTES) {
+    const length = Math.min(LOCAL_BUFFER_BYTES, sizeBytes - offset)
+    const content = await context.fileSystem.readRange({ path: localPath, offset, length })
+    for (const start of range(0, length, BLOCK_BYTES)) await writeBlock(offset + start, content.subarray(start, start + BLOCK_BYTES))
   }
   while (!pipeline.isEmpty()) await awaitAcknowledgement()
 }

@@ -18,6 +18,10 @@ export function countBytes (chunks) {
   return sumBy(chunks, (chunk) => chunk.length)
 }
 
+export function joinChunks (chunks) {
+  return chunks.length === 1 ? chunks[0] : concatBytes(...chunks)
+}
+
 export function encodeByte (value) {
   return Uint8Array.of(value)
 }
