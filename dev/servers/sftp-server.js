@@ -7,11 +7,8 @@ import ssh2 from 'ssh2'
 import { LOOPBACK_ADDRESS } from '#dev/node/loopback.js'
 import { serveSftpSession } from './sftp-handlers.js'
 
-const DEFAULT_OPTIONS = {
-  homeDirectory: '/',
-  authenticationMethods: ['password'],
-  prompts: [{ prompt: 'Password: ', echo: false }]
-}
+const DEFAULT_OPTIONS = { homeDirectory: '/', authenticationMethods: ['password'] }
+const PROMPTS = [{ prompt: 'Password: ', echo: false }]
 
 /** Returns a private Ed25519 key as text in OpenSSH's format. */
 export function generateHostKey () {
@@ -25,21 +22,21 @@ export function getPublicHostKey (privateKey) {
   return { algorithm: key.type, fingerprint: `SHA256:${digest.replace(/=+$/, '')}` }
 }
 
-function authenticateClient (request, { username, password, authenticationMethods, prompts }) {
+function authenticateClient (request, { username, password, authenticationMethods }) {
   function checkPassword (candidate) {
     if (request.username === username && candidate === password) request.accept()
     else request.reject(authenticationMethods)
   }
 
   if (!authenticationMethods.includes(request.method)) request.reject(authenticationMethods)
-  else if (request.method === 'keyboard-interactive') request.prompt(prompts, (responses) => checkPassword(responses[0]))
+  else if (request.method === 'keyboard-interactive') request.prompt(PROMPTS, (responses) => checkPassword(responses[0]))
   else checkPassword(request.password)
 }
 
 function serveClient (client, options) {
   // A client that disconnects abruptly is routine here, and an unhandled error event would end the process.
   client.on('error', () => client.end())
-  client.on('authentication', (request) => (options.handleAuthentication ?? authenticateClient)(request, options))
+  client.on('authentication', (request) => authenticateClient(request, options))
   client.on('session', (acceptSession) => {
     acceptSession().on('sftp', (acceptSftp) => client.once('close', serveSftpSession(acceptSftp(), options)))
   })
@@ -54,7 +51,6 @@ function serveClient (client, options) {
  * @param {number} [options.port]
  * @param {string} [options.homeDirectory] The start directory, as clients see it.
  * @param {string[]} [options.authenticationMethods]
- * @param {(request: object) => void} [options.handleAuthentication] Replaces the password check.
  * @param {(handlers: object) => object} [options.overrideHandlers] Returns replacements for the handlers of sftp-handlers.js.
  * @param {object} [options.algorithms] The option of ssh2's Server.
  */

@@ -1,4 +1,5 @@
 import { compact, once, range } from 'es-toolkit'
+import pLimit from 'p-limit'
 
 import { RemoteErrorCode } from '#protocols/remote-fs.js'
 import { AppError } from '#shared/errors.js'
@@ -9,11 +10,13 @@ import { readAndClose } from './read-handle.js'
 import { fetchAttributes, openDirectory, readDirectoryPage, resolveRealPath } from './requests.js'
 
 const MAX_ENTRY_COUNT = 100_000
+const MAX_NAME_LENGTH = 1024
+const MAX_CONCURRENT_LINK_REQUESTS = 64
 // Devices, sockets and FIFOs are left out: opening one can block the server's SFTP process.
 const LISTED_FILE_TYPES = [FileType.REGULAR, FileType.DIRECTORY, FileType.UNKNOWN]
 
 function hasValidName ({ name }) {
-  return name !== '' && name !== '.' && name !== '..' && !name.includes('/') && !name.includes('\0')
+  return !['', '.', '..'].includes(name) && !name.includes('/') && !name.includes('\0') && name.length <= MAX_NAME_LENGTH
 }
 
 function toRemoteEntry (name, { fileType, sizeBytes, modifiedAt }) {
@@ -25,11 +28,13 @@ function toRemoteEntry (name, { fileType, sizeBytes, modifiedAt }) {
 async function readAllEntries (context, handle) {
   const pipeline = createPipeline()
   const entries = []
-  while (entries.length <= MAX_ENTRY_COUNT) {
+  let receivedCount = 0
+  while (receivedCount <= MAX_ENTRY_COUNT) {
     while (!pipeline.isFull()) pipeline.addRequest(readDirectoryPage(context, handle))
     const page = await pipeline.takeResult()
     if (page.length === 0) return entries
-    entries.push(...page)
+    receivedCount += page.length
+    entries.push(...page.filter(hasValidName))
   }
   throw new AppError(RemoteErrorCode.SERVER_FAILED, `directory exceeds MAX_ENTRY_COUNT ${MAX_ENTRY_COUNT}`)
 }
@@ -56,8 +61,9 @@ export async function listDirectory (context, { remotePath }) {
   const getVisitedPaths = once(() => Promise.all(range(remotePath.length + 1).map((depth) => (
     resolveRealPath(context, joinPath(context.startDirectory, ...remotePath.slice(0, depth)))
   ))))
-  return compact(await Promise.all(entries.filter(hasValidName).map(({ name, attributes }) => {
-    const mayBeLink = attributes.fileType === FileType.LINK || attributes.fileType === FileType.UNKNOWN
-    return mayBeLink ? resolveLink(context, { name, path: joinPath(directory, name), getVisitedPaths }) : toRemoteEntry(name, attributes)
+  const limitConcurrency = pLimit(MAX_CONCURRENT_LINK_REQUESTS)
+  return compact(await Promise.all(entries.map(({ name, attributes }) => {
+    if (attributes.fileType !== FileType.LINK && attributes.fileType !== FileType.UNKNOWN) return toRemoteEntry(name, attributes)
+    return limitConcurrency(resolveLink, context, { name, path: joinPath(directory, name), getVisitedPaths })
   })))
 }

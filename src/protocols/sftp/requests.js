@@ -3,17 +3,26 @@ import { range } from 'es-toolkit'
 
 import { createProtocolError } from '#protocols/ssh/errors.js'
 import { encodeString, encodeText, encodeUint32, encodeUint64, joinChunks } from '#protocols/ssh/wire.js'
-import { createStatusError, PacketType, readAttributes, readNames, StatusCode } from './packets.js'
+import { createStatusError, isStatusError, PacketType, readAttributes, readNames, StatusCode } from './packets.js'
 
 const NO_ATTRIBUTES = encodeUint32(0)
 const LIMITS_EXTENSION = 'limits@openssh.com'
 const STATVFS_EXTENSION = 'statvfs@openssh.com'
 // §3: every server should take reads and writes of this size.
 const DEFAULT_CHUNK_BYTES = 32_768
+const DEFAULT_LIMITS = Object.freeze({ maxReadBytes: DEFAULT_CHUNK_BYTES, maxWriteBytes: DEFAULT_CHUNK_BYTES })
+// Bounds the number of requests for one block, whatever limit the server names.
+const MIN_CHUNK_BYTES = 1024
 
 /**
- * What every request needs. `signal` belongs to the current RemoteFs call.
- * @typedef {{ session: object, limits: { maxReadBytes: number, maxWriteBytes: number }, signal?: AbortSignal }} SftpContext
+ * The `context` that the functions in this directory take.
+ * @typedef {object} SftpContext
+ * @property {object} session The result of `openSftpSession`.
+ * @property {{ maxReadBytes: number, maxWriteBytes: number }} limits
+ * @property {string} startDirectory
+ * @property {import('#shared/services.js').FileSystem} fileSystem
+ * @property {import('#shared/services.js').Crypto} crypto
+ * @property {AbortSignal} [signal] Belongs to the current RemoteFs call.
  */
 
 /** Resolves to a reader of the response, or to null for the status EOF where `isEofAllowed`. */
@@ -28,22 +37,32 @@ async function sendRequest ({ session, signal }, type, fields, { responseType = 
   return reader
 }
 
+function sendExtendedRequest (context, extensionName, ...fields) {
+  return sendRequest(context, PacketType.EXTENDED, [encodeText(extensionName), ...fields], { responseType: PacketType.EXTENDED_REPLY })
+}
+
+/** A server that enforces no limit sends 0. */
+function readLimit (reader) {
+  return Math.max(reader.readUint64() || DEFAULT_CHUNK_BYTES, MIN_CHUNK_BYTES)
+}
+
 export async function fetchLimits (context) {
-  if (context.session.extensions.get(LIMITS_EXTENSION) !== '1') {
-    return { maxReadBytes: DEFAULT_CHUNK_BYTES, maxWriteBytes: DEFAULT_CHUNK_BYTES }
+  if (context.session.extensions.get(LIMITS_EXTENSION) !== '1') return DEFAULT_LIMITS
+  try {
+    const reader = await sendExtendedRequest(context, LIMITS_EXTENSION)
+    reader.readUint64() // max-packet-length
+    return { maxReadBytes: readLimit(reader), maxWriteBytes: readLimit(reader) }
+  } catch (error) {
+    // The limits only add speed, so a server may refuse them.
+    if (isStatusError(error)) return DEFAULT_LIMITS
+    throw error
   }
-  const fields = [encodeText(LIMITS_EXTENSION)]
-  const reader = await sendRequest(context, PacketType.EXTENDED, fields, { responseType: PacketType.EXTENDED_REPLY })
-  reader.readUint64() // max-packet-length
-  // A server that enforces no limit sends 0.
-  return { maxReadBytes: reader.readUint64() || DEFAULT_CHUNK_BYTES, maxWriteBytes: reader.readUint64() || DEFAULT_CHUNK_BYTES }
 }
 
 /** Resolves to the bytes that the user may still write on the volume of `path`, or to Infinity if the server cannot tell. */
 export async function fetchAvailableBytes (context, path) {
   if (context.session.extensions.get(STATVFS_EXTENSION) !== '2') return Infinity
-  const fields = [encodeText(STATVFS_EXTENSION), encodeText(path)]
-  const reader = await sendRequest(context, PacketType.EXTENDED, fields, { responseType: PacketType.EXTENDED_REPLY })
+  const reader = await sendExtendedRequest(context, STATVFS_EXTENSION, encodeText(path))
   reader.readUint64() // f_bsize
   const blockBytes = reader.readUint64()
   reader.readUint64() // f_blocks

@@ -5,7 +5,7 @@ import { startSftpServer } from '#dev/servers/sftp-server.js'
 import { createTemporaryDirectory, registerCleanup } from '#test/support/cleanup.js'
 import { createDiskTree } from '#test/support/disk-tree.js'
 
-export const CREDENTIALS = Object.freeze({ username: 'alice', password: 'pässword 🔑' })
+const CREDENTIALS = Object.freeze({ username: 'alice', password: 'pässword 🔑' })
 
 /** Takes the options of `startSftpServer`. `directory` and `tree` are the server's root. */
 export async function startDevelopmentServer ({ homeDirectory = '/', ...options } = {}) {

@@ -4,6 +4,7 @@ import { RemoteErrorCode } from '#protocols/remote-fs.js'
 import { downloadFile } from '#protocols/sftp/download.js'
 import { listDirectory } from '#protocols/sftp/listing.js'
 import { FileType, PacketType, StatusCode } from '#protocols/sftp/packets.js'
+import { fetchLimits } from '#protocols/sftp/requests.js'
 import { uploadFile } from '#protocols/sftp/upload.js'
 import { encodeString, encodeText, encodeUint32, encodeUint64 } from '#protocols/ssh/wire.js'
 import { createStatusResponse, HANDLE_RESPONSE, openScriptedSftp } from '#test/support/ssh/scripted-sftp.js'
@@ -44,6 +45,12 @@ describe('listDirectory', () => {
     const { context } = await openServer({ [PacketType.READDIR]: () => page })
     await expect(listDirectory(context, { remotePath: [] })).rejects.toThrow('exceeds MAX_ENTRY_COUNT')
   })
+})
+
+test('fetchLimits falls back to 32 KiB when the server refuses the extension that it announced', async () => {
+  const responders = { [PacketType.EXTENDED]: () => createStatusResponse(StatusCode.PERMISSION_DENIED) }
+  const { context } = await openServer(responders, { extensions: { 'limits@openssh.com': '1' } })
+  expect(await fetchLimits(context)).toEqual({ maxReadBytes: 32_768, maxWriteBytes: 32_768 })
 })
 
 test.each([0, 7])('downloadFile rejects %i bytes in answer to a READ of 6', async (length) => {
