@@ -10,9 +10,6 @@ const FILE_SYSTEM_METHODS = [
   'appendFile', 'moveFile', 'copyFile', 'hashFile', 'getFreeBytes'
 ]
 
-/** Vite serves a file outside its root under this prefix. */
-export const getServedFileUrl = (path) => encodeURI(`/@fs/${path.replaceAll('\\', '/').replace(/^\//, '')}`)
-
 const rejectOnAbort = (promise, signal) => pTimeout(promise, { milliseconds: Infinity, signal })
 
 function forwardMethods (methods, callRemote) {
@@ -75,7 +72,10 @@ export async function connectRelay (deviceId) {
     fileSystem: {
       ...await relay.getDirectories(),
       ...forwardMethods(FILE_SYSTEM_METHODS, relay.callFileSystem),
-      getFileUri: async (path) => getServedFileUrl(path)
+      async getFileUri (path) {
+        const { getFileSize, readRange } = services.fileSystem
+        return URL.createObjectURL(new Blob([await readRange({ path, offset: 0, length: await getFileSize(path) })]))
+      }
     },
     tcp: createTcp({ relay, events }),
     http: createHttp({ relay, events })

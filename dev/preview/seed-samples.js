@@ -4,7 +4,6 @@ import { waitForState } from '#core/effects.js'
 import { createDirectories, ItemSource, storeFiles, createTemporaryPath } from '#core/library/index.js'
 import { saveSettings } from '#core/settings/index.js'
 import { selectStartupStatus, StartupStatus } from '#core/startup/index.js'
-import { getServedFileUrl } from './relay-services.js'
 
 function * storeSampleFiles ({ services, sampleFiles }) {
   const getDirectoryPath = ({ relativePath }) => relativePath.split('/').slice(0, -1)
@@ -13,13 +12,13 @@ function * storeSampleFiles ({ services, sampleFiles }) {
 
   const files = yield Promise.all(sampleFiles.map(async (sampleFile) => {
     const temporaryPath = createTemporaryPath(services)
-    await services.externalFiles.copyFile(getServedFileUrl(sampleFile.path), temporaryPath)
+    await services.fileSystem.writeFile(temporaryPath, sampleFile.bytes)
     return {
       ...fields,
       temporaryPath,
       parentId: getDirectoryId(getDirectoryPath(sampleFile)),
       name: sampleFile.relativePath.split('/').at(-1),
-      sizeBytes: await services.fileSystem.getFileSize(temporaryPath)
+      sizeBytes: sampleFile.bytes.length
     }
   }))
   yield call(storeFiles, files)

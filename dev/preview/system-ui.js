@@ -44,10 +44,9 @@ export function createExternalFileReader (fileSystem) {
 
 /** Offers the exported files as downloads. */
 export function createShare (fileSystem) {
-  async function createDownloadLink ({ path, mimeType }) {
-    const bytes = await fileSystem.readRange({ path, offset: 0, length: await fileSystem.getFileSize(path) })
+  async function createDownloadLink ({ path }) {
     const name = path.split('/').at(-1)
-    return createElement('a', { href: URL.createObjectURL(new Blob([bytes], { type: mimeType })), download: name }, name)
+    return createElement('a', { href: await fileSystem.getFileUri(path), download: name }, name)
   }
 
   async function showSheet (title, files) {

@@ -8,18 +8,13 @@ const SEATING_PLAN = 'Meeting room A\n\nWindow side: Amara, Jonas, Mei\nDoor sid
 const CONTRACT_RTF = String.raw`{\rtf1\ansi {\b Supplier contract}\par Deliveries are made every Monday before noon.\par}`
 const OFFICE_POLICY = { allowEmail: false, maxViewLimitSeconds: 86_400 }
 
-async function writeTree (rootDirectory, contentByPath) {
-  return Promise.all(Object.entries(contentByPath).map(async ([relativePath, content]) => {
-    const path = `${rootDirectory}/${relativePath}`
-    await mkdir(dirname(path), { recursive: true })
-    await writeFile(path, await content)
-    return { path, relativePath }
-  }))
+function resolveFiles (contentByPath) {
+  return Promise.all(Object.entries(contentByPath).map(async ([relativePath, content]) => ({ relativePath, bytes: Buffer.from(await content) })))
 }
 
-/** The documents of the preview's first device. Resolves to each file's `{ path, relativePath }`. */
-export function writeLibrarySamples (directory) {
-  return writeTree(directory, {
+/** The documents of the preview's first device, each as `{ relativePath, bytes }`. */
+export function createLibrarySamples () {
+  return resolveFiles({
     'Board agenda.pdf': createSamplePdf({ title: 'Board agenda', pageCount: 6 }),
     'Budget 2027.csv': BUDGET_CSV,
     'Salary review.pdf': createSamplePdf({ title: 'Salary review 2027', pageCount: 6 }),
@@ -32,8 +27,8 @@ export function writeLibrarySamples (directory) {
   })
 }
 
-export function writeOfficeSamples (directory) {
-  return writeTree(directory, {
+export async function writeOfficeSamples (directory) {
+  const files = await resolveFiles({
     'handout-policy.json': JSON.stringify(OFFICE_POLICY, null, 2),
     'Staff handbook.pdf': createSamplePdf({ title: 'Staff handbook', pageCount: 12 }),
     'Phone list.txt': 'Front desk  100\nSales       210\nWarehouse   330\n',
@@ -42,4 +37,9 @@ export function writeOfficeSamples (directory) {
     'Board meeting/Budget.csv': BUDGET_CSV,
     'Minutes/October.pdf': createSamplePdf({ title: 'Minutes, October' })
   })
+  for (const { relativePath, bytes } of files) {
+    const path = `${directory}/${relativePath}`
+    await mkdir(dirname(path), { recursive: true })
+    await writeFile(path, bytes)
+  }
 }

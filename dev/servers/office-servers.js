@@ -2,7 +2,7 @@
 import { existsSync } from 'node:fs'
 import { readFile, writeFile } from 'node:fs/promises'
 
-import { writeLibrarySamples, writeOfficeSamples } from '#dev/samples/sample-files.js'
+import { createLibrarySamples, writeOfficeSamples } from '#dev/samples/sample-files.js'
 import { generateHostKey, startSftpServer } from './sftp-server.js'
 import { generateCertificate, startWebDavServer } from './webdav-server.js'
 
@@ -27,7 +27,7 @@ export async function startOfficeServers (dataDirectory) {
   return {
     certificate,
     samples: {
-      files: await writeLibrarySamples(`${dataDirectory}/samples`),
+      files: await createLibrarySamples(),
       servers: [
         { name: 'Head office', protocol: 'ssh', host: 'localhost', port: sftpServer.port, basePath: '', ...TEST_LOGIN },
         { name: 'Branch NAS', protocol: 'webdav', host: 'localhost', port: webDavServer.port, basePath: '', ...TEST_LOGIN }
