@@ -21,7 +21,8 @@ async function runCheck (check, files) {
   try {
     return await check(files)
   } catch (error) {
-    return [error.message]
+    // Codegen prints its errors to stdout.
+    return [error.message + (error.stdout ?? '')]
   }
 }
 

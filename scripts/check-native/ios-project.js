@@ -48,7 +48,8 @@ function checkPermissionHandlers ({ files, requirements }) {
 }
 
 function checkProjectReferences ({ files, xcodeProject: { objectIds, sourcePaths, resourcePaths } }) {
-  const required = [...findMatches(files, /\.pbxproj$/, /\b([\dA-F]{24})\b/g), ...filterPaths(files, /\.(swift|storyboard|xcprivacy)$/)]
+  const referencedIds = findMatches(files, /\.pbxproj$/, /\b([\dA-F]{24})\b/g)
+  const required = [...referencedIds, ...filterPaths(files, /\.(swift|storyboard|xcprivacy)$/)]
   const inputPaths = [...sourcePaths, ...resourcePaths]
   const existingPaths = inputPaths.filter((path) => listFilesAt(files, path).length > 0)
   return [

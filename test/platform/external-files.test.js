@@ -25,7 +25,8 @@ function loadAdapters ({ platform, initialUrl = null }) {
 }
 
 function createImportUrl (files) {
-  return `handout://import?${files.map(({ uri, name }) => `uri=${encodeURIComponent(uri)}&name=${encodeURIComponent(name)}`).join('&')}`
+  const parameters = files.map(({ uri, name }) => `uri=${encodeURIComponent(uri)}&name=${encodeURIComponent(name)}`)
+  return `handout://import?${parameters.join('&')}`
 }
 
 describe('links', () => {
