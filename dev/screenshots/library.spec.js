@@ -129,3 +129,16 @@ test('search and long names', async ({ openDevice }) => {
   await device.typeText('Search all files', 'holiday')
   await captureScreen(device, 'library-search-empty')
 })
+
+test('item picker', async ({ openDevice }) => {
+  const emptyDevice = await openDevice()
+  await emptyDevice.openTab('Send')
+  await emptyDevice.press('Add files')
+  await captureScreen(emptyDevice, 'library-item-picker-empty', { formFactors: ['phone', 'small'] })
+
+  const device = await openSampleLibrary(openDevice)
+  await device.openTab('Send')
+  await device.press('Add files')
+  for (const name of [/^Minutes/, /^Board agenda/]) await device.press(name, 'checkbox')
+  await captureScreen(device, 'library-item-picker', { isMainScreen: true })
+})

@@ -58,6 +58,15 @@ export function * importExternalFiles ({ files, parentId }) {
   }
 }
 
+export function * showImportFailure (error) {
+  if (error.code === ErrorCode.CANCELLED) {
+    yield put(toastShown({ textKey: 'library:importCancelled', tone: ToastTone.INFO }))
+    return
+  }
+  const name = error.details?.name
+  yield call(showErrorToast, { textKey: name ? 'library:importFileFailed' : 'library:importFailed', values: { name }, error })
+}
+
 export function * importPickedFiles ({ payload: { parentId } }) {
   // A double tap must not open a second picker.
   if (yield select(selectIsSystemDialogOpen)) return
@@ -68,11 +77,6 @@ export function * importPickedFiles ({ payload: { parentId } }) {
     const items = yield call(importExternalFiles, { files, parentId })
     yield put(toastShown({ textKey: 'library:imported', values: { count: items.length, name: items[0].name } }))
   } catch (error) {
-    if (error.code === ErrorCode.CANCELLED) {
-      yield put(toastShown({ textKey: 'library:importCancelled', tone: ToastTone.INFO }))
-    } else {
-      const name = error.details?.name
-      yield call(showErrorToast, { textKey: name ? 'library:importFileFailed' : 'library:importFailed', values: { name }, error })
-    }
+    yield call(showImportFailure, error)
   }
 }

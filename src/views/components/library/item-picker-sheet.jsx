@@ -10,6 +10,7 @@ import { sizes } from '#styles/metrics.js'
 import { Button, IconButton, TextButton } from '#views/components/button.jsx'
 import { ListToolbar } from '#views/components/list/list-toolbar.jsx'
 import { Sheet } from '#views/components/overlay/sheet.jsx'
+import { Divider } from '#views/components/section.jsx'
 import { StateView } from '#views/components/state-view.jsx'
 import { Text } from '#views/components/text.jsx'
 import { formatBytes, joinDetails } from '#views/format.js'
@@ -71,6 +72,7 @@ export function ItemPickerSheet ({ title, confirmLabel, onConfirm, onClose }) {
   const { pickedIds, toggleId, importFiles } = usePickedIds(directoryId)
   const isAncestorPicked = useSelector((state) => selectPathItems(state, directoryId).some(({ id }) => pickedIds.includes(id)))
   const isEmpty = items.length === 0
+  const hasFooter = !isEmpty || pickedIds.length > 0
 
   const renderRow = (item) => (
     <PickerRow
@@ -86,7 +88,7 @@ export function ItemPickerSheet ({ title, confirmLabel, onConfirm, onClose }) {
     <Sheet
       title={title}
       listHeight={LIST_HEIGHT}
-      footer={<PickerFooter itemIds={pickedIds} confirmLabel={confirmLabel} onConfirm={onConfirm} />}
+      footer={hasFooter && <PickerFooter itemIds={pickedIds} confirmLabel={confirmLabel} onConfirm={onConfirm} />}
       onClose={onClose}
     >
       <ListToolbar trailing={!isEmpty && <TextButton label={t('import')} icon={Plus} onPress={importFiles} />}>
@@ -95,9 +97,10 @@ export function ItemPickerSheet ({ title, confirmLabel, onConfirm, onClose }) {
       {!isEmpty && <ItemList key={directoryId} items={items} renderRow={renderRow} />}
       {isEmpty && (
         <StateView illustration={<EmptyDirectoryIllustration />} title={t('empty.title')} message={t('empty.importOnlyMessage')}>
-          <Button variant={pickedIds.length === 0 ? 'filled' : 'outlined'} label={t('import')} onPress={importFiles} />
+          <Button variant={hasFooter ? 'outlined' : 'filled'} label={t('import')} onPress={importFiles} />
         </StateView>
       )}
+      {hasFooter && <Divider />}
     </Sheet>
   )
 }

@@ -1,3 +1,6 @@
+import { StyleSheet, View } from 'react-native'
+
+import { spacing } from '#styles/metrics.js'
 import { CountdownBadge } from '#views/components/expiry/countdown-badge.jsx'
 import { FileName } from '#views/components/list/file-name.jsx'
 import { Row } from '#views/components/list/row.jsx'
@@ -12,8 +15,12 @@ export function ItemRow ({ item, note, ...props }) {
       leading={<ItemIcon item={item} />}
       title={<FileName name={item.name} />}
       subtitle={note ? `${details}\n${note}` : details}
-      value={item.expiresAt && <CountdownBadge key={item.id} item={item} />}
+      value={item.expiresAt && <View style={styles.badge}><CountdownBadge item={item} /></View>}
       {...props}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  badge: { paddingVertical: spacing.xs }
+})

@@ -11,10 +11,9 @@ import { sizes } from '#styles/metrics.js'
 import { IconButton } from '#views/components/button.jsx'
 import { NewDirectoryDialog } from '#views/components/library/new-directory-dialog.jsx'
 import { MenuSheet } from '#views/components/overlay/menu-sheet.jsx'
-import { useLayout } from '#views/hooks/use-layout.js'
 import { usePage } from '#views/hooks/use-page.js'
 import { Path } from '#views/paths.js'
-import { LIST_PANE_WIDTH } from './split-view.jsx'
+import { LIST_PANE_WIDTH, useIsSplitLayout } from './split-layout.js'
 
 // The header's three icons and padding, and the text of its title and Import button at normal size.
 const FIXED_WIDTH = 180
@@ -22,23 +21,24 @@ const TEXT_WIDTH = 150
 
 function useHasRoomForIcons () {
   const { width, fontScale } = useWindowDimensions()
-  const headerWidth = useLayout().isTablet ? LIST_PANE_WIDTH : width
+  const headerWidth = useIsSplitLayout() ? LIST_PANE_WIDTH : width
   const backButtonWidth = usePage().goBack ? sizes.touchTarget : 0
   return headerWidth >= backButtonWidth + FIXED_WIDTH + TEXT_WIDTH * fontScale
 }
 
 /** Search, New folder and Edit: as icons, or in a menu where the icons would cut the title off. */
-export function HeaderActions ({ directoryId, onEdit }) {
+export function HeaderActions ({ directoryId, isEmpty, onEdit }) {
   const { t } = useTranslation('library')
   const navigate = useNavigate()
-  const hasRoomForIcons = useHasRoomForIcons()
+  // An empty directory has neither Edit nor Import in its header.
+  const hasRoomForIcons = useHasRoomForIcons() || isEmpty
   const [isMenuOpen, setIsMenuOpen] = useState(false)
   const [isNamingDirectory, setIsNamingDirectory] = useState(false)
 
   const actions = [
     { label: t('search'), icon: Search, onPress: () => navigate(Path.SEARCH) },
     { label: t('newDirectory'), icon: DirectoryPlus, onPress: () => setIsNamingDirectory(true) },
-    onEdit && { label: t('edit'), icon: ListChecks, onPress: onEdit }
+    !isEmpty && { label: t('edit'), icon: ListChecks, onPress: onEdit }
   ].filter(Boolean)
 
   return (

@@ -49,7 +49,7 @@ function DirectoryPage ({ directoryId }) {
   }
   const browseHeader = {
     title: t('tabs.library'),
-    actions: <HeaderActions directoryId={directoryId} onEdit={isEmpty ? null : () => selectKeys([])} />,
+    actions: <HeaderActions directoryId={directoryId} isEmpty={isEmpty} onEdit={() => selectKeys([])} />,
     primaryAction: !isEmpty && <Button isCompact variant='filled' label={t('import')} onPress={importFiles} />
   }
   useAnnouncement(isSelecting && editHeader.title)

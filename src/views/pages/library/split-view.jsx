@@ -4,17 +4,15 @@ import { View } from 'react-native'
 
 import { sizes } from '#styles/metrics.js'
 import { StateView } from '#views/components/state-view.jsx'
-import { useLayout } from '#views/hooks/use-layout.js'
 import { createUseStyles } from '#views/hooks/use-theme.js'
 import { ViewerPane } from '#views/pages/viewer/viewer-pane.jsx'
-
-export const LIST_PANE_WIDTH = 384
+import { LIST_PANE_WIDTH, useIsSplitLayout } from './split-layout.js'
 
 /** On a tablet, puts the open file of `opener` beside `children`. A list that `isEmpty` takes the full width. */
 export function SplitView ({ opener: { openFileId, closeFile }, isEmpty, children }) {
   const { t } = useTranslation('library')
   const styles = useStyles()
-  const isSplit = useLayout().isTablet && (openFileId !== null || !isEmpty)
+  const isSplit = useIsSplitLayout() && (openFileId !== null || !isEmpty)
   return (
     <View style={styles.panes}>
       <View style={isSplit ? styles.listPane : styles.fill}>{children}</View>
