@@ -5,7 +5,13 @@ import { AppError, ErrorCode } from '#shared/errors.js'
 import { registerCleanup } from '#test/support/cleanup.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
-const SUMMARY = { sessionId: 'a1'.repeat(16), senderName: 'Zoë 会議室 📎', fileCount: 3, totalBytes: 5_000_000_000, passwordRequired: true }
+const SUMMARY = {
+  sessionId: 'a1'.repeat(16),
+  senderName: 'Zoë 会議室 📎',
+  fileCount: 3,
+  totalBytes: 5_000_000_000,
+  passwordRequired: true
+}
 const CONNECTION_LOST = { code: ErrorCode.CONNECTION_LOST }
 
 function createController () {

@@ -103,6 +103,17 @@ export function createChannel (transportConnection) {
     stream.markAuthenticated()
   }
 
-  const { setCiphers } = stream
-  return { signal, closed, readMessage, waitWhileIdle, sendMessage, sendData, sendFinalMessage, setCiphers, markAuthenticated, abort, close }
+  return {
+    signal,
+    closed,
+    readMessage,
+    waitWhileIdle,
+    sendMessage,
+    sendData,
+    sendFinalMessage,
+    setCiphers: stream.setCiphers,
+    markAuthenticated,
+    abort,
+    close
+  }
 }

@@ -8,6 +8,8 @@ export const MAX_FILE_BYTES = 2_000_000_000
 export const MAX_CONNECTION_COUNT = 32
 export const MAX_WRONG_PROOFS_PER_PEER = 3
 export const MAX_WRONG_PROOFS_PER_SESSION = 30
+/** A device that poses as the sender can test one password against each proof that it leaves unanswered. */
+export const MAX_UNANSWERED_PROOFS = 5
 
 export const PROGRESS_INTERVAL_MS = 100
 export const AUTHENTICATION_TIMEOUT_MS = 60_000

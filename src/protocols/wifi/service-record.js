@@ -22,7 +22,13 @@ const serviceSchema = z.object({
 })
 
 export function encodeTxt ({ sessionId, senderName, fileCount, totalBytes, passwordRequired }) {
-  return { id: sessionId, name: senderName, files: String(fileCount), bytes: String(totalBytes), password: passwordRequired ? '1' : '0' }
+  return {
+    id: sessionId,
+    name: senderName,
+    files: String(fileCount),
+    bytes: String(totalBytes),
+    password: passwordRequired ? '1' : '0'
+  }
 }
 
 /** Returns the DiscoveredSession of an MdnsService, or null when the record is malformed. */

@@ -1,14 +1,15 @@
 import crypto from 'node:crypto'
 import { toHex } from '@exodus/bytes/hex.js'
-import { delay, range } from 'es-toolkit'
+import { delay, flow, range } from 'es-toolkit'
 
 import { FrameType, isEncryptedType } from '#protocols/transfer/frames.js'
 import { PeerState, ReceiverState, TransferReason } from '#protocols/transfer/index.js'
 import { calculateProof, hashPassword } from '#protocols/transfer/key-exchange.js'
 import { createId } from '#shared/create-id.js'
+import { registerCleanup } from '#test/support/cleanup.js'
 import { createConnectionPair } from '#test/support/fake-transport.js'
 import { advanceUntil, installFakeTime } from '#test/support/transfer/fake-time.js'
-import { createMessagePatch, createRecorder, encodeFrame, parseFrameBody } from '#test/support/transfer/links.js'
+import { createFrameCut, createMessagePatch, createRecorder, encodeFrame, parseFrameBody } from '#test/support/transfer/links.js'
 import {
   createFile, DONE_OUTCOME, hasReceiverEnded, joinReceiver, PASSWORD, runTransfer, startReceiver, startSender, waitForOutcome
 } from '#test/support/transfer/peers.js'
@@ -21,6 +22,11 @@ async function runUntilEnded (sender, options) {
   const receiver = startReceiver(sender, options)
   await advanceUntil(() => hasReceiverEnded(receiver))
   return receiver
+}
+
+async function sendThirtyWrongProofs (sender) {
+  const receivers = range(10).map(() => startReceiver(sender, { passwords: WRONG_PASSWORDS }))
+  await advanceUntil(() => receivers.every(hasReceiverEnded))
 }
 
 describe('password', () => {
@@ -56,30 +62,32 @@ describe('password', () => {
     expect(receiver.reason).toBe(TransferReason.WRONG_PASSWORD)
   })
 
-  test('gives no extra attempt to a connection that was challenged earlier', async () => {
+  test('does not even decrypt the proof of a parallel connection once its peerId is refused', async () => {
     const sender = await startSender({ password: PASSWORD })
     const waitingReceiver = startReceiver(sender, { requestPassword: () => delay(5000).then(() => PASSWORD) })
     await runUntilEnded(sender, { peerId: waitingReceiver.peerId, passwords: WRONG_PASSWORDS })
+    const createDecipheriv = jest.spyOn(crypto, 'createDecipheriv')
+    registerCleanup(() => createDecipheriv.mockRestore())
 
     await advanceUntil(() => hasReceiverEnded(waitingReceiver))
 
     expect(waitingReceiver.reason).toBe(TransferReason.WRONG_PASSWORD)
+    expect(createDecipheriv).not.toHaveBeenCalled()
   })
 
   test('admits no one new after 30 wrong proofs, and tells the sender', async () => {
     const sender = await startSender({ password: PASSWORD })
-    const receivers = range(10).map(() => startReceiver(sender, { passwords: WRONG_PASSWORDS }))
-    await advanceUntil(() => receivers.every(hasReceiverEnded))
+    await sendThirtyWrongProofs(sender)
 
     const receiver = await runUntilEnded(sender)
 
     expect([receiver.reason, sender.isLocked]).toEqual([TransferReason.SESSION_LOCKED, true])
   })
 
-  test('lets a peer reconnect after wrong proofs under a copy of its peerId', async () => {
+  test('lets a listed peer reconnect after 30 wrong proofs', async () => {
     const sender = await startSender({ password: PASSWORD })
     const receiver = await joinReceiver(sender)
-    await runUntilEnded(sender, { peerId: receiver.peerId, passwords: WRONG_PASSWORDS })
+    await sendThirtyWrongProofs(sender)
 
     receiver.dropConnection()
     await jest.advanceTimersByTimeAsync(1000)
@@ -190,6 +198,15 @@ describe('confidentiality', () => {
     await runUntilEnded(await startSender({ password: PASSWORD }), { passwords: WRONG_PASSWORDS, wrapSenderEnd: createRecorder(frames) })
 
     expect(frames.filter(({ type }) => isEncryptedType(type))).toEqual([])
+  })
+
+  test('the receiver gives five proofs at most to a sender that answers none', async () => {
+    const frames = []
+    const wrapSenderEnd = flow(...range(10).map(() => createFrameCut(FrameType.WELCOME)))
+
+    await runUntilEnded(await startSender({ password: PASSWORD }), { wrapSenderEnd, wrapReceiverEnd: createRecorder(frames) })
+
+    expect(frames.filter(({ type }) => type === FrameType.AUTH)).toHaveLength(5)
   })
 
   test('each attempt gets a new nonce and key share', async () => {

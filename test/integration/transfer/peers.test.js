@@ -33,7 +33,10 @@ describe('joining', () => {
     const sender = await startSender()
     const receiver = startReceiver(sender, { reviewManifest: async () => ({ declineReason: reason }) })
 
-    expect(await waitForOutcome(sender, receiver)).toEqual({ sender: [PeerState.REFUSED, reason], receiver: [ReceiverState.REFUSED, reason] })
+    expect(await waitForOutcome(sender, receiver)).toEqual({
+      sender: [PeerState.REFUSED, reason],
+      receiver: [ReceiverState.REFUSED, reason]
+    })
   })
 
   test('serves a peer that was still reviewing at Start once it accepts', async () => {

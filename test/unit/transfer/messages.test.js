@@ -52,7 +52,8 @@ test('decodes a reason of a later version as unknown', () => {
 
 describe('fuzzing', () => {
   function createMutationArbitrary (object) {
-    const valueArbitrary = fc.oneof(fc.jsonValue({ maxDepth: 2 }), fc.maxSafeInteger(), fc.array(fc.string(), { maxLength: 40, size: 'max' }))
+    const pathArbitrary = fc.array(fc.string(), { maxLength: 40, size: 'max' })
+    const valueArbitrary = fc.oneof(fc.jsonValue({ maxDepth: 2 }), fc.maxSafeInteger(), pathArbitrary)
     return fc.dictionary(fc.constantFrom(...Object.keys(object), '__proto__'), valueArbitrary, { maxKeys: 1 })
   }
 

@@ -2,7 +2,7 @@ import { sanitizeDeviceName } from '#protocols/transfer/fields.js'
 import { createDecryptor, createEncryptor } from '#protocols/transfer/frame-cipher.js'
 import { FrameType } from '#protocols/transfer/frames.js'
 import { calculateProof, createKeyShare, deriveFrameKeys, hashPassword } from '#protocols/transfer/key-exchange.js'
-import { MAX_WRONG_PROOFS_PER_PEER, PROTOCOL_VERSION } from '#protocols/transfer/limits.js'
+import { MAX_UNANSWERED_PROOFS, MAX_WRONG_PROOFS_PER_PEER, PROTOCOL_VERSION } from '#protocols/transfer/limits.js'
 import { createProtocolError, TransferReason } from '#protocols/transfer/reasons.js'
 import { AppError } from '#shared/errors.js'
 
@@ -13,6 +13,7 @@ export function createAuthenticator ({ services: { crypto }, peerId, peerName, s
   let resumeToken = options.resumeToken ?? null
   let remainingAttempts = MAX_WRONG_PROOFS_PER_PEER
   let passwordRequest = null
+  let unansweredProofCount = 0
   let hasAuthenticated = false
 
   function verifyChallenge ({ sessionId, passwordRequired }) {
@@ -21,6 +22,9 @@ export function createAuthenticator ({ services: { crypto }, peerId, peerName, s
     }
     if (expectedSession.passwordRequired && !passwordRequired) {
       throw new AppError(TransferReason.PASSWORD_DOWNGRADE, 'challenge has passwordRequired false, expected true')
+    }
+    if (unansweredProofCount >= MAX_UNANSWERED_PROOFS) {
+      throw new AppError(TransferReason.UNREACHABLE, `unansweredProofCount reached ${unansweredProofCount}`)
     }
     expectedSession = { sessionId, passwordRequired }
   }
@@ -38,6 +42,7 @@ export function createAuthenticator ({ services: { crypto }, peerId, peerName, s
       decryptFrame: createDecryptor({ crypto, key: keys.senderKey })
     })
     channel.sendMessage(FrameType.AUTH, { sessionId, proof: calculateProof({ passwordHash, nonce }), nonce, resumeToken, hasManifest })
+    unansweredProofCount += 1
   }
 
   async function authenticate ({ channel, hasManifest, onChallenge }) {
@@ -51,6 +56,7 @@ export function createAuthenticator ({ services: { crypto }, peerId, peerName, s
       await answerChallenge({ channel, challenge, hasManifest })
 
       const { type, body } = await channel.readMessage(FrameType.WELCOME, FrameType.WRONG_PROOF)
+      unansweredProofCount = 0
       if (type === FrameType.WELCOME) {
         channel.markAuthenticated()
         hasAuthenticated = true

@@ -1,7 +1,7 @@
 // A file reaches `storeFiles` only after its SHA-256 matched and all of its bytes were written.
 // A temporary path is made of a random id and the file's index, never of a name from the manifest.
 import { toHex } from '@exodus/bytes/hex.js'
-import { sumBy } from 'es-toolkit'
+import { sumBy, throttle } from 'es-toolkit'
 import pLimit from 'p-limit'
 
 import { createProtocolError, TransferReason } from '#protocols/transfer/reasons.js'
@@ -10,6 +10,8 @@ import { AppError, ErrorCode, getErrorCode } from '#shared/errors.js'
 
 const MAX_UNWRITTEN_FRAME_COUNT = 4
 const MAX_CONCURRENT_WRITES = 8
+// Each `storeFiles` call costs a storage write and a store update, whatever the size of its batch.
+const STORE_INTERVAL_MS = 50
 
 function createStorageError (cause) {
   if (getErrorCode(cause) === ErrorCode.DISK_FULL) return cause
@@ -25,6 +27,7 @@ export function createIncomingFiles ({ services: { crypto, fileSystem }, manifes
   const limitConcurrency = pLimit(MAX_CONCURRENT_WRITES)
   const frameWrites = []
   const verifiedFiles = []
+  const scheduleStoreSoon = throttle(scheduleStore, STORE_INTERVAL_MS, { edges: ['trailing'] })
   let lastStore = Promise.resolve()
   /** In reverse order, so that the file that is arriving is the last one. */
   let missingFiles
@@ -48,7 +51,6 @@ export function createIncomingFiles ({ services: { crypto, fileSystem }, manifes
     failure ??= createStorageError(error)
   }
 
-  /** The files that were verified during one `storeFiles` call form the next batch. */
   async function storeVerifiedFiles () {
     const batch = verifiedFiles.splice(0)
     if (batch.length === 0) return
@@ -57,9 +59,13 @@ export function createIncomingFiles ({ services: { crypto, fileSystem }, manifes
     reportProgress()
   }
 
-  function scheduleStore (file) {
-    verifiedFiles.push(file)
+  function scheduleStore () {
     lastStore = lastStore.then(storeVerifiedFiles).catch(recordStorageError)
+  }
+
+  function addVerifiedFile (file) {
+    verifiedFiles.push(file)
+    scheduleStoreSoon()
   }
 
   function writePart (file, bytes) {
@@ -75,7 +81,7 @@ export function createIncomingFiles ({ services: { crypto, fileSystem }, manifes
 
     partialFile = null
     missingFiles.pop()
-    if (toHex(hash.digest()) === file.sha256) return write.then(() => scheduleStore(file))
+    if (toHex(hash.digest()) === file.sha256) return write.then(() => addVerifiedFile(file))
     failure ??= new AppError(TransferReason.DAMAGED_FILE, `fileIndex ${file.fileIndex} does not have sha256 ${file.sha256}`)
     return write
   }
@@ -99,6 +105,8 @@ export function createIncomingFiles ({ services: { crypto, fileSystem }, manifes
 
   async function waitForPendingWork () {
     await Promise.all(frameWrites.splice(0))
+    scheduleStoreSoon.cancel()
+    scheduleStore()
     await lastStore
   }
 

@@ -16,9 +16,12 @@ export function createAccessControl ({ onLock }) {
     return MAX_WRONG_PROOFS_PER_PEER - (wrongProofCounts.get(peerId) ?? 0)
   }
 
-  function assertAllowed (peerId) {
+  function assertNotRefused (peerId) {
     if (removedPeerIds.has(peerId)) throw new AppError(TransferReason.REMOVED, `peerId ${peerId} was removed`)
     if (getRemainingAttempts(peerId) === 0) throw new AppError(TransferReason.WRONG_PASSWORD, `peerId ${peerId} has no attempts left`)
+  }
+
+  function assertNotLocked () {
     if (isLocked()) throw new AppError(TransferReason.SESSION_LOCKED, `totalWrongProofCount reached ${totalWrongProofCount}`)
   }
 
@@ -28,5 +31,9 @@ export function createAccessControl ({ onLock }) {
     if (isLocked()) onLock()
   }
 
-  return { isLocked, getRemainingAttempts, assertAllowed, recordWrongProof, recordRemoval: (peerId) => removedPeerIds.add(peerId) }
+  function recordRemoval (peerId) {
+    removedPeerIds.add(peerId)
+  }
+
+  return { isLocked, getRemainingAttempts, assertNotRefused, assertNotLocked, recordWrongProof, recordRemoval }
 }

@@ -1,63 +1,81 @@
-// The sender encrypts nothing before a proof verifies: any ciphertext would let the other end test a password uncounted.
+// Every test of a password is counted. So the sender encrypts nothing before a proof verifies,
+// and decrypts nothing for a peer that has no attempt left.
 import { createDecryptor, createEncryptor, DecryptionError } from '#protocols/transfer/frame-cipher.js'
 import { FrameType } from '#protocols/transfer/frames.js'
 import { calculateProof, createKeyShare, deriveFrameKeys } from '#protocols/transfer/key-exchange.js'
 import { PROTOCOL_VERSION } from '#protocols/transfer/limits.js'
-import { TransferReason } from '#protocols/transfer/reasons.js'
+import { createProtocolError, TransferReason } from '#protocols/transfer/reasons.js'
 import { createId } from '#shared/create-id.js'
 import { AppError } from '#shared/errors.js'
 
-/** Resolves to the AuthMessage, or to null for a wrong proof. */
-async function readAuthMessage ({ channel, challenge: { sessionId, nonce }, passwordHash }) {
-  try {
-    const { body } = await channel.readMessage(FrameType.AUTH)
-    const isValid = body.sessionId === sessionId && body.nonce === nonce && body.proof === calculateProof({ passwordHash, nonce })
-    return isValid ? body : null
-  } catch (error) {
-    if (error instanceof DecryptionError) return null
-    throw error
+/** A locked session still lets a listed peer try, so that it can resume. */
+function assertAttemptAllowed ({ accessControl, peerList }, peerId) {
+  accessControl.assertNotRefused(peerId)
+  if (!peerList.hasAuthenticated(peerId)) accessControl.assertNotLocked()
+}
+
+/** No `await` separates the check from the increment, so parallel connections gain no attempts. */
+function countAttempt ({ session, peerId, decryptFrame }) {
+  return (frame) => {
+    assertAttemptAllowed(session, peerId)
+    try {
+      return decryptFrame(frame)
+    } catch (error) {
+      session.accessControl.recordWrongProof(peerId)
+      throw error
+    }
   }
 }
 
-async function challengeReceiver ({ channel, hello, session: { crypto, manifest, passwordHash } }) {
+async function exchangeKeys ({ channel, hello, nonce, session: { crypto, manifest, passwordHash } }) {
   const { sessionId, passwordRequired, salt } = manifest
-  const nonce = createId(crypto)
   const { scalar, keyShare } = await createKeyShare({ crypto, passwordHash, nonce })
   const challenge = { sessionId, passwordRequired, salt, nonce, keyShare }
   channel.sendMessage(FrameType.CHALLENGE, challenge)
 
   const { body: { keyShare: receiverKeyShare } } = await channel.readMessage(FrameType.KEY_SHARE)
   const keys = await deriveFrameKeys({ hello, challenge, receiverKeyShare, scalar, remoteKeyShare: receiverKeyShare })
-  const decryptFrame = createDecryptor({ crypto, key: keys.receiverKey })
-  channel.setCiphers({ decryptFrame })
-  const authMessage = await readAuthMessage({ channel, challenge, passwordHash })
-  channel.setCiphers({})
-  return { authMessage, ciphers: { decryptFrame, encryptFrame: createEncryptor({ crypto, key: keys.senderKey }) } }
+  return {
+    encryptFrame: createEncryptor({ crypto, key: keys.senderKey }),
+    decryptFrame: createDecryptor({ crypto, key: keys.receiverKey })
+  }
+}
+
+/** Resolves to the AuthMessage. Rejects with a DecryptionError for a wrong password. */
+async function challengeReceiver ({ channel, hello, session }) {
+  const { accessControl, crypto, manifest, passwordHash, peerList } = session
+  const nonce = createId(crypto)
+  const { encryptFrame, decryptFrame } = await exchangeKeys({ channel, hello, nonce, session })
+  channel.setCiphers({ decryptFrame: countAttempt({ session, peerId: hello.peerId, decryptFrame }) })
+
+  const { body } = await channel.readMessage(FrameType.AUTH)
+  if (body.sessionId !== manifest.sessionId || body.nonce !== nonce || body.proof !== calculateProof({ passwordHash, nonce })) {
+    throw createProtocolError(`AuthMessage does not answer nonce ${nonce}`)
+  }
+  if (!peerList.hasResumeToken(body.resumeToken)) accessControl.assertNotLocked()
+  channel.setCiphers({ encryptFrame, decryptFrame })
+  channel.markAuthenticated()
+  return body
 }
 
 /** Resolves to the `hello` and the AuthMessage of a receiver that knows the password. */
 export async function authenticateReceiver ({ channel, session }) {
-  const { accessControl, peerList } = session
   const { body: hello } = await channel.readMessage(FrameType.HELLO)
   const { peerId, protocolVersion } = hello
-  if (!peerList.hasAuthenticated(peerId)) accessControl.assertAllowed(peerId)
-  peerList.handleHello(channel, hello)
+  assertAttemptAllowed(session, peerId)
+  session.peerList.handleHello(channel, hello)
   if (protocolVersion > PROTOCOL_VERSION) {
     throw new AppError(TransferReason.NEWER_VERSION, `protocolVersion ${protocolVersion} exceeds ${PROTOCOL_VERSION}`)
   }
 
   while (true) {
-    const { authMessage, ciphers } = await challengeReceiver({ channel, hello, session })
-    // No `await` separates the check from the increment, so parallel connections gain no attempts.
-    // A resume token skips the check, so that wrong proofs under a copied peerId cannot lock its owner out.
-    if (!peerList.hasResumeToken(authMessage?.resumeToken)) accessControl.assertAllowed(peerId)
-    if (authMessage) {
-      channel.setCiphers(ciphers)
-      channel.markAuthenticated()
-      return { hello, authMessage }
+    try {
+      return { hello, authMessage: await challengeReceiver({ channel, hello, session }) }
+    } catch (error) {
+      if (!(error instanceof DecryptionError)) throw error
+      assertAttemptAllowed(session, peerId)
+      channel.setCiphers({})
+      channel.sendMessage(FrameType.WRONG_PROOF, { remainingAttempts: session.accessControl.getRemainingAttempts(peerId) })
     }
-    accessControl.recordWrongProof(peerId)
-    accessControl.assertAllowed(peerId)
-    channel.sendMessage(FrameType.WRONG_PROOF, { remainingAttempts: accessControl.getRemainingAttempts(peerId) })
   }
 }

@@ -9,7 +9,7 @@ import { AppError } from '#shared/errors.js'
 // but large enough for its 21 bytes of header and tag to stay under 1%.
 const MIN_FRAME_COUNT = 32
 const MIN_DATA_BYTES = 2400
-const MAX_DATA_BYTES = { [TransportKind.WIFI]: 512 * 1024, [TransportKind.BLUETOOTH]: 4096 }
+const MAX_DATA_BYTES = { [TransportKind.WIFI]: 1024 * 1024, [TransportKind.BLUETOOTH]: 4096 }
 const READ_AHEAD_FRAME_COUNT = 2
 const MAX_CONCURRENT_READS = 16
 

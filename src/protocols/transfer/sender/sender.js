@@ -56,9 +56,8 @@ function createConnectionCommands (session) {
   let closeError = null
 
   function getRejection () {
-    const isFull = channels.size >= MAX_CONNECTION_COUNT
-    const fullError = isFull ? new AppError(TransferReason.SESSION_FULL, `connection count reached ${MAX_CONNECTION_COUNT}`) : null
-    return closeError ?? interruptError ?? fullError
+    if (channels.size < MAX_CONNECTION_COUNT) return closeError ?? interruptError
+    return new AppError(TransferReason.SESSION_FULL, `connection count reached ${MAX_CONNECTION_COUNT}`)
   }
 
   async function abortChannels (error) {
@@ -112,11 +111,13 @@ function createPeerTracking ({ crypto, recommendedPeerCount, onChange }) {
  * @returns {Promise<import('#protocols/transfer/index.js').Sender>}
  */
 export async function createSender (options) {
-  const { services: { crypto, fileSystem }, transportKind, sessionId, files, password, recommendedPeerCount, onChange, signal } = options
+  const { crypto, fileSystem } = options.services
+  const { transportKind, sessionId, files, password, recommendedPeerCount, onChange, signal } = options
   const senderName = sanitizeDeviceName(options.senderName)
   const salt = password ? createSalt(crypto) : null
   const outgoingFiles = createOutgoingFiles({ fileSystem, files, transportKind })
-  const manifest = await createManifest({ ...options, senderName, salt, hashFile: (path) => outgoingFiles.hashFile({ path, signal }) })
+  const hashFile = (path) => outgoingFiles.hashFile({ path, signal })
+  const manifest = await createManifest({ ...options, senderName, salt, hashFile })
   signal?.throwIfAborted()
 
   const passwordHash = hashPassword({ password, salt })
