@@ -11,22 +11,17 @@ import { connectCentral, describeBluetoothServicesContract, startPeripheral } fr
 import { describeTransportContract } from '#test/contracts/transport-contract.js'
 import { createBluetoothDevice } from '#test/support/bluetooth-devices.js'
 import { registerCleanup } from '#test/support/cleanup.js'
-
-jest.mock('react-native-quick-base64', () => ({
-  fromByteArray: (bytes) => Buffer.from(bytes).toString('base64'),
-  toByteArray: (base64) => Uint8Array.from(Buffer.from(base64, 'base64'))
-}))
+import { PLATFORMS, resetNativeModules } from '#test/support/native-modules/install-native-modules.js'
 
 const createPendingPromise = () => new Promise(() => {})
 
-/** Loads the adapters and the real JavaScript of ble-plx afresh, because it reads the platform and its module on import. */
 function loadAdapters ({ platform, centralRadio, peripheralRadio = centralRadio }) {
-  jest.resetModules()
-  const { NativeModules, Platform } = require('react-native')
-  Platform.OS = platform
-  const blePlx = require('#test/support/native-modules/ble-plx.js').createFakeBlePlx({ radio: centralRadio })
-  const nativePeripheral = require('#test/support/native-modules/multi-ble-peripheral.js').createFakeMultiBlePeripheral({ radio: peripheralRadio })
-  Object.assign(NativeModules, { BlePlx: blePlx, ReactNativeMultiBlePeripheral: nativePeripheral })
+  const { modules } = resetNativeModules({ platform })
+  const { createFakeBlePlx } = require('#test/support/native-modules/ble-plx.js')
+  const { createFakeMultiBlePeripheral } = require('#test/support/native-modules/multi-ble-peripheral.js')
+  const blePlx = createFakeBlePlx({ radio: centralRadio })
+  const nativePeripheral = createFakeMultiBlePeripheral({ radio: peripheralRadio })
+  Object.assign(modules, { BlePlx: blePlx, ReactNativeMultiBlePeripheral: nativePeripheral })
   jest.spyOn(blePlx, 'createClient')
   return {
     blePlx,
@@ -38,7 +33,7 @@ function loadAdapters ({ platform, centralRadio, peripheralRadio = centralRadio 
 
 afterEach(() => { jest.useRealTimers() })
 
-describe.each(['ios', 'android'])('%s', (platform) => {
+describe.each(PLATFORMS)('%s', (platform) => {
   describeBluetoothServicesContract((radios) => loadAdapters({ platform, ...radios }))
 
   // One process has one set of native modules, so the other devices use their simulated radio directly.

@@ -21,11 +21,12 @@ function createRole (device) {
   return { ...device, signal: controller.signal, stop, errors, onError: (error) => errors.push(error) }
 }
 
-export async function startAdvertising (device) {
+/** Collects the sender's `connections`, unless `options` has its own `onConnection`. */
+export async function startAdvertising (device, options) {
   const summary = { sessionId: createId(crypto), senderName: 'Mina', fileCount: 1, totalBytes: 1000, passwordRequired: false }
   const sender = { ...createRole(device), summary, connections: [] }
   const onConnection = (connection) => sender.connections.push(connection)
-  await device.transport.advertiseSession({ summary, onConnection, onError: sender.onError, signal: sender.signal })
+  await device.transport.advertiseSession({ summary, onConnection, onError: sender.onError, signal: sender.signal, ...options })
   return sender
 }
 

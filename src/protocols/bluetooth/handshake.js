@@ -4,6 +4,8 @@ import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js'
 import { z } from 'zod'
 
 import { createByteReader } from '#protocols/byte-reader.js'
+import { idSchema, sanitizeDeviceName } from '#protocols/transfer/fields.js'
+import { MAX_FILE_BYTES, MAX_FILE_COUNT } from '#protocols/transfer/limits.js'
 import { BluetoothErrorCode } from '#shared/bluetooth-services.js'
 import { AppError } from '#shared/errors.js'
 import { decodeUint16, encodeUint16 } from './packets.js'
@@ -13,10 +15,10 @@ const MAX_SUMMARY_BYTES = 2048
 const HandshakeMessage = Object.freeze({ JOIN: 1, JOIN_ACCEPTED: 2 })
 
 const summarySchema = z.object({
-  sessionId: z.string().min(1).max(64),
-  senderName: z.string().max(255),
-  fileCount: z.int().nonnegative(),
-  totalBytes: z.int().nonnegative(),
+  sessionId: idSchema,
+  senderName: z.string().transform(sanitizeDeviceName),
+  fileCount: z.int().min(0).max(MAX_FILE_COUNT),
+  totalBytes: z.int().min(0).max(MAX_FILE_COUNT * MAX_FILE_BYTES),
   passwordRequired: z.boolean()
 })
 

@@ -32,6 +32,10 @@ test('drops unknown fields of a summary', async () => {
   expect(await readSummaryFrom(JSON.stringify({ ...SUMMARY, endpoint: 'other' }))).toEqual(SUMMARY)
 })
 
+test('removes a bidirectional override from senderName', async () => {
+  expect(await readSummaryFrom(JSON.stringify({ ...SUMMARY, senderName: 'Mi\u202ena' }))).toEqual(SUMMARY)
+})
+
 test('rejects other bytes in place of JOIN', async () => {
   await expect(waitForJoin(createConnection(Uint8Array.of(9)))).rejects.toMatchObject(INVALID_HANDSHAKE)
 })
