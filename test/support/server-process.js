@@ -61,6 +61,6 @@ export async function startServerProcess ({ program, debianPackage, getArguments
   await once(child, 'spawn')
   registerCleanup(stop)
   await waitUntil(() => hasExited() || isPortOpen(port))
-  if (hasExited()) throw new Error(`${program} (Debian package ${debianPackage}) exited before it listened on port ${port}:\n${output}`)
+  if (hasExited()) throw new Error(`${program} (Debian package ${debianPackage}) exited before it listened:\n${output}`)
   return { port, getOutput: () => output, stop }
 }

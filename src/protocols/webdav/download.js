@@ -1,12 +1,19 @@
-import { AppError, ErrorCode } from '#shared/errors.js'
+import { ErrorCode } from '#shared/errors.js'
 import { createStatusError, HttpStatus } from './http-status.js'
-import { fetchResource } from './propfind.js'
+import { assertRemoteSize } from './propfind.js'
 
-/** Without Content-Length, a cut connection looks like the end of the body, so the file's properties decide. */
-async function getExpectedSize (client, { response: { url, headers }, listedBytes, storedBytes, signal }) {
+/**
+ * The Http service rejects a body that is shorter than its Content-Length. Without that header, a cut connection
+ * looks like the end of the body, so the listing or the file's current properties decide.
+ */
+async function getVerifiedSize (client, { response: { url, headers }, fileSystem, localPath, listedBytes, signal }) {
   if (headers['content-length'] && !headers['content-encoding']) return Number(headers['content-length'])
-  if (storedBytes === listedBytes) return listedBytes
-  return (await fetchResource(client, { url, signal })).sizeBytes ?? storedBytes
+
+  const storedBytes = await fileSystem.getFileSize(localPath)
+  if (storedBytes !== listedBytes) {
+    await assertRemoteSize(client, { url, sizeBytes: storedBytes, errorCode: ErrorCode.CONNECTION_LOST, signal })
+  }
+  return storedBytes
 }
 
 export async function downloadFile (client, { fileSystem, remotePath, localPath, sizeBytes: listedBytes, signal, onProgress }) {
@@ -15,11 +22,7 @@ export async function downloadFile (client, { fileSystem, remotePath, localPath,
   const response = await client.downloadFile({ url, headers, path: localPath, signal, onProgress })
   if (response.status !== HttpStatus.OK) throw createStatusError(response)
 
-  const storedBytes = await fileSystem.getFileSize(localPath)
-  const expectedBytes = await getExpectedSize(client, { response, listedBytes, storedBytes, signal })
-  if (storedBytes !== expectedBytes) {
-    throw new AppError(ErrorCode.CONNECTION_LOST, `storedBytes ${storedBytes} of ${url} differs from expectedBytes ${expectedBytes}`)
-  }
-  onProgress?.(storedBytes)
-  return { sizeBytes: storedBytes }
+  const sizeBytes = await getVerifiedSize(client, { response, fileSystem, localPath, listedBytes, signal })
+  onProgress?.(sizeBytes)
+  return { sizeBytes }
 }

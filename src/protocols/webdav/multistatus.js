@@ -9,7 +9,7 @@ import { AppError } from '#shared/errors.js'
 import { HttpStatus } from './http-status.js'
 import { parseHref } from './urls.js'
 
-const SLICE_BYTES = 32 * 1024
+const SLICE_BYTES = 16 * 1024
 const STATUS_LINE_PATTERN = /\s(\d{3})\b/
 
 /**

@@ -50,3 +50,11 @@ export async function assertUrlIsUnused (client, { url, signal }) {
   }
   throw new AppError(RemoteErrorCode.ALREADY_EXISTS, `${url} exists`)
 }
+
+/** Rejects with `errorCode` if the server reports another size than `sizeBytes` for the file at `url`. */
+export async function assertRemoteSize (client, { url, sizeBytes, errorCode, signal }) {
+  const { sizeBytes: remoteBytes } = await fetchResource(client, { url, signal })
+  if (remoteBytes !== null && remoteBytes !== sizeBytes) {
+    throw new AppError(errorCode, `remoteBytes ${remoteBytes} of ${url} differs from the local sizeBytes ${sizeBytes}`)
+  }
+}

@@ -1,10 +1,9 @@
 // A file gets its final name only when it is complete, and never replaces another.
 import { RemoteErrorCode } from '#protocols/remote-fs.js'
-import { createId } from '#shared/create-id.js'
-import { AppError } from '#shared/errors.js'
+import { createTemporaryName } from '#protocols/temporary-name.js'
 import { fetchDirectory } from './directories.js'
 import { createStatusError, HttpStatus, isWriteSuccessful } from './http-status.js'
-import { assertUrlIsUnused, fetchResource } from './propfind.js'
+import { assertRemoteSize, assertUrlIsUnused } from './propfind.js'
 
 // A server may copy or scan the whole file between its last byte and the response.
 const PUT_TIMEOUT_MS = 60_000
@@ -15,11 +14,6 @@ const MIN_VERIFIED_BYTES = 1_000_000
 const MOVE_ERROR_CODES = { [HttpStatus.PRECONDITION_FAILED]: RemoteErrorCode.ALREADY_EXISTS }
 const CONCLUSIVE_MOVE_STATUSES = [HttpStatus.PRECONDITION_FAILED, HttpStatus.UNAUTHORIZED]
 
-/** No leading dot and no ".part", because servers are often set to refuse such names. */
-function createTemporaryName (crypto) {
-  return `handout-upload-${createId(crypto)}.tmp`
-}
-
 async function putFile (client, { url, parentPath, localPath, signal, onProgress }) {
   const headers = { 'Content-Type': 'application/octet-stream' }
   const response = await client.uploadFile({ url, headers, path: localPath, signal, onProgress, timeoutMs: PUT_TIMEOUT_MS })
@@ -27,13 +21,6 @@ async function putFile (client, { url, parentPath, localPath, signal, onProgress
   // nginx answers 500 when the directory is missing.
   if (response.status === HttpStatus.INTERNAL_SERVER_ERROR) await fetchDirectory(client, { remotePath: parentPath, signal })
   throw createStatusError(response)
-}
-
-async function verifySize (client, { url, sizeBytes, signal }) {
-  const { sizeBytes: storedBytes } = await fetchResource(client, { url, signal })
-  if (storedBytes !== null && storedBytes !== sizeBytes) {
-    throw new AppError(RemoteErrorCode.SERVER_FAILED, `storedBytes ${storedBytes} of ${url} differs from sizeBytes ${sizeBytes}`)
-  }
 }
 
 async function moveFile (client, { url, remotePath, signal }) {
@@ -52,7 +39,9 @@ export async function uploadFile (client, { crypto, remotePath, localPath, sizeB
   const url = client.getFileUrl([...parentPath, createTemporaryName(crypto)])
   try {
     await putFile(client, { url, parentPath, localPath, signal, onProgress })
-    if (sizeBytes >= MIN_VERIFIED_BYTES) await verifySize(client, { url, sizeBytes, signal })
+    if (sizeBytes >= MIN_VERIFIED_BYTES) {
+      await assertRemoteSize(client, { url, sizeBytes, errorCode: RemoteErrorCode.SERVER_FAILED, signal })
+    }
     await moveFile(client, { url, remotePath, signal })
   } catch (error) {
     // A refused password is not sent again.

@@ -12,7 +12,9 @@ import { findProgram, startServerProcess } from '#test/support/server-process.js
 import { CREDENTIALS } from './client.js'
 
 const BASE_PATH = '/dav/me@corp.example'
-const APACHE_MODULES = ['mpm_event', 'ssl', 'dir', 'dav', 'dav_fs', 'auth_basic', 'authn_core', 'authn_file', 'authz_core', 'authz_user']
+const APACHE_MODULES = [
+  'mpm_event', 'ssl', 'dir', 'dav', 'dav_fs', 'auth_basic', 'authn_core', 'authn_file', 'authz_core', 'authz_user'
+]
 const NGINX_DAV_MODULE = '/usr/lib/nginx/modules/ngx_http_dav_ext_module.so'
 const NGINX_TEMPORARY_PATHS = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi']
 const NOBODY_ID = 65534
@@ -143,7 +145,8 @@ export async function startRclone () {
 
 export async function startDevelopmentServer () {
   const { directory, startDirectory } = await createServerDirectory()
-  const { port, close } = await startWebDavServer({ rootDirectory: `${directory}/root`, ...CREDENTIALS, ...await getTestCertificate() })
+  const rootDirectory = `${directory}/root`
+  const { port, close } = await startWebDavServer({ rootDirectory, ...CREDENTIALS, ...await getTestCertificate() })
   registerCleanup(close)
   return { port, basePath: BASE_PATH, startDirectory }
 }

@@ -31,7 +31,9 @@ test.each([
   expect((await getFirstRequest(connectOverrides)).url).toBe(expectedUrl)
 })
 
-test.each(['files.example@other.example', 'files.example/dav', 'http://files.example', 'a b', ''])('sends nothing to host %j', async (host) => {
+test.each([
+  'files.example@other.example', 'files.example/dav', 'http://files.example', 'a b', ''
+])('sends nothing to host %j', async (host) => {
   expect(await getFirstRequest({ host })).toBeUndefined()
 })
 

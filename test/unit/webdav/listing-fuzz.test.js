@@ -9,10 +9,13 @@ import {
 const PROPERTY_OPTIONS = getPropertyOptions(300)
 const TIMEOUT_MS = 600_000
 const ELEMENT_NAMES = ['response', 'href', 'propstat', 'prop', 'status', 'resourcetype', 'collection', 'multistatus', '__proto__']
-const TOKENS = ['<', '>', '/', '..', '%', '%2F', '%00', '&amp;', '&#0;', '&#xD800;', '<![CDATA[', ']]>', '<!--', '/dav/', ' 200 ', '9e99']
+const TOKENS = [
+  '<', '>', '/', '..', '%', '%2F', '%00', '&amp;', '&#0;', '&#xD800;', '<![CDATA[', ']]>', '<!--', '/dav/', ' 200 ', '9e99'
+]
 const VALID_BODY = formatMultistatus(formatDirectory('/dav/'), formatFile('/dav/a%20b.txt'), formatDirectory('/dav/May/'))
 
-const textArbitrary = fc.string({ unit: fc.oneof(fc.constantFrom(...TOKENS), fc.string({ unit: 'grapheme', maxLength: 2 })), maxLength: 4 })
+const tokenArbitrary = fc.oneof(fc.constantFrom(...TOKENS), fc.string({ unit: 'grapheme', maxLength: 2 }))
+const textArbitrary = fc.string({ unit: tokenArbitrary, maxLength: 4 })
 
 const mutationArbitrary = fc.record({ offset: fc.nat(VALID_BODY.length), removedCount: fc.nat(20), text: textArbitrary })
 
@@ -25,7 +28,8 @@ const { elementArbitrary } = fc.letrec((getArbitrary) => ({
   )
 }))
 
-const responseArbitrary = fc.tuple(textArbitrary, textArbitrary, textArbitrary, elementArbitrary).map(([name, size, date, element]) => {
+const fieldsArbitrary = fc.tuple(textArbitrary, textArbitrary, textArbitrary, elementArbitrary)
+const responseArbitrary = fieldsArbitrary.map(([name, size, date, element]) => {
   const properties = `<d:getcontentlength>${size}</d:getcontentlength><d:getlastmodified>${date}</d:getlastmodified>`
   return formatResponse(`/dav/${name}`, element, formatPropstat(properties))
 })
@@ -63,7 +67,8 @@ test.each([
   ['random property values', responseArbitrary.map((response) => formatMultistatus(formatDirectory('/dav/'), response))]
 ])('yields valid entries or a coded error for %s', async (_description, bodyArbitrary) => {
   const listBody = await createBodyLister()
-  await fc.assert(fc.asyncProperty(bodyArbitrary, (body) => listBody(body).then(expectValidEntries, expectCodedError)), PROPERTY_OPTIONS)
+  const checkBody = (body) => listBody(body).then(expectValidEntries, expectCodedError)
+  await fc.assert(fc.asyncProperty(bodyArbitrary, checkBody), PROPERTY_OPTIONS)
 }, TIMEOUT_MS)
 
 test('lists any percent-encoded name unchanged', async () => {

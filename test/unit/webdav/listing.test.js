@@ -30,7 +30,10 @@ test('parses a default namespace', async () => {
   expect(await listBody(body)).toMatchObject([{ name: 'May', isDirectory: true }])
 })
 
-test.each([['a byte order mark', '\uFEFF'], ['the blank line of a PHP script', '\n']])('ignores %s before the XML', async (_kind, prefix) => {
+test.each([
+  ['a byte order mark', '\uFEFF'],
+  ['the blank line of a PHP script', '\n']
+])('ignores %s before the XML', async (_kind, prefix) => {
   expect(await listNames(prefix + formatListing(formatFile('/dav/a.txt')))).toEqual(['a.txt'])
 })
 
@@ -79,7 +82,9 @@ test('replaces an invalid size and date', async () => {
   expect(await listBody(formatListing(formatResponse('/dav/a.txt', propstat)))).toMatchObject([{ sizeBytes: 0, modifiedAt: null }])
 })
 
-test.each(['/dav/..', '/dav/%2E%2E', '/dav/..%2Fx', '/dav/../x', '/other/a.txt', '/dav/May/a.txt', '/'])('omits the href %s', async (href) => {
+test.each([
+  '/dav/..', '/dav/%2E%2E', '/dav/..%2Fx', '/dav/../x', '/other/a.txt', '/dav/May/a.txt', '/'
+])('omits the href %s', async (href) => {
   expect(await listNames(formatListing(formatFile(href)))).toEqual([])
 })
 
@@ -93,7 +98,9 @@ test('rejects a listing that is truncated between two responses', async () => {
 })
 
 test('expands no entity that the document declares', async () => {
-  const body = formatListing(formatFile('/dav/NAME')).replace('?>', '?><!DOCTYPE a [<!ENTITY name "a.txt">]>').replace('NAME', '&name;')
+  const body = formatListing(formatFile('/dav/NAME'))
+    .replace('?>', '?><!DOCTYPE a [<!ENTITY name "a.txt">]>')
+    .replace('NAME', '&name;')
   await expect(listBody(body)).rejects.toMatchObject({ code: RemoteErrorCode.PROTOCOL_VIOLATION })
 })
 
