@@ -1,0 +1,65 @@
+// An omitted key allows, an unknown key is ignored, and an invalid value gets the strictest reading.
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js'
+import { attempt, isPlainObject, mapValues } from 'es-toolkit'
+import { z } from 'zod'
+
+import { POLICY_FILE_NAME } from '#protocols/remote-fs.js'
+import { AppError } from '#shared/errors.js'
+
+export const PolicyProblem = Object.freeze({
+  INVALID_JSON: 'invalid-json',
+  MISSING: 'missing',
+  TOO_LARGE: 'too-large',
+  UNREADABLE: 'unreadable'
+})
+
+export const POLICY_FLAGS = ['allowSend', 'allowReceive', 'allowEmail', 'allowOpenIn', 'allowDelete', 'allowUpload', 'allowDownload']
+
+// The shortest viewing limit that a sender can set.
+const STRICTEST_VIEW_LIMIT_SECONDS = 60
+
+const RULE_DEFINITIONS = {
+  ...Object.fromEntries(POLICY_FLAGS.map((flag) => [flag, { schema: z.boolean().default(true), strictestValue: false }])),
+  maxViewLimitSeconds: {
+    schema: z.int().min(STRICTEST_VIEW_LIMIT_SECONDS).nullable().default(null),
+    strictestValue: STRICTEST_VIEW_LIMIT_SECONDS
+  }
+}
+
+/** @typedef {z.infer<typeof rulesSchema>} PolicyRules */
+export const rulesSchema = z.object(mapValues(RULE_DEFINITIONS, ({ schema }) => schema))
+
+/** @returns {{ rules: PolicyRules, invalidKeys: string[], unknownKeys: string[] }} */
+export function parsePolicyFile (bytes) {
+  const [cause, values] = attempt(() => JSON.parse(legacyHookDecode(bytes)))
+  if (!isPlainObject(values)) throw new AppError(PolicyProblem.INVALID_JSON, `${POLICY_FILE_NAME} is not a JSON object`, { cause })
+
+  const results = mapValues(RULE_DEFINITIONS, ({ schema }, key) => schema.safeParse(values[key]))
+  return {
+    rules: mapValues(results, ({ success, data }, key) => success ? data : RULE_DEFINITIONS[key].strictestValue),
+    invalidKeys: Object.keys(results).filter((key) => !results[key].success),
+    unknownKeys: Object.keys(values).filter((key) => !Object.hasOwn(RULE_DEFINITIONS, key))
+  }
+}
+
+/** The strictest value of each rule. An empty `ruleSets` allows everything. */
+export function combineRules (ruleSets) {
+  const limitsSeconds = ruleSets.map((rules) => rules.maxViewLimitSeconds).filter((seconds) => seconds !== null)
+  return {
+    ...Object.fromEntries(POLICY_FLAGS.map((flag) => [flag, ruleSets.every((rules) => rules[flag])])),
+    maxViewLimitSeconds: limitsSeconds.length > 0 ? Math.min(...limitsSeconds) : null
+  }
+}
+
+/** The keys of `rules` that restrict something. */
+export function getRestrictedKeys (rules) {
+  return Object.keys(rules).filter((key) => rules[key] !== true && rules[key] !== null)
+}
+
+// macOS ignores format characters in a name. Windows ignores a stream suffix, and trailing dots and spaces.
+const IGNORED_NAME_PARTS = /\p{Cf}|[. ]*(:.*)?$/gu
+
+/** Whether some server's file system would take `name` for the policy file. */
+export function isPolicyFileName (name) {
+  return name.normalize('NFKC').replace(IGNORED_NAME_PARTS, '').toUpperCase() === POLICY_FILE_NAME.toUpperCase()
+}

@@ -1,0 +1,85 @@
+// No caller gets a RemoteFs before that server's policy has been fetched and applied.
+import pTimeout from 'p-timeout'
+import { call, select } from 'redux-saga/effects'
+
+import { AuthorizationErrorCode } from '#core/authorization/index.js'
+import { ensurePermission, selectIsOnline } from '#core/connectivity/index.js'
+import { getProtocols, getServices } from '#core/effects.js'
+import { refreshPolicy } from '#core/policy/index.js'
+import { ServerErrorCode, updateServer } from '#core/servers/index.js'
+import { addAbortListener } from '#shared/abort.js'
+import { AppError, ErrorCode } from '#shared/errors.js'
+import { Permission, PermissionStatus } from '#shared/services.js'
+import { BrowserErrorCode } from './errors.js'
+
+export function * assertOnline () {
+  if (!(yield select(selectIsOnline))) throw new AppError(AuthorizationErrorCode.OFFLINE, 'the device has no network link')
+}
+
+function * signIn ({ server, remoteFs, signal }) {
+  const { keychain } = yield getServices()
+  const { host, port, basePath, username, credentialRef, hostKeyAlgorithm, hostKeyFingerprint } = server
+  const password = yield call(keychain.getSecret, credentialRef)
+  // A backup restores the saved servers, but not the keychain.
+  if (password === null) throw new AppError(ServerErrorCode.PASSWORD_MISSING, `the keychain lacks credentialRef ${credentialRef}`)
+
+  // A server on the internet needs no such permission, so a denial only explains a failure.
+  const permissionStatus = yield call(ensurePermission, Permission.LOCAL_NETWORK)
+  const hostKey = hostKeyFingerprint && { algorithm: hostKeyAlgorithm, fingerprint: hostKeyFingerprint }
+  try {
+    yield call(remoteFs.connectServer, { host, port, basePath, username, password, hostKey, signal })
+  } catch (error) {
+    if (error.code !== ErrorCode.UNREACHABLE || permissionStatus !== PermissionStatus.DENIED) throw error
+    throw new AppError(BrowserErrorCode.LOCAL_NETWORK_DENIED, `host ${host} is unreachable without LOCAL_NETWORK`, { cause: error })
+  }
+}
+
+function * openRemoteFs ({ server, signal }) {
+  const { clock } = yield getServices()
+  const remoteFs = (yield getProtocols()).createRemoteFs(server.protocol)
+  const removeAbortListener = addAbortListener(signal, remoteFs.closeConnection)
+  try {
+    yield call(assertOnline)
+    yield call(signIn, { server, remoteFs, signal })
+    yield call(refreshPolicy, { server, remoteFs, signal })
+    yield call(updateServer, server.id, { lastConnectedAt: new Date(clock.getWallTimeMs()).toISOString() })
+    return remoteFs
+  } catch (error) {
+    removeAbortListener()
+    remoteFs.closeConnection()
+    throw error
+  }
+}
+
+/** The connection to `server`, which lasts until `signal` aborts. */
+export function createConnection ({ server, runSaga, signal }) {
+  let remoteFs = null
+  let pendingRemoteFs = null
+
+  async function openConnection () {
+    remoteFs = null
+    pendingRemoteFs ??= runSaga(openRemoteFs, { server, signal }).finally(() => { pendingRemoteFs = null })
+    remoteFs = await pendingRemoteFs
+    return remoteFs
+  }
+
+  /** Calls `read(remoteFs)`. Servers drop idle connections, so after a lost one it connects and calls `read` once more. */
+  async function readFromServer (read, readSignal) {
+    try {
+      if (remoteFs) return await read(remoteFs)
+    } catch (error) {
+      if (error.code !== ErrorCode.CONNECTION_LOST || signal.aborted) throw error
+    }
+    return read(await pTimeout(openConnection(), { milliseconds: Infinity, signal: readSignal }))
+  }
+
+  /** Resolves to a RemoteFs that has just answered. Reading the policy is the probe, so a transfer starts under current rules. */
+  function getVerifiedRemoteFs (readSignal) {
+    return readFromServer(async (currentRemoteFs) => {
+      await runSaga(refreshPolicy, { server, remoteFs: currentRemoteFs, signal: readSignal })
+      return currentRemoteFs
+    }, readSignal)
+  }
+
+  return { server, openConnection, readFromServer, getVerifiedRemoteFs }
+}

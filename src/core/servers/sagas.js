@@ -1,0 +1,92 @@
+// A password lives only in the keychain. Neither it nor a host key is ever kept for another endpoint.
+import { call, put, select, takeEvery, takeLeading } from 'redux-saga/effects'
+import { z } from 'zod'
+
+import { getServices } from '#core/effects.js'
+import { readRecord, writeRecord } from '#core/storage/index.js'
+import { reportErrors, toastShown } from '#core/toasts/index.js'
+import { createId } from '#shared/create-id.js'
+import { AppError } from '#shared/errors.js'
+import { isSameEndpoint } from './address.js'
+import { ServerErrorCode, serverSchema } from './schema.js'
+import {
+  hostKeyRemovalRequested,
+  selectServer,
+  selectServers,
+  serverRemovalRequested,
+  serverSaved,
+  serverSaveRequested,
+  serversChanged
+} from './slice.js'
+
+const SERVERS_KEY = 'servers'
+
+export function * loadServers () {
+  yield put(serversChanged((yield call(readRecord, { key: SERVERS_KEY, schema: z.array(serverSchema) })) ?? []))
+}
+
+/** The store changes first, so that a change which starts during the write builds on this one. */
+function * changeServers (getNextServers) {
+  const previousServers = yield select(selectServers)
+  const servers = getNextServers(previousServers)
+  yield put(serversChanged(servers))
+  try {
+    yield call(writeRecord, { key: SERVERS_KEY, value: servers })
+  } catch (error) {
+    yield put(serversChanged(previousServers))
+    throw error
+  }
+}
+
+export function * updateServer (serverId, changes) {
+  yield call(changeServers, (servers) => servers.map((server) => server.id === serverId ? { ...server, ...changes } : server))
+}
+
+/** A `hostKey` of null forgets the saved one. */
+export function * saveHostKey (serverId, hostKey) {
+  yield call(updateServer, serverId, { hostKeyAlgorithm: hostKey?.algorithm ?? null, hostKeyFingerprint: hostKey?.fingerprint ?? null })
+}
+
+/** Adds a server or edits `serverId`, and returns its ServerConnection. An empty `password` keeps the saved one. */
+export function * saveServer ({ serverId, password, ...fields }) {
+  const { crypto, keychain } = yield getServices()
+  const savedServer = yield select(selectServer, serverId)
+  const keepsEndpoint = Boolean(savedServer) && isSameEndpoint(savedServer, fields)
+  if (!password && !keepsEndpoint) throw new AppError(ServerErrorCode.PASSWORD_EMPTY, `password is empty for new host ${fields.host}`)
+
+  // A new password gets a new credentialRef, so a kill between the two writes pairs no password with the wrong host.
+  const credentialRef = password ? createId(crypto) : savedServer.credentialRef
+  const id = savedServer?.id ?? createId(crypto)
+  const server = serverSchema.parse({ ...(keepsEndpoint && savedServer), ...fields, id, credentialRef })
+  if (password) yield call(keychain.setSecret, credentialRef, password)
+  yield savedServer ? call(updateServer, id, server) : call(changeServers, (servers) => [...servers, server])
+  if (password && savedServer) yield call(keychain.removeSecret, savedServer.credentialRef)
+  return server
+}
+
+function * saveForm ({ payload: { formId, ...fields } }) {
+  const server = yield call(saveServer, fields)
+  yield put(serverSaved({ formId }))
+  yield put(toastShown({ textKey: 'servers:form.saved', values: { name: server.name } }))
+}
+
+function * removeServer ({ payload: serverId }) {
+  const { keychain } = yield getServices()
+  const server = yield select(selectServer, serverId)
+  if (!server) return
+  // The password goes first, because nothing would refer to it after a kill in between.
+  yield call(keychain.removeSecret, server.credentialRef)
+  yield call(changeServers, (servers) => servers.filter(({ id }) => id !== serverId))
+  yield put(toastShown({ textKey: 'servers:removal.done', values: { name: server.name } }))
+}
+
+function * removeHostKey ({ payload: serverId }) {
+  yield call(saveHostKey, serverId, null)
+  yield put(toastShown({ textKey: 'servers:hostKey.forgotten' }))
+}
+
+export const serversSagas = [
+  takeLeading(serverSaveRequested.type, reportErrors(saveForm, 'servers:form.saveFailed')),
+  takeEvery(serverRemovalRequested.type, reportErrors(removeServer, 'servers:removal.failed')),
+  takeEvery(hostKeyRemovalRequested.type, reportErrors(removeHostKey, 'servers:form.saveFailed'))
+]
