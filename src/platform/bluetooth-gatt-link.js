@@ -34,7 +34,8 @@ function createPacketWriter ({ manager, deviceId, isClosed }) {
     await pTimeout(written, { milliseconds: WRITE_TIMEOUT_MS })
   }
 
-  return translateErrors({ writePacket: (packet) => runExclusively(writeCharacteristic, packet) }, () => BluetoothErrorCode.PACKET_NOT_SENT)
+  const writePacket = (packet) => runExclusively(writeCharacteristic, packet)
+  return translateErrors({ writePacket }, () => BluetoothErrorCode.PACKET_NOT_SENT)
 }
 
 /**

@@ -49,7 +49,7 @@ async function startAdvertising ({ peripheralId, onPacket, signal }) {
     signal.throwIfAborted()
     removeAbortListener()
     destroyPeripheral()
-    throw new AppError(BluetoothErrorCode.ADVERTISING_FAILED, `peripheralId ${peripheralId} failed to start: ${error.message}`, { cause: error })
+    throw new AppError(BluetoothErrorCode.ADVERTISING_FAILED, `startAdvertising failed: ${error.message}`, { cause: error })
   }
   return translateErrors({ notifySubscribers }, () => BluetoothErrorCode.PACKET_NOT_SENT)
 }

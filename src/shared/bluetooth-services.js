@@ -31,13 +31,17 @@ export function getMaxPacketBytes (mtu) {
  * The first call of any member may show the iOS permission prompt.
  * @typedef {object} BluetoothCentral
  * @property {import('./services.js').Subscribe<string>} subscribeToState Reports the current BluetoothState first.
- * @property {(options: { onDevice: (deviceId: string) => void, onError: (error: Error) => void, signal: AbortSignal }) => void} startScan
+ * @property {(options: ScanOptions) => void} startScan
  *   Reports every advertisement of the service, so a device repeats, and under a new `deviceId` after an address rotation.
  *   One scan at a time, and only while the radio is on. It ends without an error when `signal` aborts or the radio turns off.
  *   `onError` gets SCAN_FAILED, LOCATION_DISABLED or PERMISSION_DENIED.
- * @property {(options: { deviceId: string, onPacket: (packet: Uint8Array) => void, onDisconnect: () => void }) => Promise<GattLink>} connectDevice
+ * @property {(options: ConnectOptions) => Promise<GattLink>} connectDevice
  *   Connects and subscribes to notifications, of which the first may be missed. Rejects with UNREACHABLE after its own
  *   timeout, and at once if `deviceId` is already linked. `onDisconnect` is not called for a local `disconnect`.
+ *
+ * @typedef {{ onDevice: (deviceId: string) => void, onError: (error: Error) => void, signal: AbortSignal }} ScanOptions
+ * @typedef {{ deviceId: string, onPacket: PacketListener, onDisconnect: () => void }} ConnectOptions
+ * @typedef {(packet: Uint8Array) => void} PacketListener
  */
 
 /**
@@ -51,7 +55,7 @@ export function getMaxPacketBytes (mtu) {
 /**
  * A peripheral is not told which central wrote a packet, nor that one has disconnected.
  * @typedef {object} BluetoothPeripheral
- * @property {(options: { onPacket: (packet: Uint8Array) => void, signal: AbortSignal }) => Promise<GattServer>} startAdvertising
+ * @property {(options: { onPacket: PacketListener, signal: AbortSignal }) => Promise<GattServer>} startAdvertising
  *   Serves and advertises the service until `signal` aborts or the radio turns off. Rejects with ADVERTISING_FAILED.
  *
  * @typedef {object} GattServer

@@ -57,7 +57,11 @@ export function describeBluetoothServicesContract (createServices) {
       services = createServices({ centralRadio, peripheralRadio })
     })
 
-    test.each([BluetoothState.OFF, BluetoothState.UNAUTHORIZED, BluetoothState.UNSUPPORTED])('reports the state on and then %s', async (state) => {
+    test.each([
+      BluetoothState.OFF,
+      BluetoothState.UNAUTHORIZED,
+      BluetoothState.UNSUPPORTED
+    ])('reports the state on and then %s', async (state) => {
       const states = []
       registerCleanup(services.central.subscribeToState((value) => states.push(value)))
       await waitUntil(() => states.includes(BluetoothState.ON))

@@ -46,7 +46,8 @@ describe.each(PLATFORMS)('%s', (platform) => {
         deviceCount += 1
         if (deviceCount !== adapterDeviceNumber) return transport
         const { central, peripheral } = loadAdapters({ platform, centralRadio: radio })
-        return createBluetoothTransport({ crypto, clock: createAdjustableClock(), bluetoothCentral: central, bluetoothPeripheral: peripheral })
+        const clock = createAdjustableClock()
+        return createBluetoothTransport({ crypto, clock, bluetoothCentral: central, bluetoothPeripheral: peripheral })
       }
     })
   })

@@ -45,7 +45,7 @@ export async function readSummary (connection) {
 async function readMessage (connection, expectedMessage) {
   const chunk = await connection.read()
   if (chunk.length !== 1 || chunk[0] !== expectedMessage) {
-    throw new AppError(BluetoothErrorCode.INVALID_HANDSHAKE, `chunk of ${chunk.length} bytes is not expectedMessage ${expectedMessage}`)
+    throw new AppError(BluetoothErrorCode.INVALID_HANDSHAKE, `received chunk is not expectedMessage ${expectedMessage}`)
   }
 }
 

@@ -1,6 +1,6 @@
 import { PacketType, wrapSequenceNumber } from './packets.js'
 
-// A loss costs at most one window of retransmissions, which keeps the efficiency at 85% or more with 1% loss.
+// Covers a round trip at 40 kB/s and MTU 517. It is no larger because a loss costs up to one window of retransmissions.
 export const WINDOW_PACKET_COUNT = 16
 
 const RETRANSMISSION_TIMEOUT_MS = 500

@@ -9,8 +9,9 @@ const UNREACHABLE = { code: ErrorCode.UNREACHABLE }
 
 async function startDevices ({ receiverCount, durationMs = 0, ...radioOptions }) {
   const bus = createMessageBus()
-  const receivers = await Promise.all(range(receiverCount).map((seed) => startDiscovery(createBluetoothDevice({ bus, seed, ...radioOptions }))))
-  const sender = await startAdvertising(createBluetoothDevice({ bus, seed: receiverCount, ...radioOptions }))
+  const createDevice = (seed) => createBluetoothDevice({ bus, seed, ...radioOptions })
+  const receivers = await Promise.all(range(receiverCount).map((seed) => startDiscovery(createDevice(seed))))
+  const sender = await startAdvertising(createDevice(receiverCount))
   await jest.advanceTimersByTimeAsync(durationMs)
   return { sender, receivers, receiver: receivers[0] }
 }

@@ -5,7 +5,14 @@ import { GattUuid, MIN_MTU } from '#shared/bluetooth-services.js'
 import { BluetoothState } from '#shared/services.js'
 
 const EVENT_NAMES = ['ScanEvent', 'ReadEvent', 'StateChangeEvent', 'DisconnectionEvent']
-const NativeErrorCode = Object.freeze({ CANCELLED: 2, CONNECTION_FAILED: 200, DISCONNECTED: 201, NOT_CONNECTED: 205, NOT_DISCOVERED: 303, WRITE_FAILED: 401 })
+const NativeErrorCode = Object.freeze({
+  CANCELLED: 2,
+  CONNECTION_FAILED: 200,
+  DISCONNECTED: 201,
+  NOT_CONNECTED: 205,
+  NOT_DISCOVERED: 303,
+  WRITE_FAILED: 401
+})
 const NATIVE_STATES = {
   [BluetoothState.ON]: 'PoweredOn',
   [BluetoothState.OFF]: 'PoweredOff',
@@ -76,7 +83,8 @@ function createConnectionMethods ({ radio, devices, getDevice }) {
 
     async connectToDevice (id, { requestMTU = MIN_MTU }) {
       function onPacket (packet) {
-        DeviceEventEmitter.emit('ReadEvent', [null, { value: Buffer.from(packet).toString('base64') }, devices.get(id)?.monitor?.transactionId])
+        const value = Buffer.from(packet).toString('base64')
+        DeviceEventEmitter.emit('ReadEvent', [null, { value }, devices.get(id)?.monitor?.transactionId])
       }
       const link = await radio.central.connectDevice({ deviceId: id, onPacket, onDisconnect: () => removeDevice(id) })
         .catch(() => throwNativeError(NativeErrorCode.CONNECTION_FAILED))
@@ -100,7 +108,8 @@ function createConnectionMethods ({ radio, devices, getDevice }) {
 function createCharacteristicMethods ({ devices, getDevice }) {
   function getDiscoveredDevice ({ id, serviceUuid, uuid, expectedUuid }) {
     const device = getDevice(id)
-    if (!device.isDiscovered || serviceUuid !== GattUuid.SERVICE || uuid !== expectedUuid) throwNativeError(NativeErrorCode.NOT_DISCOVERED)
+    const isFound = device.isDiscovered && serviceUuid === GattUuid.SERVICE && uuid === expectedUuid
+    if (!isFound) throwNativeError(NativeErrorCode.NOT_DISCOVERED)
     return device
   }
 

@@ -32,7 +32,8 @@ export function createFakeMultiBlePeripheral ({ radio }) {
 
     function onPacket (packet) {
       if (!isWritable(peripheral.services[GattUuid.SERVICE][GattUuid.WRITE_CHARACTERISTIC])) return
-      DeviceEventEmitter.emit('onWrite', { id: Platform.OS === 'android' ? String(id) : id, value: Buffer.from(packet).toString('base64') })
+      const value = Buffer.from(packet).toString('base64')
+      DeviceEventEmitter.emit('onWrite', { id: Platform.OS === 'android' ? String(id) : id, value })
     }
     peripheral.server = await radio.peripheral.startAdvertising({ onPacket, signal: peripheral.controller.signal })
   }

@@ -27,7 +27,10 @@ async function listDeliveredIndexes (centralOptions) {
 beforeEach(() => { bus = createMessageBus() })
 afterEach(() => { jest.useRealTimers() })
 
-describeBluetoothServicesContract(({ centralRadio, peripheralRadio }) => ({ central: centralRadio.central, peripheral: peripheralRadio.peripheral }))
+describeBluetoothServicesContract(({ centralRadio, peripheralRadio }) => ({
+  central: centralRadio.central,
+  peripheral: peripheralRadio.peripheral
+}))
 
 test('refuses the eighth link of a central', async () => {
   await Promise.all(range(8).map(() => startPeripheral(createRadio().peripheral)))
