@@ -13,7 +13,8 @@ const MAX_INPUT_LENGTH = 256
 function createAddress (host, portText) {
   const isIpLiteral = ipaddr.IPv4.isValidFourPartDecimal(host) || ipaddr.IPv6.isValid(host)
   const isPort = PORT_PATTERN.test(portText) && Number(portText) <= MAX_PORT
-  return isIpLiteral && isPort ? { host, port: Number(portText) } : null
+  // The parser accepts forms that the system would take for a host name, so only the canonical form is passed on.
+  return isIpLiteral && isPort ? { host: ipaddr.parse(host).toString(), port: Number(portText) } : null
 }
 
 export function formatAddress ({ host, port }) {

@@ -77,5 +77,13 @@ export function DiscoveryPanel ({ label, sessionCount }) {
 const styles = StyleSheet.create({
   rings: { height: HEIGHT, marginTop: -spacing.lg, marginHorizontal: -spacing.lg, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   pulse: { position: 'absolute', width: WIDTH, height: WIDTH, borderRadius: WIDTH / 2, borderWidth: 3 * sizes.line, borderColor: accent },
-  caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.lg }
+  caption: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth - 2 * spacing.lg,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg
+  }
 })

@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux'
 import { generatePath, useNavigate } from 'react-router-native'
 
 import { selectReceivedItems } from '#core/receive-session/index.js'
-import { CountdownBadge } from '#views/components/expiry/countdown-badge.jsx'
 import { Icon } from '#views/components/icon.jsx'
 import { Section, SectionBody } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
@@ -22,7 +21,7 @@ function IncomingRow ({ entry, sessionId, fileIndex }) {
   return (
     <OfferRow
       entry={{ ...entry, name: item.name }}
-      trailing={item.expiresAt ? <CountdownBadge item={item} /> : <Icon icon={Check} size={18} color='success' />}
+      trailing={<Icon icon={Check} size={18} color='success' />}
       hasChevron
       onPress={() => navigate(generatePath(Path.VIEWER, { itemId: item.id }))}
     />

@@ -28,6 +28,6 @@ export function JoinInstructions ({ session: { transport, port } }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
   texts: { flexShrink: 1, gap: spacing.sm }
 })

@@ -1,3 +1,4 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
 import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -6,6 +7,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { getPeerStatus, peerStartRequested, PeerStatus, selectPeer } from '#core/send-session/index.js'
 import { spacing } from '#styles/metrics.js'
 import { Button } from '#views/components/button.jsx'
+import { Icon } from '#views/components/icon.jsx'
 import { Identicon } from '#views/components/identicon.jsx'
 import { ProgressBar } from '#views/components/status/progress-bar.jsx'
 import { StatusLabel } from '#views/components/status/status-label.jsx'
@@ -39,11 +41,17 @@ function StatusValue ({ status, text, hasStarted }) {
   return <Text variant='caption'>{status === PeerStatus.FAILED ? `!! ${text}` : text}</Text>
 }
 
-function PeerRowContent ({ peer, session: { hasStarted, fileCount, totalBytes, passwordRequired } }) {
+function StartButton ({ peer: { peerId, peerName } }) {
   const { t } = useTranslation('send')
   const dispatch = useDispatch()
+  const startPeer = () => dispatch(peerStartRequested(peerId))
+  return <Button isCompact label={t('peers.send')} aria-label={t('peers.sendTo', { name: peerName })} onPress={startPeer} />
+}
+
+function PeerRowContent ({ peer, session: { hasStarted, fileCount, totalBytes, passwordRequired } }) {
+  const { t } = useTranslation('send')
   const [isMenuOpen, setIsMenuOpen] = useState(false)
-  const { peerId, peerName: name, error } = peer
+  const { peerName: name, error } = peer
   const status = getPeerStatus(peer)
   const fraction = getProgressFraction({ transferredBytes: peer.bytesSent, totalBytes })
   const detail = getDetail({ t, status, error, fileCount })
@@ -56,7 +64,12 @@ function PeerRowContent ({ peer, session: { hasStarted, fileCount, totalBytes, p
 
   return (
     <View style={styles.row}>
-      <Touchable aria-label={label} accessibilityHint={t('moreActions', { name })} onPress={() => setIsMenuOpen(true)} style={[styles.content, !hasStarted && styles.inset]}>
+      <Touchable
+        aria-label={label}
+        accessibilityHint={t('moreActions', { name })}
+        onPress={() => setIsMenuOpen(true)}
+        style={[styles.content, !hasStarted && styles.inset]}
+      >
         <Identicon name={name} />
         <View style={styles.texts}>
           <View style={styles.heading}>
@@ -66,8 +79,9 @@ function PeerRowContent ({ peer, session: { hasStarted, fileCount, totalBytes, p
           {(isLateJoiner || detail) && <Text variant='caption' color='captionText'>{detail ?? t('peers.joinedLate')}</Text>}
           {isSending && <View style={styles.progress}><ProgressBar fraction={fraction} label={name} /></View>}
         </View>
+        {!isLateJoiner && <Icon icon={EllipsisVertical} size={16} />}
       </Touchable>
-      {isLateJoiner && <Button isCompact label={t('peers.send')} aria-label={t('peers.sendTo', { name })} onPress={() => dispatch(peerStartRequested(peerId))} />}
+      {isLateJoiner && <StartButton peer={peer} />}
       {isMenuOpen && <PeerMenu peer={peer} description={description} onClose={() => setIsMenuOpen(false)} />}
     </View>
   )

@@ -7,6 +7,7 @@ import { selectPeerIds, selectSendProgress, selectSendState, SendState } from '#
 import { spacing } from '#styles/metrics.js'
 import { Divider } from '#views/components/section.jsx'
 import { PanelLabel, StatusPanel } from '#views/components/status/status-panel.jsx'
+import { Text } from '#views/components/text.jsx'
 import { ProgressSummary } from '#views/components/transfer/progress-summary.jsx'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { PageContent } from '#views/layouts/page.jsx'
@@ -34,6 +35,7 @@ export function ProgressView ({ session, problem }) {
           <View>
             {peerIds.map((peerId) => <Fragment key={peerId}><Divider /><PeerRow peerId={peerId} session={session} /></Fragment>)}
           </View>
+          {!problem && !session.isLocked && <Text variant='caption' color='captionText'>{t('session.stillOpen')}</Text>}
         </View>
       </PageContent>
     </StatusPanel>

@@ -5,7 +5,7 @@ import { encode } from 'uqr'
 
 import { lightTheme } from '#styles/themes.js'
 
-const MODULE_SIZE = 4
+const CODE_SIZE = 120
 const QUIET_ZONE_MODULES = 2
 
 /** Dark on light in every theme, because not every camera reads an inverted code. */
@@ -17,7 +17,7 @@ export function QrCode ({ text, label }) {
   }, [text])
   return (
     <View accessible role='img' aria-label={label}>
-      <Svg width={size * MODULE_SIZE} height={size * MODULE_SIZE} viewBox={`0 0 ${size} ${size}`}>
+      <Svg width={CODE_SIZE} height={CODE_SIZE} viewBox={`0 0 ${size} ${size}`}>
         <Rect width={size} height={size} fill={lightTheme.colors.background} />
         <Path d={path} fill={lightTheme.colors.text} />
       </Svg>

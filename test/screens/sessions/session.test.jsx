@@ -1,0 +1,134 @@
+import { act } from '@testing-library/react-native'
+import { range } from 'es-toolkit'
+
+import { TransportKind } from '#core/connectivity/index.js'
+import { offerDeclined, ReceiverState, TransferReason } from '#core/receive-session/index.js'
+import { peersChanged, transferStarted } from '#core/send-session/slice.js'
+import { AppState } from '#shared/services.js'
+import { renderApp } from '#test/support/render-app.jsx'
+import {
+  completeTransfer, joinAndAccept, joinSession, openSession, startDevicePair, startHeldTransfer, waitForOffer, waitForReceiverState
+} from '#test/support/sessions.js'
+import { startDevice } from '#test/support/test-device.js'
+import { Identicon } from '#views/components/identicon.jsx'
+
+jest.mock('#views/components/identicon.jsx', () => ({ Identicon: jest.fn(() => null) }))
+
+async function renderSender () {
+  const devices = await startDevicePair({ 'a.txt': 'x'.repeat(10_000) })
+  const app = await renderApp(devices.sender)
+  await app.openTab('Send')
+  return { app, ...devices }
+}
+
+test('shows the address and the QR code of a Wi-Fi session', async () => {
+  const { app, sender } = await renderSender()
+
+  await openSession(sender)
+
+  await app.findByText(/^127\.0\.0\.1:\d+$/)
+  expect(app.getByLabelText('QR code to join this session')).toBeVisible()
+})
+
+test('shows a peer that declined as refused', async () => {
+  const { app, ...devices } = await renderSender()
+  await openSession(devices.sender)
+  await joinSession(devices)
+  await waitForOffer(devices.receiver)
+
+  devices.receiver.dispatch(offerDeclined())
+
+  await app.findByLabelText('Front desk: Refused · Declined the files')
+})
+
+test('removes a peer', async () => {
+  const { app, ...devices } = await renderSender()
+  await openSession(devices.sender)
+  await joinAndAccept(devices)
+
+  await app.press('Front desk: Ready')
+  await app.press('Remove from session')
+
+  expect((await waitForReceiverState(devices.receiver, ReceiverState.REFUSED)).reason).toBe(TransferReason.REMOVED)
+})
+
+test('holds the fourth Bluetooth peer until the warning is confirmed', async () => {
+  const { app, bus, sender } = await renderSender()
+  await openSession(sender, { transport: TransportKind.BLUETOOTH })
+  for (const index of range(4)) await joinAndAccept({ sender, receiver: await startDevice({ bus, deviceName: `Phone ${index}` }) })
+  await app.press('Start')
+  await app.findByLabelText(/^Phone 2: Done/)
+  expect(app.getByLabelText('Phone 3: Needs your OK')).toBeVisible()
+
+  await app.press('Let it join')
+
+  await app.findByLabelText('Sent to 4 devices')
+})
+
+test('serves a late joiner with one tap', async () => {
+  const { app, bus, sender, receiver } = await renderSender()
+  await completeTransfer({ sender, receiver })
+  await joinAndAccept({ sender, receiver: await startDevice({ bus, deviceName: 'Sales iPad' }) })
+
+  await app.press('Send to Sales iPad')
+
+  await app.findByLabelText('Sent to 2 devices')
+})
+
+test('retries a failed peer', async () => {
+  const { app, ...devices } = await renderSender()
+  const { releaseReads } = await startHeldTransfer(devices, { afterBytes: 4000 })
+  await app.setAppState(AppState.BACKGROUND)
+  await app.setAppState(AppState.ACTIVE)
+  releaseReads()
+
+  await app.press('Retry 1 failed')
+
+  await app.findByLabelText('Sent to 1 device')
+})
+
+test('stops a transfer after a confirmation', async () => {
+  const { app, ...devices } = await renderSender()
+  await startHeldTransfer(devices, { afterBytes: 4000 })
+
+  await app.press('Stop')
+  await app.findByText('Stop sending?')
+  await app.press('Stop')
+
+  await app.findByRole('button', { name: 'Continue' })
+  await waitForReceiverState(devices.receiver, ReceiverState.FAILED)
+})
+
+test('reopens a minimized session from its compact panel', async () => {
+  const { app, ...devices } = await renderSender()
+  await startHeldTransfer(devices, { afterBytes: 4000 })
+  await app.findByRole('button', { name: 'Stop' })
+
+  await app.press('Minimize')
+  await app.press('Sending over Wi-Fi')
+
+  await app.findByLabelText('Front desk: Sending')
+})
+
+test('reports that too many wrong passwords have locked the session', async () => {
+  const { app, sender } = await renderSender()
+  await openSession(sender, { password: 'meet42' })
+
+  sender.dispatch(peersChanged({ peers: [], isLocked: true }))
+
+  await app.findByText(/^Too many wrong passwords were tried/)
+})
+
+test('re-renders only the row of the peer whose progress changed', async () => {
+  const { app, sender } = await renderSender()
+  const [firstPeer, secondPeer] = ['First', 'Second'].map((peerName) => ({ peerId: peerName, peerName, state: 'sending', bytesSent: 0 }))
+  await openSession(sender)
+  sender.dispatch(transferStarted())
+  sender.dispatch(peersChanged({ peers: [firstPeer, secondPeer], isLocked: false }))
+  await app.findByLabelText('Second: Sending')
+  Identicon.mockClear()
+
+  await act(async () => sender.dispatch(peersChanged({ peers: [firstPeer, { ...secondPeer, bytesSent: 5000 }], isLocked: false })))
+
+  expect(Identicon.mock.calls.map(([{ name }]) => name)).toEqual(['Second'])
+})

@@ -1,0 +1,63 @@
+import { selectTransportStatus, TransportKind, transportRequested, TransportStatus } from '#core/connectivity/index.js'
+import { WIFI_DISCONNECTED, WIFI_OFF } from '#dev/stand-ins/device-state.js'
+import { AppState, BluetoothState, Permission, PermissionStatus } from '#shared/services.js'
+import { createDevice } from '#test/support/test-device.js'
+import { waitUntil } from '#test/support/wait-until.js'
+
+const { WIFI, BLUETOOTH } = TransportKind
+
+async function startConfiguredDevice (configureServices) {
+  const device = createDevice()
+  configureServices(device.services)
+  await device.startApp()
+  return device
+}
+
+async function readStatus (device, transport) {
+  await waitUntil(() => device.select(selectTransportStatus, transport) !== TransportStatus.CHECKING)
+  return device.select(selectTransportStatus, transport)
+}
+
+test.each([
+  [WIFI, TransportStatus.READY, 'on a network', () => {}],
+  [WIFI, TransportStatus.NO_NETWORK, 'without a network', ({ network }) => network.setState(WIFI_DISCONNECTED)],
+  [WIFI, TransportStatus.RADIO_OFF, 'with its radio off', ({ network }) => network.setState(WIFI_OFF)],
+  [BLUETOOTH, TransportStatus.READY, 'without a network', ({ network }) => network.setState(WIFI_DISCONNECTED)],
+  [BLUETOOTH, TransportStatus.READY, 'with an unknown Wi-Fi radio', ({ network }) => network.setState({ ...WIFI_OFF, isWifiEnabled: null })],
+  [BLUETOOTH, TransportStatus.WIFI_RADIO_OFF, 'with the Wi-Fi radio off', ({ network }) => network.setState(WIFI_OFF)],
+  [BLUETOOTH, TransportStatus.RADIO_OFF, 'with its radio off', ({ radio }) => radio.setState(BluetoothState.OFF)],
+  [BLUETOOTH, TransportStatus.UNSUPPORTED, 'without a radio', ({ radio }) => radio.setState(BluetoothState.UNSUPPORTED)],
+  [BLUETOOTH, TransportStatus.PERMISSION_DENIED, 'when denied', ({ permissions }) => permissions.setStatus(Permission.BLUETOOTH, PermissionStatus.DENIED)]
+])('%s has status %s %s', async (transport, expectedStatus, description, configureServices) => {
+  const device = await startConfiguredDevice(configureServices)
+
+  device.dispatch(transportRequested(transport))
+
+  expect(await readStatus(device, transport)).toBe(expectedStatus)
+})
+
+test('asks for no permission before a transport is requested', async () => {
+  const device = await startConfiguredDevice(({ permissions }) => permissions.setStatus(Permission.BLUETOOTH, PermissionStatus.UNDETERMINED))
+
+  expect(await readStatus(device, BLUETOOTH)).toBe(TransportStatus.PERMISSION_REQUIRED)
+})
+
+test('asks for the permission of a requested transport', async () => {
+  const device = await startConfiguredDevice(({ permissions }) => permissions.setStatus(Permission.BLUETOOTH, PermissionStatus.UNDETERMINED))
+
+  device.dispatch(transportRequested(BLUETOOTH))
+
+  await waitUntil(() => device.select(selectTransportStatus, BLUETOOTH) === TransportStatus.READY)
+})
+
+test('notices a permission that was granted in the system settings', async () => {
+  const device = await startConfiguredDevice(({ permissions }) => permissions.setStatus(Permission.LOCAL_NETWORK, PermissionStatus.DENIED))
+  const { appState, permissions } = device.services
+  await readStatus(device, WIFI)
+
+  appState.setState(AppState.BACKGROUND)
+  permissions.setStatus(Permission.LOCAL_NETWORK, PermissionStatus.GRANTED)
+  appState.setState(AppState.ACTIVE)
+
+  await waitUntil(() => device.select(selectTransportStatus, WIFI) === TransportStatus.READY)
+})
