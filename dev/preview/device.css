@@ -3,6 +3,9 @@
 html, body, #root { height: 100%; margin: 0; overflow: hidden; }
 #root { display: flex; }
 
+/* A phone's focus skips a transparent view. A browser's Tab key needs this to do the same. */
+[data-testid='hidden-layer'] { visibility: hidden; }
+
 /* A phone draws no scroll bar at rest, and no outline inside a field. */
 * { scrollbar-width: none; }
 input { outline: none; }

@@ -12,7 +12,7 @@ export const Path = Object.freeze({
   SERVERS: '/servers',
   ADD_SERVER: '/servers/new',
   EDIT_SERVER: '/servers/:serverId/edit',
-  REMOTE_BROWSER: '/servers/:serverId/browser',
+  REMOTE_BROWSER: '/servers/browser/:depth',
   SETTINGS: '/settings'
 })
 

@@ -5,7 +5,7 @@ import { createDevice } from './test-device.js'
 
 /**
  * Renders the whole app on `device`, which is started unless it already runs.
- * Returns the queries of Testing Library, and the gestures of a user. Several apps can be rendered at once.
+ * Returns the queries of Testing Library, and the gestures of a user.
  */
 export async function renderApp (device = createDevice()) {
   if (!device.store) await device.startApp()

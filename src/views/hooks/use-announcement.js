@@ -1,13 +1,12 @@
 import { useEffect } from 'react'
 import { AccessibilityInfo } from 'react-native'
-import { useSelector } from 'react-redux'
 
-import { selectIsLocked } from '#core/app-lock/index.js'
+import { useIsUnderLock } from './use-is-under-lock.js'
 
-/** Has the screen reader speak `text` whenever it changes. Nothing is spoken from beneath the lock. */
-export function useAnnouncement (text, { isAboveLock = false } = {}) {
-  const isMuted = useSelector(selectIsLocked) && !isAboveLock
+/** Has the screen reader speak `text` whenever it changes. Nothing is spoken from under the lock. */
+export function useAnnouncement (text) {
+  const isUnderLock = useIsUnderLock()
   useEffect(() => {
-    if (text && !isMuted) AccessibilityInfo.announceForAccessibility(text)
-  }, [text, isMuted])
+    if (text && !isUnderLock) AccessibilityInfo.announceForAccessibility(text)
+  }, [text, isUnderLock])
 }

@@ -1,6 +1,6 @@
 // Adds what react-router-native lacks: pages that stay mounted, transitions, Back and the edge swipe.
-import { memo, useEffect, useMemo, useState } from 'react'
-import { Animated, Keyboard, StyleSheet } from 'react-native'
+import { memo, useEffect, useLayoutEffect, useMemo, useState } from 'react'
+import { Keyboard } from 'react-native'
 import { useNavigate, useRoutes } from 'react-router-native'
 
 import { durations } from '#styles/metrics.js'
@@ -9,6 +9,7 @@ import { useAnimatedValue } from '#views/hooks/use-motion.js'
 import { PageContext } from '#views/hooks/use-page.js'
 import { Path } from '#views/paths.js'
 import { routes } from '#views/routes.js'
+import { Layer } from './layer.jsx'
 import { useEdgeSwipe } from './use-edge-swipe.js'
 
 const SLIDE_DISTANCE = 96
@@ -24,6 +25,8 @@ function StackEntry ({ location, previousPathname, isFocused, isCovered, isRevea
     () => ({ isFocused, goBack: previousPathname ? () => navigate(previousPathname) : null, setIsSwipeEnabled }),
     [isFocused, navigate, previousPathname]
   )
+  // The cleanup runs before the next page mounts, so it does not undo that page's `autoFocus`.
+  useLayoutEffect(() => isFocused ? () => Keyboard.dismiss() : undefined, [isFocused])
   const { panHandlers, swipeOffset } = useEdgeSwipe({ onBack: isSwipeEnabled ? page.goBack : null, onSwipingChange })
 
   // A new page slides in from the right, and a page that is returned to from the left.
@@ -31,13 +34,9 @@ function StackEntry ({ location, previousPathname, isFocused, isCovered, isRevea
   useEffect(() => slideTo(isCovered && !isRevealed ? -SLIDE_DISTANCE : 0), [slideTo, isCovered, isRevealed])
 
   return (
-    <Animated.View
-      aria-hidden={!isFocused}
-      style={[StyleSheet.absoluteFill, !isFocused && !isRevealed && styles.hidden, { transform: [{ translateX: slideOffset }, { translateX: swipeOffset }] }]}
-      {...panHandlers}
-    >
+    <Layer isHidden={!isFocused && !isRevealed} style={{ transform: [{ translateX: slideOffset }, { translateX: swipeOffset }] }} {...panHandlers}>
       <PageContext value={page}><RoutedPage location={location} /></PageContext>
-    </Animated.View>
+    </Layer>
   )
 }
 
@@ -49,7 +48,6 @@ export function PageStacks ({ activeTabPath, stacksByTabPath }) {
   // Back leaves a tab's first page for the Library, and the Library's first page for the system.
   const backLocation = activeStack.at(-2) ?? (activeTabPath === Path.LIBRARY ? null : stacksByTabPath[Path.LIBRARY].at(-1))
   useBackButton(() => navigate(backLocation.pathname), { canHandle: Boolean(backLocation) })
-  useEffect(() => Keyboard.dismiss(), [activeTabPath])
 
   return Object.values(stacksByTabPath).flatMap((stack) => stack.map((location, index) => (
     <StackEntry
@@ -63,7 +61,3 @@ export function PageStacks ({ activeTabPath, stacksByTabPath }) {
     />
   )))
 }
-
-const styles = StyleSheet.create({
-  hidden: { display: 'none' }
-})

@@ -5,16 +5,18 @@ import { opacities, sizes, spacing } from '#styles/metrics.js'
 import { getMaxFontScale, typography } from '#styles/typography.js'
 import { Text } from '#views/components/text.jsx'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
+import { useIsUnderLock } from '#views/hooks/use-is-under-lock.js'
 import { createUseStyles, useTheme } from '#views/hooks/use-theme.js'
 
 /**
  * A labelled input with its `error` or `hint` below. Other props go to TextInput.
  * With `isLabelHidden`, where the surroundings already name the field, the label becomes the placeholder.
  */
-export function TextField ({ label, isLabelHidden = false, hint, error, trailing, onBlur, ...props }) {
+export function TextField ({ label, isLabelHidden = false, hint, error, trailing, readOnly = false, onBlur, ...props }) {
   const styles = useStyles()
   const { colors, colorScheme } = useTheme()
   const [isFocused, setIsFocused] = useState(false)
+  const isUnderLock = useIsUnderLock()
   useAnnouncement(error)
 
   function handleBlur (event) {
@@ -25,10 +27,11 @@ export function TextField ({ label, isLabelHidden = false, hint, error, trailing
   return (
     <View style={styles.field}>
       {!isLabelHidden && <Text aria-hidden variant='label' color='captionText'>{label}</Text>}
-      <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid, props.readOnly && styles.readOnly]}>
+      <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid, readOnly && styles.readOnly]}>
         <TextInput
           aria-label={label}
           placeholder={isLabelHidden ? label : undefined}
+          readOnly={readOnly || isUnderLock}
           autoCapitalize='none'
           autoCorrect={false}
           disableFullscreenUI

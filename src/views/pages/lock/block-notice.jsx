@@ -14,6 +14,6 @@ export function BlockNotice () {
   const { clock } = useServices()
   const endTimeMs = useSelector(selectBlockEndMonotonicTimeMs)
   const remainingSeconds = useClockValue(() => Math.max(0, Math.ceil((endTimeMs - clock.getMonotonicTimeMs()) / 1000)), true)
-  useAnnouncement(t('lock.blockAnnouncement'), { isAboveLock: true })
+  useAnnouncement(t('lock.blockAnnouncement'))
   return <Notice tone='error' icon={Timer} text={t('lock.blocked', { countdown: formatCountdown(remainingSeconds) })} />
 }

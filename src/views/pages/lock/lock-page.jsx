@@ -10,7 +10,6 @@ import { Button } from '#views/components/button.jsx'
 import { PasswordField } from '#views/components/form/password-field.jsx'
 import { Logo } from '#views/components/logo.jsx'
 import { Text } from '#views/components/text.jsx'
-import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { BlockNotice } from './block-notice.jsx'
 import { useLockRequest } from './use-lock-request.js'
 
@@ -19,7 +18,6 @@ export function LockPage () {
   const dispatch = useDispatch()
   const { isPending, isBlocked, errorText } = useLockRequest()
   const [password, setPassword] = useState('')
-  useAnnouncement(errorText, { isAboveLock: true })
 
   function submitPassword () {
     if (password === '' || isPending) return
