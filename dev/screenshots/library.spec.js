@@ -1,13 +1,15 @@
+import { selectItemsById } from '#core/library/index.js'
 import { deleteRequested, itemsSaved, usageStarted } from '#core/library/slice.js'
 import { toastDismissed } from '#core/toasts/index.js'
 import { expect, test } from '#test/e2e/support/fixtures.js'
 import { captureScreen, setFormFactor } from './capture.js'
 
-const CROWDED = { formFactors: ['phone', 'small', 'large-text'] }
+const PHONE_SIZES = { formFactors: ['phone', 'small', 'large-text'] }
 const VIEW_LIMIT_MS = 10 * 60_000
 
-function findItem (device, itemName) {
-  return device.evaluate(({ store }, name) => Object.values(store.getState().library.tree.itemsById).find((item) => item.name === name), itemName)
+async function findItem (device, name) {
+  const state = await device.evaluate(({ store }) => store.getState())
+  return Object.values(selectItemsById(state)).find((item) => item.name === name)
 }
 
 /** Opens the sample documents, of which "Salary review.pdf" was received with a viewing limit. */
@@ -26,7 +28,7 @@ test('empty Library and import', async ({ openDevice }) => {
   await device.press('New folder')
   await device.typeText('Folder name', '2026/2027')
   await device.press('Create')
-  await captureScreen(device, 'library-new-directory-invalid', CROWDED)
+  await captureScreen(device, 'library-new-directory-invalid', PHONE_SIZES)
   await device.typeText('Folder name', 'Minutes')
   await device.press('Create')
   await device.press(/^Minutes/)
@@ -73,7 +75,7 @@ test('list and row menu', async ({ openDevice }) => {
   await device.press('Close')
 
   await device.press('More actions for Board agenda.pdf')
-  await captureScreen(device, 'library-menu', CROWDED)
+  await captureScreen(device, 'library-menu', PHONE_SIZES)
   await device.press('Rename')
   await captureScreen(device, 'library-rename')
   await device.press('Cancel')
@@ -81,7 +83,7 @@ test('list and row menu', async ({ openDevice }) => {
   await setFormFactor(device, 'tablet')
   await device.press(/^Salary review/)
   await expect(device.findText('1 / 6')).toBeVisible()
-  await captureScreen(device, 'library-viewer', { formFactors: ['tablet', 'landscape'] })
+  await captureScreen(device, 'library-viewer', { formFactors: ['tablet'] })
 })
 
 test('Edit mode', async ({ openDevice }) => {
@@ -92,7 +94,7 @@ test('Edit mode', async ({ openDevice }) => {
   await captureScreen(device, 'library-edit', { isMainScreen: true })
 
   await device.press('Delete')
-  await captureScreen(device, 'library-delete', CROWDED)
+  await captureScreen(device, 'library-delete', PHONE_SIZES)
   await device.dispatch(usageStarted({ usageId: 'session', itemIds: [(await findItem(device, 'Board agenda.pdf')).id] }))
   await captureScreen(device, 'library-delete-in-use')
   await device.press('Close')

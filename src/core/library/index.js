@@ -28,7 +28,6 @@ export {
   deleteRequested,
   importCancelled,
   importRequested,
-  itemsRemoved,
   itemsSaved,
   libraryReducer,
   moveRequested,

@@ -12,8 +12,11 @@ let device
 let items
 
 const getIds = (paths) => paths.map((path) => items[path].id)
-const moveItems = (paths, destinationPath) => dispatchChange(device, moveRequested({ itemIds: getIds(paths), parentId: items[destinationPath].id }))
 const deleteItems = (paths) => dispatchChange(device, deleteRequested({ itemIds: getIds(paths) }))
+
+function moveItems (paths, destinationPath) {
+  return dispatchChange(device, moveRequested({ itemIds: getIds(paths), parentId: items[destinationPath].id }))
+}
 
 async function renameItem (path, name) {
   await dispatchChange(device, renameRequested({ itemId: items[path].id, name }))

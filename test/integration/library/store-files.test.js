@@ -73,28 +73,30 @@ describe('storeFiles', () => {
 })
 
 describe('createDirectories', () => {
-  const createForSession = (sessionId, directoryPaths) => runSaga(createDirectories, { parentId: null, directoryPaths, fields: { sessionId } })
+  function createSessionDirectories (sessionId, directoryPaths) {
+    return runSaga(createDirectories, { parentId: null, directoryPaths, fields: { sessionId } })
+  }
 
   test('creates each ancestor once', async () => {
-    await createForSession('first', [['Minutes', '2026'], ['Minutes', '2027'], []])
+    await createSessionDirectories('first', [['Minutes', '2026'], ['Minutes', '2027'], []])
 
     expect(readLibraryTree(device)).toEqual({ Minutes: { 2026: {}, 2027: {} } })
   })
 
   test('does not merge into the directory of another session', async () => {
-    await createForSession('first', [['Minutes']])
+    await createSessionDirectories('first', [['Minutes']])
 
-    await createForSession('second', [['Minutes', '2027']])
+    await createSessionDirectories('second', [['Minutes', '2027']])
 
     expect(readLibraryTree(device)).toEqual({ Minutes: {}, 'Minutes (2)': { 2027: {} } })
   })
 
   test('reuses the suffixed directory of the same session after a restart', async () => {
     await storeItems(device, { Minutes: {} })
-    await createForSession('first', [['Minutes']])
+    await createSessionDirectories('first', [['Minutes']])
     await device.startApp()
 
-    await createForSession('first', [['Minutes', '2027']])
+    await createSessionDirectories('first', [['Minutes', '2027']])
 
     expect(readLibraryTree(device)).toEqual({ Minutes: {}, 'Minutes (2)': { 2027: {} } })
   })

@@ -44,7 +44,8 @@ test('acceptance 2: a PDF imported into the new directory "Minutes" is listed wi
 
   await pickFiles(createExternalFiles({ 'January.pdf': Buffer.alloc(412_000) }))
 
-  expect(await app.findByRole('button', { name: /^January\.pdf/ })).toHaveTextContent(`412 KB · ${format(Date.now(), 'MMM d')}`, { exact: false })
+  const row = await app.findByRole('button', { name: /^January\.pdf/ })
+  expect(row).toHaveTextContent(`412 KB · ${format(Date.now(), 'MMM d')}`, { exact: false })
   expect(Object.keys(readLibraryTree(app.device).Minutes)).toEqual(['January.pdf'])
 })
 

@@ -46,7 +46,8 @@ describe('sanitizeName', () => {
   })
 
   test('turns any text into a name that could have been typed', () => {
-    const fragment = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('.', '/', '\0', '\u202e', '\ud83d', ' '.repeat(254), 'a'.repeat(254)))
+    const boundaryFragment = fc.constantFrom('.', '/', '\0', '\u202e', '\ud83d', ' '.repeat(254), 'a'.repeat(254))
+    const fragment = fc.oneof(fc.string({ unit: 'binary' }), boundaryFragment)
 
     fc.assert(fc.property(fc.array(fragment), (fragments) => {
       const name = sanitizeName(fragments.join(''))

@@ -38,7 +38,7 @@ function * reportProgress (progress) {
   }
 }
 
-/** Stores all of `files`, which are ExternalFiles, or none. Returns their Items. `details.name` of an error names the file at fault. */
+/** Stores all of the ExternalFiles `files` or none, and returns their Items. An error names its file in `details.name`. */
 export function * importExternalFiles ({ files, parentId }) {
   const services = yield getServices()
   const progress = { importId: nanoid(), copiedCount: 0, fileCount: files.length }

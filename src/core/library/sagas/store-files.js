@@ -21,7 +21,10 @@ function * addFiles (files) {
   const services = yield getServices()
   const { fileSystem } = services
   const items = createFileItems({ services, tree: yield select(selectTree), files })
-  const moves = items.map((item, index) => ({ sourcePath: files[index].temporaryPath, destinationPath: getContentPath(fileSystem, item) }))
+  const moves = items.map((item, index) => ({
+    sourcePath: files[index].temporaryPath,
+    destinationPath: getContentPath(fileSystem, item)
+  }))
   try {
     yield call(moveFiles, fileSystem, moves)
     yield call(saveRows, items)

@@ -37,7 +37,8 @@ export function useItemActions (itemIds, { onRename, onDelete, onSend }) {
   const dispatch = useDispatch()
   const navigate = useNavigate()
   const { openMovePicker } = useMovePicker()
-  const { canSend, canEmail, canOpenIn, canShare, canDelete } = useSelector((state) => selectAvailability(state, itemIds), shallowEqual)
+  const availability = useSelector((state) => selectAvailability(state, itemIds), shallowEqual)
+  const { canSend, canEmail, canOpenIn, canShare, canDelete } = availability
   const [itemId] = itemIds
 
   function sendItems () {

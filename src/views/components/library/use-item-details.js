@@ -8,5 +8,6 @@ import { formatBytes, formatDate, joinDetails } from '#views/format.js'
 export function useItemDetails (item) {
   const { t } = useTranslation()
   const childCount = useSelector((state) => selectChildCount(state, item.id))
-  return joinDetails(isDirectory(item) ? t('itemCount', { count: childCount }) : formatBytes(item.sizeBytes), formatDate(item.modifiedAt))
+  const sizeText = isDirectory(item) ? t('itemCount', { count: childCount }) : formatBytes(item.sizeBytes)
+  return joinDetails(sizeText, formatDate(item.modifiedAt))
 }

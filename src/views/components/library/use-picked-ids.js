@@ -12,8 +12,9 @@ export function usePickedIds (directoryId) {
   const [pickedIds, setPickedIds] = useState([])
   const [itemsBeforeImport, setItemsBeforeImport] = useState(null)
 
-  const importedItems = itemsBeforeImport && childItems.filter(({ id, source }) => source === ItemSource.IMPORT && !itemsBeforeImport[id])
-  if (importedItems?.length > 0) {
+  const isNewImport = ({ id, source }) => source === ItemSource.IMPORT && !(id in itemsBeforeImport)
+  const importedItems = itemsBeforeImport ? childItems.filter(isNewImport) : []
+  if (importedItems.length > 0) {
     setItemsBeforeImport(null)
     setPickedIds([...pickedIds, ...importedItems.map(({ id }) => id)])
   }

@@ -55,6 +55,7 @@ export function LibraryList ({ items, selection, opener: { openFileId, openItem 
   const { bottomInset } = useContext(ShellContext)
   const sort = useSelector(selectSort)
   const [menuItemId, setMenuItemId] = useState(null)
+  const closeMenu = () => setMenuItemId(null)
 
   const renderRow = (item) => (
     <LibraryRow
@@ -73,7 +74,7 @@ export function LibraryList ({ items, selection, opener: { openFileId, openItem 
   return (
     <>
       <ItemList key={listKey} items={items} renderRow={renderRow} contentContainerStyle={{ paddingBottom: bottomInset }} />
-      {menuItemId && <RowMenu key={menuItemId} itemId={menuItemId} showsLocation={showsLocation} onClose={() => setMenuItemId(null)} />}
+      {menuItemId && <RowMenu key={menuItemId} itemId={menuItemId} showsLocation={showsLocation} onClose={closeMenu} />}
     </>
   )
 }
