@@ -2,6 +2,7 @@ import { call } from 'redux-saga/effects'
 
 import { waitForState } from '#core/effects.js'
 import { createDirectories, ItemSource, storeFiles, createTemporaryPath } from '#core/library/index.js'
+import { saveServer } from '#core/servers/index.js'
 import { saveSettings } from '#core/settings/index.js'
 import { selectStartupStatus, StartupStatus } from '#core/startup/index.js'
 
@@ -28,5 +29,6 @@ function * storeSampleFiles ({ services, sampleFiles }) {
 export function * seedSamples ({ services, samples }) {
   yield waitForState((state) => selectStartupStatus(state) === StartupStatus.READY)
   yield call(storeSampleFiles, { services, sampleFiles: samples.files })
+  for (const server of samples.servers) yield call(saveServer, server)
   yield call(saveSettings, { isDeviceNameConfirmed: true })
 }

@@ -9,7 +9,6 @@ import { formatServerAddress, selectIsAddressSaved } from '#core/servers/index.j
 import { readRecord, writeRecord } from '#core/storage/index.js'
 import { reportErrors, toastShown } from '#core/toasts/index.js'
 import { PolicyLocation, RemoteErrorCode } from '#protocols/remote-fs.js'
-import { ErrorCode } from '#shared/errors.js'
 import { selectRemovableItemIds } from './office-rules.js'
 import { getRestrictedKeys, parsePolicyFile, PolicyProblem, rulesSchema } from './policy-file.js'
 import { selectPolicyEntries } from './selectors.js'
@@ -55,12 +54,11 @@ async function fetchEntryChanges ({ remoteFs, cachedEntry, fetchedAt, signal }) 
     return { ...parsePolicyFile(file.bytes), location: file.location, fetchedAt, problem: null }
   } catch (error) {
     signal?.throwIfAborted()
-    if (error.code === ErrorCode.CONNECTION_LOST) throw error
     return { problem: PROBLEMS_BY_ERROR_CODE[error.code] ?? PolicyProblem.UNREADABLE }
   }
 }
 
-/** Reads the policy of `server` through the connected `remoteFs`. After a failure the cached rules stay, and only a lost connection throws. */
+/** Reads the policy of `server` through the connected `remoteFs`. When that fails, the cached rules stay. */
 export function * refreshPolicy ({ server, remoteFs, signal }) {
   const { clock } = yield getServices()
   const address = formatServerAddress(server)

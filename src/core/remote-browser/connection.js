@@ -63,23 +63,15 @@ export function createConnection ({ server, runSaga, signal }) {
     return remoteFs
   }
 
-  /** Calls `read(remoteFs)`. Servers drop idle connections, so after a lost one it connects and calls `read` once more. */
-  async function readFromServer (read, readSignal) {
+  /** Calls `operation(remoteFs)`. Servers drop idle connections, so after a lost one it connects and calls it once more. */
+  async function callServer (operation, { signal: callSignal, canRepeat = () => true }) {
     try {
-      if (remoteFs) return await read(remoteFs)
+      if (remoteFs) return await operation(remoteFs)
     } catch (error) {
-      if (error.code !== ErrorCode.CONNECTION_LOST || signal.aborted) throw error
+      if (error.code !== ErrorCode.CONNECTION_LOST || signal.aborted || !canRepeat()) throw error
     }
-    return read(await pTimeout(openConnection(), { milliseconds: Infinity, signal: readSignal }))
+    return operation(await pTimeout(openConnection(), { milliseconds: Infinity, signal: callSignal }))
   }
 
-  /** Resolves to a RemoteFs that has just answered. Reading the policy is the probe, so a transfer starts under current rules. */
-  function getVerifiedRemoteFs (readSignal) {
-    return readFromServer(async (currentRemoteFs) => {
-      await runSaga(refreshPolicy, { server, remoteFs: currentRemoteFs, signal: readSignal })
-      return currentRemoteFs
-    }, readSignal)
-  }
-
-  return { server, openConnection, readFromServer, getVerifiedRemoteFs }
+  return { server, openConnection, callServer }
 }

@@ -83,6 +83,7 @@ export function * downloadEntries ({ server, remoteFs, request: { remotePath, en
 
   const fields = { source: ItemSource.SERVER, serverAddress: formatServerAddress(server) }
   const getDirectoryId = yield call(createDirectories, { parentId, directoryPaths: plan.directoryPaths, fields })
+  report.hasCreatedDirectory = plan.directoryPaths.length > 0
   const files = plan.files.map(({ entry: { name, sizeBytes }, directoryPath }) => ({
     remotePath: [...remotePath, ...directoryPath, name],
     sizeBytes,

@@ -15,7 +15,7 @@ export function * loadListing (connection, { payload: { remotePath } }) {
   try {
     yield call(assertOnline)
     const entries = yield callWithSignal((signal) => (
-      connection.readFromServer((remoteFs) => listVisibleEntries(remoteFs, { remotePath, signal }), signal)
+      connection.callServer((remoteFs) => listVisibleEntries(remoteFs, { remotePath, signal }), { signal })
     ))
     // The reducer would otherwise freeze every entry.
     yield put(listingEnded({ remotePath, entries: Object.freeze(entries) }))

@@ -1,7 +1,7 @@
 import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit'
 
 import { DEFAULT_SORT } from '#core/library/index.js'
-import { serverRemovalRequested, serverSaved } from '#core/servers/index.js'
+import { hostKeyRemovalRequested, serverRemovalRequested, serverSaved } from '#core/servers/index.js'
 
 export const SessionStatus = Object.freeze({
   CLOSED: 'closed',
@@ -36,7 +36,7 @@ export const transferCancelled = createAction('remoteBrowser/transferCancelled')
 export const directoryChanged = createAction('remoteBrowser/directoryChanged')
 
 /** A session must not outlive the settings that it was opened with. */
-export const isDisconnectAction = isAnyOf(disconnectRequested, serverSaved, serverRemovalRequested)
+export const isDisconnectAction = isAnyOf(disconnectRequested, serverSaved, serverRemovalRequested, hostKeyRemovalRequested)
 
 const CLOSED_SESSION = { serverId: null, status: SessionStatus.CLOSED, failure: null }
 

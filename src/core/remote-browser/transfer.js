@@ -2,13 +2,13 @@
 import { call, cancel, delay, fork, put, race, select, take } from 'redux-saga/effects'
 
 import { assertOperationAllowed, Operation, selectDenialCode } from '#core/authorization/index.js'
-import { PROGRESS_INTERVAL_MS, waitForState } from '#core/effects.js'
+import { getSagaRunner, PROGRESS_INTERVAL_MS, waitForState } from '#core/effects.js'
 import { callWithItemsInUse } from '#core/library/index.js'
 import { formatServerAddress, RemoteErrorCode, selectIsAddressSaved } from '#core/servers/index.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { downloadEntries } from './download.js'
 import { BrowserErrorCode } from './errors.js'
-import { createTransferReport, showTransferFailure, showTransferResult } from './report.js'
+import { createTransferReport, hasTransferBegun, showTransferFailure, showTransferResult } from './report.js'
 import { selectIsServerTransferRunning } from './selectors.js'
 import { directoryChanged, transferCancelled, transferEnded, transferProgressed } from './slice.js'
 import { uploadItems } from './upload.js'
@@ -30,6 +30,7 @@ function * abortOnInterruption ({ direction, server, controller }) {
 
 function * superviseTransfer ({ connection, direction, transferFiles, request, report }) {
   const { server } = connection
+  const runSaga = yield getSagaRunner()
   const controller = new AbortController()
   const { signal } = controller
   const tasks = [
@@ -37,8 +38,8 @@ function * superviseTransfer ({ connection, direction, transferFiles, request, r
     yield fork(abortOnInterruption, { direction, server, controller })
   ]
   try {
-    const remoteFs = yield call(connection.getVerifiedRemoteFs, signal)
-    yield call(transferFiles, { server, remoteFs, request, report, signal })
+    const operation = (remoteFs) => runSaga(transferFiles, { server, remoteFs, request, report, signal })
+    yield call(connection.callServer, operation, { signal, canRepeat: () => !hasTransferBegun(report) })
   } finally {
     yield cancel(tasks)
     yield put(transferEnded())
@@ -60,7 +61,7 @@ function * runTransfer ({ button, ...transfer }) {
     return true
   } catch (error) {
     yield call(showTransferFailure, { direction, report, error })
-    return report.progress.completedCount > 0 && error.code !== RemoteErrorCode.AUTHENTICATION_FAILED
+    return hasTransferBegun(report) && error.code !== RemoteErrorCode.AUTHENTICATION_FAILED
   }
 }
 

@@ -27,7 +27,7 @@ async function createUniqueEntry ({ directory, name, isDirectory = false, create
 }
 
 /** Returns `ensureDirectory(directoryPath)`, which creates each directory below `remotePath` once. */
-async function createDirectoryResolver ({ remoteFs, remotePath: rootPath, signal }) {
+async function createDirectoryResolver ({ remoteFs, remotePath: rootPath, report, signal }) {
   const existingEntries = await remoteFs.listDirectory({ remotePath: rootPath, signal })
   const rootDirectory = { remotePath: rootPath, allocateName: createNameAllocator(existingEntries.map(({ name }) => name)) }
   const createEntry = (remotePath) => remoteFs.createDirectory({ remotePath, signal })
@@ -36,13 +36,15 @@ async function createDirectoryResolver ({ remoteFs, remotePath: rootPath, signal
     if (directoryPath.length === 0) return rootDirectory
     const directory = await ensureDirectory(directoryPath.slice(0, -1))
     const remotePath = await createUniqueEntry({ directory, name: directoryPath.at(-1), isDirectory: true, createEntry })
+    report.hasCreatedDirectory = true
     return { remotePath, allocateName: createNameAllocator([]) }
   }, { getCacheKey: (directoryPath) => directoryPath.join('/') })
   return ensureDirectory
 }
 
-async function uploadFiles ({ fileSystem, remoteFs, remotePath, files, emptyDirectories, progress, signal }) {
-  const ensureDirectory = await createDirectoryResolver({ remoteFs, remotePath, signal })
+async function uploadFiles ({ fileSystem, remoteFs, remotePath, files, emptyDirectories, report, signal }) {
+  const { progress } = report
+  const ensureDirectory = await createDirectoryResolver({ remoteFs, remotePath, report, signal })
   const concurrency = remoteFs.maxConcurrentTransfers
 
   await runConcurrently({ inputs: emptyDirectories, concurrency, signal }, ensureDirectory)
@@ -54,7 +56,8 @@ async function uploadFiles ({ fileSystem, remoteFs, remotePath, files, emptyDire
   })
 }
 
-export function * uploadItems ({ remoteFs, request: { remotePath, itemIds }, report: { progress, skippedCounts }, signal }) {
+export function * uploadItems ({ remoteFs, request: { remotePath, itemIds }, report, signal }) {
+  const { progress, skippedCounts } = report
   const { fileSystem } = yield getServices()
   const plan = yield select(selectExportPlan, itemIds)
   const files = plan.files.filter(({ item, directoryPath }) => ![...directoryPath, item.name].some(isPolicyFileName))
@@ -63,5 +66,5 @@ export function * uploadItems ({ remoteFs, request: { remotePath, itemIds }, rep
   skippedCounts.expiring = plan.excludedCount
   skippedCounts.reserved = plan.files.length - files.length + plan.emptyDirectories.length - emptyDirectories.length
   Object.assign(progress, { fileCount: files.length, totalBytes: sumBy(files, ({ item }) => item.sizeBytes) })
-  yield call(uploadFiles, { fileSystem, remoteFs, remotePath, files, emptyDirectories, progress, signal })
+  yield call(uploadFiles, { fileSystem, remoteFs, remotePath, files, emptyDirectories, report, signal })
 }

@@ -1,0 +1,80 @@
+import ShieldAlert from 'lucide-react-native/icons/shield-alert'
+import ShieldCheck from 'lucide-react-native/icons/shield-check'
+import { useTranslation } from 'react-i18next'
+import { useDispatch } from 'react-redux'
+
+import { connectRequested, disconnectRequested, hostKeyAccepted } from '#core/remote-browser/index.js'
+import { RemoteErrorCode } from '#core/servers/index.js'
+import { Button, ButtonRow } from '#views/components/button.jsx'
+import { ConfirmDialog, Dialog } from '#views/components/overlay/dialog.jsx'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
+import { Fingerprint } from './fingerprint.jsx'
+import { useFailureDescription } from './use-failure-description.js'
+
+function UnknownHostKeyDialog ({ server, failure: { details: hostKey }, onClose }) {
+  const { t } = useTranslation('servers')
+  const dispatch = useDispatch()
+  return (
+    <ConfirmDialog
+      icon={ShieldCheck}
+      title={t('hostKey.unknownTitle')}
+      message={t('hostKey.unknownMessage', { name: server.name })}
+      confirmLabel={t('hostKey.trust')}
+      onConfirm={() => dispatch(hostKeyAccepted({ serverId: server.id, hostKey }))}
+      onClose={onClose}
+    >
+      <Fingerprint label={hostKey.algorithm} fingerprint={hostKey.fingerprint} />
+    </ConfirmDialog>
+  )
+}
+
+/** It offers no way to go on. Forgetting the saved key is a separate step in Edit server. */
+function ChangedHostKeyDialog ({ server, failure: { details: hostKey }, onClose }) {
+  const { t } = useTranslation('servers')
+  const message = t('hostKey.changedMessage', { name: server.name })
+  useAnnouncement(message)
+  return (
+    <Dialog icon={ShieldAlert} iconColor='error' title={t('hostKey.changedTitle')} message={message} onClose={onClose}>
+      <Fingerprint label={t('hostKey.saved')} fingerprint={server.hostKeyFingerprint} />
+      <Fingerprint label={t('hostKey.presented')} fingerprint={hostKey.fingerprint} color='error' />
+      <Button label={t('close')} onPress={onClose} />
+    </Dialog>
+  )
+}
+
+function FailureDialog ({ server, failure, onClose }) {
+  const { t } = useTranslation('servers')
+  const dispatch = useDispatch()
+  const onRetry = () => dispatch(connectRequested(server.id))
+  const { actions: [primaryAction, secondaryAction], ...description } = useFailureDescription({ failure, serverId: server.id, onRetry })
+  useAnnouncement(description.message)
+
+  const addClose = ({ label, onPress }) => ({
+    label,
+    onPress () {
+      onClose()
+      onPress()
+    }
+  })
+  return (
+    <Dialog {...description} iconColor='error' onClose={onClose}>
+      <ButtonRow>
+        <Button label={t('close')} onPress={onClose} />
+        {secondaryAction && <Button {...addClose(secondaryAction)} />}
+        <Button variant='filled' {...addClose(primaryAction)} />
+      </ButtonRow>
+    </Dialog>
+  )
+}
+
+const DIALOGS_BY_CODE = {
+  [RemoteErrorCode.HOST_KEY_UNKNOWN]: UnknownHostKeyDialog,
+  [RemoteErrorCode.HOST_KEY_CHANGED]: ChangedHostKeyDialog
+}
+
+/** Why `server` did not connect, and the next step. */
+export function ConnectionDialog ({ server, failure }) {
+  const dispatch = useDispatch()
+  const Component = DIALOGS_BY_CODE[failure.code] ?? FailureDialog
+  return <Component server={server} failure={failure} onClose={() => dispatch(disconnectRequested())} />
+}

@@ -1,0 +1,9 @@
+import { format, isToday } from 'date-fns'
+
+import { i18n } from '#locales/index.js'
+import { formatDate } from '#views/format.js'
+
+/** "today 9:12", or the date on any other day. */
+export function formatRecentTime (date) {
+  return isToday(date) ? i18n.t('servers:today', { time: format(date, 'H:mm') }) : formatDate(date)
+}

@@ -1,0 +1,95 @@
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import { useCallback } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDispatch } from 'react-redux'
+import { useNavigate } from 'react-router-native'
+
+import { listingRequested } from '#core/remote-browser/index.js'
+import { Button, IconButton } from '#views/components/button.jsx'
+import { SkeletonRows } from '#views/components/list/skeleton-rows.jsx'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
+import { useLayout } from '#views/hooks/use-layout.js'
+import { useSelection } from '#views/hooks/use-selection.js'
+import { Page } from '#views/layouts/page.jsx'
+import { getBrowserPath } from './browser-path.js'
+import { EmptyListing, FailedListing } from './listing-states.jsx'
+import { RemoteList } from './remote-list.jsx'
+import { RemoteToolbar } from './remote-toolbar.jsx'
+import { useDownloadAction, useUploadAction } from './use-transfer-actions.jsx'
+
+function UploadButton ({ upload: { isVisible, isEnabled, openPicker }, isCompact }) {
+  const { t } = useTranslation('servers')
+  return isVisible && <Button isCompact={isCompact} variant='filled' label={t('upload.action')} disabled={!isEnabled} onPress={openPicker} />
+}
+
+/** The header and footer of the Page, while browsing and while selecting. */
+function usePageProps ({ entries, selection, download, upload, onRefresh }) {
+  const { t } = useTranslation('servers')
+  const { isNarrow } = useLayout()
+  const { isSelecting, selectedKeys, selectKeys, endSelection } = selection
+  const hasEntries = entries?.length > 0
+  const selectedEntries = isSelecting && entries ? entries.filter(({ name }) => selectedKeys.has(name)) : []
+  const selectionTitle = t('selectedCount', { count: selectedEntries.length })
+  useAnnouncement(isSelecting && selectionTitle)
+
+  if (isSelecting) {
+    const isDisabled = !download.isEnabled || selectedEntries.length === 0
+    return {
+      title: selectionTitle,
+      leading: null,
+      hidesTabBar: true,
+      primaryAction: <Button isCompact label={t('done')} onPress={endSelection} />,
+      footer: <Button variant='filled' label={t('download.action')} disabled={isDisabled} onPress={() => download.openPicker(selectedEntries)} />
+    }
+  }
+  return {
+    title: t('tabs.servers'),
+    primaryAction: hasEntries && <UploadButton isCompact upload={upload} />,
+    actions: (
+      <>
+        {entries && !(isNarrow && hasEntries) && <IconButton label={t('browser.refresh')} icon={RefreshCw} onPress={onRefresh} />}
+        {hasEntries && download.isVisible && <IconButton label={t('browser.select')} icon={ListChecks} onPress={() => selectKeys([])} />}
+      </>
+    )
+  }
+}
+
+export function RemoteDirectory ({ server, listing }) {
+  const dispatch = useDispatch()
+  const navigate = useNavigate()
+  const { remotePath, entries, failure } = listing
+  const selection = useSelection()
+  const { selectedKeys, toggleKey, endSelection } = selection
+  const download = useDownloadAction({ remotePath, onStart: endSelection })
+  const upload = useUploadAction({ remotePath })
+
+  const refreshListing = useCallback(() => dispatch(listingRequested({ remotePath, isRefreshing: true })), [dispatch, remotePath])
+  const openDirectory = useCallback((name) => {
+    dispatch(listingRequested({ remotePath: [...remotePath, name] }))
+    navigate(getBrowserPath(remotePath.length + 1))
+  }, [dispatch, navigate, remotePath])
+
+  const pageProps = usePageProps({ entries, selection, download, upload, onRefresh: refreshListing })
+  const downloadProps = { showsDownload: download.isVisible, canDownload: download.isEnabled, onDownload: download.openPicker }
+  return (
+    <Page {...pageProps}>
+      <RemoteToolbar server={server} listing={listing} selection={selection} />
+      {failure && <FailedListing server={server} listing={listing} onRetry={refreshListing} />}
+      {!failure && !entries && <SkeletonRows />}
+      {entries?.length === 0 && <EmptyListing><UploadButton upload={upload} /></EmptyListing>}
+      {entries?.length > 0 && (
+        <RemoteList
+          listing={listing}
+          selectedNames={selectedKeys}
+          onRefresh={refreshListing}
+          onOpen={openDirectory}
+          onToggle={toggleKey}
+          {...downloadProps}
+        />
+      )}
+      {download.picker}
+      {upload.picker}
+    </Page>
+  )
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+import { matchPath, useLocation, useNavigate } from 'react-router-native'
+
+import { selectServerTransfer, transferCancelled } from '#core/remote-browser/index.js'
+import { spacing } from '#styles/metrics.js'
+import { Button } from '#views/components/button.jsx'
+import { CompactStatusPanel } from '#views/components/status/compact-status-panel.jsx'
+import { PanelLabel, StatusPanel } from '#views/components/status/status-panel.jsx'
+import { getProgressFraction, ProgressSummary } from '#views/components/transfer/progress-summary.jsx'
+import { getTabPath, Path } from '#views/paths.js'
+
+// In a lower window the full panel would leave too little of the list.
+const MIN_FULL_PANEL_WINDOW_HEIGHT = 640
+
+/** The running download or upload: in full beneath the server list and the remote browser, and compact elsewhere. */
+export function ServerActivity () {
+  const { t } = useTranslation('servers')
+  const dispatch = useDispatch()
+  const navigate = useNavigate()
+  const { pathname } = useLocation()
+  const { height, fontScale } = useWindowDimensions()
+  const transfer = useSelector(selectServerTransfer)
+  if (transfer === null) return null
+
+  const { direction, fileCount, completedCount } = transfer
+  const text = fileCount
+    ? t(`${direction}.running`, { number: Math.min(completedCount + 1, fileCount), total: fileCount })
+    : t(`${direction}.preparing`)
+  const cancelTransfer = () => dispatch(transferCancelled())
+  const isOnOwnPage = [Path.SERVERS, Path.REMOTE_BROWSER].some((path) => matchPath(path, pathname))
+
+  if (!isOnOwnPage || height / fontScale < MIN_FULL_PANEL_WINDOW_HEIGHT) {
+    const openServers = getTabPath(pathname) === Path.SERVERS ? undefined : () => navigate(Path.SERVERS)
+    return <CompactStatusPanel text={text} fraction={getProgressFraction(transfer)} onPress={openServers} onCancel={cancelTransfer} />
+  }
+  return (
+    <StatusPanel style={styles.panel}>
+      <View style={styles.heading}>
+        <PanelLabel isLive text={text} />
+        <Button isCompact label={t('cancel')} onPress={cancelTransfer} />
+      </View>
+      <ProgressSummary selectProgress={selectServerTransfer} isRunning />
+    </StatusPanel>
+  )
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingTop: spacing.sm, gap: 0 },
+  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md }
+})
