@@ -1,9 +1,10 @@
-import { joinChunks } from '#protocols/ssh/wire.js'
+import { countBytes, joinChunks } from '#protocols/ssh/wire.js'
 import { OpenFlag } from './packets.js'
 import { joinPath } from './paths.js'
 import { BLOCK_BYTES, createPipeline, LOCAL_BUFFER_BYTES } from './pipeline.js'
+import { readRange } from './ranges.js'
 import { readAndClose } from './read-handle.js'
-import { openFile, readRange } from './requests.js'
+import { openFile } from './requests.js'
 
 /** Only EOF ends the file. `expectedBytes` limits how far it reads ahead. */
 function createBlockReader (context, { handle, expectedBytes }) {
@@ -14,7 +15,7 @@ function createBlockReader (context, { handle, expectedBytes }) {
 
   function requestBlock () {
     const length = offset < readAheadEnd ? Math.min(BLOCK_BYTES, readAheadEnd - offset) : BLOCK_BYTES
-    pipeline.addRequest(readRange(context, { handle, offset, length }).then((bytes) => ({ bytes, isLast: bytes.length < length })))
+    pipeline.addRequest(readRange(context, { handle, offset, length }))
     offset += length
   }
 
@@ -29,17 +30,17 @@ async function storeBlocks ({ fileSystem, signal }, { readBlock, localPath, onPr
   let receivedBytes = 0
   let storedBytes = 0
   while (true) {
-    const { bytes, isLast } = await readBlock()
+    const { chunks, isEndOfFile } = await readBlock()
     signal?.throwIfAborted()
-    bufferedBlocks.push(bytes)
-    receivedBytes += bytes.length
-    if (isLast || receivedBytes - storedBytes >= LOCAL_BUFFER_BYTES) {
-      const content = joinChunks(bufferedBlocks.splice(0))
+    bufferedBlocks.push(chunks)
+    receivedBytes += countBytes(chunks)
+    if (isEndOfFile || receivedBytes - storedBytes >= LOCAL_BUFFER_BYTES) {
+      const content = joinChunks(bufferedBlocks.splice(0).flat())
       await (storedBytes === 0 ? fileSystem.writeFile(localPath, content) : fileSystem.appendFile(localPath, content))
       storedBytes = receivedBytes
     }
     onProgress?.(receivedBytes)
-    if (isLast) return { sizeBytes: storedBytes }
+    if (isEndOfFile) return { sizeBytes: storedBytes }
   }
 }
 

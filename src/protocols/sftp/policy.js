@@ -1,20 +1,21 @@
 import { MAX_POLICY_BYTES, POLICY_FILE_NAME, PolicyLocation, RemoteErrorCode } from '#protocols/remote-fs.js'
+import { joinChunks } from '#protocols/ssh/wire.js'
 import { AppError } from '#shared/errors.js'
 import { OpenFlag } from './packets.js'
 import { joinPath } from './paths.js'
+import { readRange } from './ranges.js'
 import { readAndClose } from './read-handle.js'
-import { openFile, readRange } from './requests.js'
+import { openFile } from './requests.js'
 
 const { ACCESS_DENIED, PATH_NOT_FOUND } = RemoteErrorCode
 
 async function readPolicyFile (context, directory) {
   const path = joinPath(directory, POLICY_FILE_NAME)
   const handle = await openFile(context, path, OpenFlag.READ)
-  const bytes = await readAndClose(context, handle, () => readRange(context, { handle, offset: 0, length: MAX_POLICY_BYTES + 1 }))
-  if (bytes.length > MAX_POLICY_BYTES) {
-    throw new AppError(RemoteErrorCode.POLICY_TOO_LARGE, `${path} exceeds MAX_POLICY_BYTES ${MAX_POLICY_BYTES}`)
-  }
-  return bytes
+  const policyRange = { handle, offset: 0, length: MAX_POLICY_BYTES + 1 }
+  const { chunks, isEndOfFile } = await readAndClose(context, handle, () => readRange(context, policyRange))
+  if (!isEndOfFile) throw new AppError(RemoteErrorCode.POLICY_TOO_LARGE, `${path} exceeds MAX_POLICY_BYTES ${MAX_POLICY_BYTES}`)
+  return joinChunks(chunks)
 }
 
 export async function fetchPolicy (context) {

@@ -1,8 +1,6 @@
 // The requests of §6 and of OpenSSH PROTOCOL "SFTP protocol changes".
-import { range } from 'es-toolkit'
-
 import { createProtocolError } from '#protocols/ssh/errors.js'
-import { encodeString, encodeText, encodeUint32, encodeUint64, joinChunks } from '#protocols/ssh/wire.js'
+import { countBytes, encodeString, encodeText, encodeUint32, encodeUint64 } from '#protocols/ssh/wire.js'
 import { createStatusError, isStatusError, PacketType, readAttributes, readNames, StatusCode } from './packets.js'
 
 const NO_ATTRIBUTES = encodeUint32(0)
@@ -25,20 +23,21 @@ const MIN_CHUNK_BYTES = 1024
  * @property {AbortSignal} [signal] Belongs to the current RemoteFs call.
  */
 
-/** Resolves to a reader of the response, or to null for the status EOF where `isEofAllowed`. */
+/** Resolves to the response, or to null for the status EOF where `isEofAllowed`. */
 async function sendRequest ({ session, signal }, type, fields, { responseType = PacketType.STATUS, isEofAllowed = false } = {}) {
-  const { type: receivedType, reader } = await session.sendRequest({ type, fields, signal })
-  const statusCode = receivedType === PacketType.STATUS ? reader.readUint32() : StatusCode.OK
+  const response = await session.sendRequest({ type, fields, signal })
+  const { reader } = response
+  const statusCode = response.type === PacketType.STATUS ? reader.readUint32() : StatusCode.OK
   if (statusCode === StatusCode.EOF && isEofAllowed) return null
   if (statusCode !== StatusCode.OK) {
     throw createStatusError({ requestType: type, statusCode, statusText: reader.isAtEnd() ? '' : reader.readText() })
   }
-  if (receivedType !== responseType) throw createProtocolError(`SFTP request type ${type} was answered with type ${receivedType}`)
-  return reader
+  if (response.type !== responseType) throw createProtocolError(`SFTP request type ${type} was answered with type ${response.type}`)
+  return response
 }
 
-function sendExtendedRequest (context, extensionName, ...fields) {
-  return sendRequest(context, PacketType.EXTENDED, [encodeText(extensionName), ...fields], { responseType: PacketType.EXTENDED_REPLY })
+function sendExtendedRequest (context, name, ...fields) {
+  return sendRequest(context, PacketType.EXTENDED, [encodeText(name), ...fields], { responseType: PacketType.EXTENDED_REPLY })
 }
 
 /** A server that enforces no limit sends 0. */
@@ -49,7 +48,7 @@ function readLimit (reader) {
 export async function fetchLimits (context) {
   if (context.session.extensions.get(LIMITS_EXTENSION) !== '1') return DEFAULT_LIMITS
   try {
-    const reader = await sendExtendedRequest(context, LIMITS_EXTENSION)
+    const { reader } = await sendExtendedRequest(context, LIMITS_EXTENSION)
     reader.readUint64() // max-packet-length
     return { maxReadBytes: readLimit(reader), maxWriteBytes: readLimit(reader) }
   } catch (error) {
@@ -62,7 +61,7 @@ export async function fetchLimits (context) {
 /** Resolves to the bytes that the user may still write on the volume of `path`, or to Infinity if the server cannot tell. */
 export async function fetchAvailableBytes (context, path) {
   if (context.session.extensions.get(STATVFS_EXTENSION) !== '2') return Infinity
-  const reader = await sendExtendedRequest(context, STATVFS_EXTENSION, encodeText(path))
+  const { reader } = await sendExtendedRequest(context, STATVFS_EXTENSION, encodeText(path))
   reader.readUint64() // f_bsize
   const blockBytes = reader.readUint64()
   reader.readUint64() // f_blocks
@@ -71,23 +70,27 @@ export async function fetchAvailableBytes (context, path) {
 }
 
 export async function resolveRealPath (context, path) {
-  const entries = readNames(await sendRequest(context, PacketType.REALPATH, [encodeText(path)], { responseType: PacketType.NAME }))
+  const { reader } = await sendRequest(context, PacketType.REALPATH, [encodeText(path)], { responseType: PacketType.NAME })
+  const entries = readNames(reader)
   if (entries.length !== 1) throw createProtocolError(`REALPATH was answered with ${entries.length} names`)
   return entries[0].name
 }
 
 export async function fetchAttributes (context, path, { followLinks }) {
   const type = followLinks ? PacketType.STAT : PacketType.LSTAT
-  return readAttributes(await sendRequest(context, type, [encodeText(path)], { responseType: PacketType.ATTRS }))
+  const { reader } = await sendRequest(context, type, [encodeText(path)], { responseType: PacketType.ATTRS })
+  return readAttributes(reader)
 }
 
 export async function openFile (context, path, flags) {
   const fields = [encodeText(path), encodeUint32(flags), NO_ATTRIBUTES]
-  return (await sendRequest(context, PacketType.OPEN, fields, { responseType: PacketType.HANDLE })).readString()
+  const { reader } = await sendRequest(context, PacketType.OPEN, fields, { responseType: PacketType.HANDLE })
+  return reader.readString()
 }
 
 export async function openDirectory (context, path) {
-  return (await sendRequest(context, PacketType.OPENDIR, [encodeText(path)], { responseType: PacketType.HANDLE })).readString()
+  const { reader } = await sendRequest(context, PacketType.OPENDIR, [encodeText(path)], { responseType: PacketType.HANDLE })
+  return reader.readString()
 }
 
 /** Ignores `signal`, because an aborted call must release its handle too. */
@@ -111,44 +114,22 @@ export async function renameFile (context, sourcePath, destinationPath) {
 /** Resolves to the next entries, and to none at the end of the directory. */
 export async function readDirectoryPage (context, handle) {
   const options = { responseType: PacketType.NAME, isEofAllowed: true }
-  const reader = await sendRequest(context, PacketType.READDIR, [encodeString(handle)], options)
-  return reader ? readNames(reader) : []
+  const response = await sendRequest(context, PacketType.READDIR, [encodeString(handle)], options)
+  return response ? readNames(response.reader) : []
 }
 
-/** A server may answer READ with fewer bytes, so the rest is requested until it reports EOF. */
-async function readChunk (context, { handle, offset, length }) {
-  const parts = []
-  let receivedBytes = 0
-  while (receivedBytes < length) {
-    const remainingBytes = length - receivedBytes
-    const fields = [encodeString(handle), encodeUint64(offset + receivedBytes), encodeUint32(remainingBytes)]
-    const reader = await sendRequest(context, PacketType.READ, fields, { responseType: PacketType.DATA, isEofAllowed: true })
-    if (!reader) break
-    const part = reader.readString()
-    if (part.length === 0 || part.length > remainingBytes) {
-      throw createProtocolError(`READ of ${remainingBytes} bytes was answered with ${part.length}`)
-    }
-    parts.push(part)
-    receivedBytes += part.length
+/** Resolves to chunks of at most `length` bytes in total, and to none at the end of the file. */
+export async function readData (context, { handle, offset, length }) {
+  const fields = [encodeString(handle), encodeUint64(offset), encodeUint32(length)]
+  const response = await sendRequest(context, PacketType.READ, fields, { responseType: PacketType.DATA, isEofAllowed: true })
+  if (!response) return []
+  const dataLength = response.reader.readUint32()
+  if (dataLength === 0 || dataLength > length || dataLength !== countBytes(response.dataChunks)) {
+    throw createProtocolError(`READ of ${length} bytes was answered with the invalid dataLength ${dataLength}`)
   }
-  return joinChunks(parts)
+  return response.dataChunks
 }
 
-/** Resolves to fewer than `length` bytes only at the end of the file. */
-export async function readRange (context, { handle, offset, length }) {
-  const { maxReadBytes } = context.limits
-  const chunks = await Promise.all(range(0, length, maxReadBytes).map((start) => (
-    readChunk(context, { handle, offset: offset + start, length: Math.min(maxReadBytes, length - start) })
-  )))
-  // A file that is growing can yield data after a short chunk, which would leave a gap.
-  const shortIndex = chunks.findIndex((chunk) => chunk.length < maxReadBytes)
-  return joinChunks(shortIndex === -1 ? chunks : chunks.slice(0, shortIndex + 1))
-}
-
-export async function writeRange (context, { handle, offset, bytes }) {
-  const { maxWriteBytes } = context.limits
-  await Promise.all(range(0, bytes.length, maxWriteBytes).map((start) => {
-    const chunk = bytes.subarray(start, start + maxWriteBytes)
-    return sendRequest(context, PacketType.WRITE, [encodeString(handle), encodeUint64(offset + start), encodeUint32(chunk.length), chunk])
-  }))
+export async function writeData (context, { handle, offset, bytes }) {
+  await sendRequest(context, PacketType.WRITE, [encodeString(handle), encodeUint64(offset), encodeUint32(bytes.length), bytes])
 }

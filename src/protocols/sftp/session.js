@@ -1,37 +1,22 @@
-// SFTP framing (§3) and initialization (§4). Requests are pipelined, and an error of the channel rejects them all.
+// Initializes SFTP (§4) and matches responses to requests. Requests are pipelined, and an error of the channel rejects them all.
 import { noop } from 'es-toolkit'
 
-import { createByteReader } from '#protocols/byte-reader.js'
 import { createProtocolError } from '#protocols/ssh/errors.js'
-import { countBytes, createWireReader, decodeUint32, encodeByte, encodeString, encodeUint32, UINT32_BYTES } from '#protocols/ssh/wire.js'
+import { encodeString, encodeUint32 } from '#protocols/ssh/wire.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
+import { createSftpPacketReader, writePacket } from './framing.js'
 import { PacketType } from './packets.js'
 import { createPendingRequests } from './pending-requests.js'
 
 export const INACTIVITY_TIMEOUT_MS = 30_000
 const WATCHDOG_INTERVAL_MS = 1000
 const SFTP_VERSION = 3
-// OpenSSH's limit.
-const MAX_PACKET_BYTES = 256 * 1024
-
-function writePacket (channel, type, fields) {
-  return channel.writeChunks([encodeUint32(1 + countBytes(fields)), encodeByte(type), ...fields])
-}
-
-async function readPacket (byteReader) {
-  const packetLength = decodeUint32(await byteReader.readBytes(UINT32_BYTES))
-  if (packetLength > MAX_PACKET_BYTES) {
-    throw createProtocolError(`SFTP packetLength ${packetLength} exceeds MAX_PACKET_BYTES ${MAX_PACKET_BYTES}`)
-  }
-  const reader = createWireReader(await byteReader.readBytes(packetLength))
-  return { type: reader.readByte(), reader }
-}
 
 /** Resolves to a Map from the name of each of the server's extensions to its version. */
-async function negotiateVersion (channel, byteReader) {
+async function negotiateVersion (channel, readPacket) {
   // The write is not awaited first, because it may need a window adjustment that only the read processes.
   const initialization = writePacket(channel, PacketType.INIT, [encodeUint32(SFTP_VERSION)])
-  const [{ type, reader }] = await Promise.all([readPacket(byteReader), initialization])
+  const [{ type, reader }] = await Promise.all([readPacket(), initialization])
   const version = reader.readUint32()
   if (type !== PacketType.VERSION || version !== SFTP_VERSION) {
     throw createProtocolError(`expected SFTP version ${SFTP_VERSION}, received packet type ${type} with version ${version}`)
@@ -66,9 +51,9 @@ function sendRequest (state, { type, fields, signal }) {
   })
 }
 
-async function dispatchResponses (state, byteReader) {
+async function dispatchResponses (state, readPacket) {
   while (true) {
-    const response = await readPacket(byteReader)
+    const response = await readPacket()
     const request = state.pendingRequests.takeRequest(response.reader.readUint32())
     request.resolve(response)
     // The caller of an aborted OPEN never learns the handle, and has no use for the outcome of closing it.
@@ -84,15 +69,9 @@ async function dispatchResponses (state, byteReader) {
  */
 export async function openSftpSession ({ channel, closeConnection }) {
   const state = { channel, closeConnection, pendingRequests: createPendingRequests(), idleMs: 0, watchdog: null, closeError: null }
-  const byteReader = createByteReader({
-    async read () {
-      const chunk = await channel.read()
-      state.idleMs = 0
-      return chunk
-    }
-  })
-  const extensions = await negotiateVersion(channel, byteReader)
+  const readPacket = createSftpPacketReader({ channel, onActivity: () => { state.idleMs = 0 } })
+  const extensions = await negotiateVersion(channel, readPacket)
   state.watchdog = startWatchdog(state)
-  dispatchResponses(state, byteReader).catch((error) => closeSession(state, error))
+  dispatchResponses(state, readPacket).catch((error) => closeSession(state, error))
   return { extensions, sendRequest: (request) => sendRequest(state, request) }
 }

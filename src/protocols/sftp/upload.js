@@ -8,7 +8,8 @@ import { AppError } from '#shared/errors.js'
 import { isStatusError, OpenFlag } from './packets.js'
 import { joinPath } from './paths.js'
 import { BLOCK_BYTES, createPipeline, LOCAL_BUFFER_BYTES } from './pipeline.js'
-import { closeHandle, fetchAttributes, fetchAvailableBytes, makeDirectory, openFile, removeFile, renameFile, writeRange } from './requests.js'
+import { writeRange } from './ranges.js'
+import { closeHandle, fetchAttributes, fetchAvailableBytes, makeDirectory, openFile, removeFile, renameFile } from './requests.js'
 
 const CLEANUP_TIMEOUT_MS = 2000
 

@@ -18,8 +18,16 @@ export function countBytes (chunks) {
   return sumBy(chunks, (chunk) => chunk.length)
 }
 
+/** Copies only if it must. The server decides how many chunks there are, so they are never spread into arguments. */
 export function joinChunks (chunks) {
-  return chunks.length === 1 ? chunks[0] : concatBytes(...chunks)
+  if (chunks.length === 1) return chunks[0]
+  const bytes = new Uint8Array(countBytes(chunks))
+  let offset = 0
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset)
+    offset += chunk.length
+  }
+  return bytes
 }
 
 export function encodeByte (value) {

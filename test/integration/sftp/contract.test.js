@@ -3,5 +3,7 @@ import { describeSftpLinkCases } from '#test/contracts/sftp-link-cases.js'
 import { startDevelopmentServer } from '#test/support/ssh/development-server.js'
 import { createSftpClient } from '#test/support/ssh/sftp-client.js'
 
-describeRemoteFsContract('the development SFTP server', async () => ({ ...await startDevelopmentServer(), remoteFs: createSftpClient() }))
+describeRemoteFsContract('the development SFTP server', async () => (
+  { ...await startDevelopmentServer(), remoteFs: createSftpClient() }
+))
 describeSftpLinkCases('the development SFTP server', startDevelopmentServer)

@@ -63,9 +63,10 @@ test.each([
   [RemoteErrorCode.SERVER_FULL, 0],
   [RemoteErrorCode.SERVER_FAILED, 1000]
 ])('uploadFile reports FAILURE as %s when statvfs shows %i available blocks', async (expectedCode, availableBlockCount) => {
+  const statvfsFields = [4096, 4096, 9000, 2000, availableBlockCount].map(encodeUint64)
   const { context } = await openServer({
     [PacketType.WRITE]: () => createStatusResponse(StatusCode.FAILURE),
-    [PacketType.EXTENDED]: () => ({ type: PacketType.EXTENDED_REPLY, fields: [4096, 4096, 9000, 2000, availableBlockCount].map(encodeUint64) })
+    [PacketType.EXTENDED]: () => ({ type: PacketType.EXTENDED_REPLY, fields: statvfsFields })
   }, { extensions: { 'statvfs@openssh.com': '2' } })
   await expect(uploadFile(context, FILE)).rejects.toMatchObject({ code: expectedCode })
 })
