@@ -58,7 +58,7 @@ const ERROR_CODES_BY_STATUS = {
   [StatusCode.QUOTA_EXCEEDED]: RemoteErrorCode.SERVER_FULL
 }
 
-// Version 3 has no code for a full disk. rclone sends FAILURE with the text of the system error.
+// Version 3 has no code for a full disk. A server may send FAILURE with the text of the system error.
 const DISK_FULL_PATTERN = /no space left|quota exceeded/i
 
 export function createStatusError ({ requestType, statusCode, statusText }) {
