@@ -23,6 +23,8 @@ html {
 }
 
 #content {
+  --margin: clamp(12px, 3vw, 24px);
+
   flex: 1 0 auto;
   padding: var(--margin) var(--margin) var(--bottom-padding);
 }

@@ -21,7 +21,10 @@ function assertWebViewSupported () {
 
 async function startWorker () {
   const source = await loadTextResource('pdf-worker')
-  return new Worker(URL.createObjectURL(new Blob([source], { type: 'text/javascript' })))
+  const worker = new Worker(URL.createObjectURL(new Blob([source], { type: 'text/javascript' })))
+  // pdf.js does not watch a worker that it is given, and would wait for it forever.
+  worker.onerror = () => sendMessage(PageMessage.FAILED, { errorCode: ViewerErrorCode.RENDERER_TERMINATED })
+  return worker
 }
 
 function createRangeTransport ({ pdfjs, sizeBytes }) {

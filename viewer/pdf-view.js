@@ -57,9 +57,11 @@ export async function openPdf ({ content, sizeBytes }) {
     doubleTapZoom: 2.5,
     firstRender: waitForEvent(pdfViewer, 'pagerendered'),
     applyLayout ({ zoom, width }) {
+      // On a wide screen, a page stops at its printed size.
+      const zoomedWidth = Math.min(width, pageWidth) * zoom
       // With a fixed width, a wider page further on does not push the others off center.
-      content.style.width = `${width * zoom}px`
-      pdfViewer.currentScale = width * zoom / pageWidth
+      content.style.width = `${zoomedWidth}px`
+      pdfViewer.currentScale = zoomedWidth / pageWidth
     }
   }
 }

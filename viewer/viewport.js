@@ -14,7 +14,6 @@ import { addDoubleTapListener, addPinchListener } from './gestures.js'
  * @property {(layout: { zoom: number, width: number, height: number }) => void} applyLayout The size excludes the margins.
  */
 
-const MARGIN = 12
 const TOP_LEFT = { x: 0, y: 0 }
 const ZOOM_DURATION_MS = 200
 const POSITION_INTERVAL_MS = 200
@@ -57,8 +56,7 @@ function startPinch ({ view, startZoom, startCenter, applyZoom }) {
     },
     end () {
       content.style.transform = ''
-      applyZoom(zoom)
-      scrollToAnchor(anchor, endCenter)
+      applyZoom({ zoom, anchor, point: endCenter })
     }
   }
 }
@@ -70,36 +68,34 @@ async function toggleZoom ({ view, startZoom, point, applyZoom }) {
     setTransformOrigin(point)
     await content.animate({ transform: `scale(${zoom / startZoom})` }, { duration: ZOOM_DURATION_MS, easing: 'ease-out' }).finished
   }
-  applyZoom(zoom)
-  scrollToAnchor(anchor, point)
+  applyZoom({ zoom, anchor, point })
 }
 
 /** Lays `view` out at `initialPosition`, or fitted and at its start, and follows gestures and size changes from then on. */
 export function showView ({ view, initialPosition, onPositionChange }) {
-  let zoom = initialPosition?.zoom ?? 1
-  let anchor = initialPosition?.anchor
+  let position = initialPosition ?? { zoom: 1, anchor: null }
 
   const reportPosition = throttle(() => {
-    anchor = getAnchor(TOP_LEFT)
-    onPositionChange({ zoom, anchor })
-  }, POSITION_INTERVAL_MS, { edges: ['trailing'] })
+    position = { ...position, anchor: getAnchor(TOP_LEFT) }
+    onPositionChange(position)
+  }, POSITION_INTERVAL_MS)
 
-  function applyZoom (nextZoom) {
-    zoom = nextZoom
-    view.applyLayout({ zoom, width: container.clientWidth - 2 * MARGIN, height: container.clientHeight - 2 * MARGIN })
+  function applyZoom ({ zoom, anchor, point }) {
+    position = { ...position, zoom }
+    const margins = 2 * parseFloat(getComputedStyle(content).paddingLeft)
+    view.applyLayout({ zoom, width: container.clientWidth - margins, height: container.clientHeight - margins })
+    if (anchor) scrollToAnchor(anchor, point)
+    else container.scrollTo(0, 0)
     reportPosition()
   }
 
   function restorePosition () {
-    if (container.clientWidth === 0) return
-    applyZoom(zoom)
-    if (anchor) scrollToAnchor(anchor, TOP_LEFT)
+    if (container.clientWidth > 0) applyZoom({ ...position, point: TOP_LEFT })
   }
 
-  content.style.setProperty('--margin', `${MARGIN}px`)
   restorePosition()
   window.addEventListener('resize', restorePosition)
   container.addEventListener('scroll', reportPosition)
-  addPinchListener(container, (startCenter) => startPinch({ view, startZoom: zoom, startCenter, applyZoom }))
-  addDoubleTapListener(container, (point) => toggleZoom({ view, startZoom: zoom, point, applyZoom }))
+  addPinchListener(container, (startCenter) => startPinch({ view, startZoom: position.zoom, startCenter, applyZoom }))
+  addDoubleTapListener(container, (point) => toggleZoom({ view, startZoom: position.zoom, point, applyZoom }))
 }

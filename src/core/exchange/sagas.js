@@ -3,7 +3,7 @@ import { call, fork, join, put, select, takeEvery, takeLatest } from 'redux-saga
 import { waitUntilUnlocked } from '#core/app-lock/index.js'
 import { Operation, selectIsOperationAllowed } from '#core/authorization/index.js'
 import { consumeSubscription, getServices } from '#core/effects.js'
-import { importExternalFiles, isDirectory, selectItem } from '#core/library/index.js'
+import { importExternalFiles, isDirectory, selectItem, showImportFailure } from '#core/library/index.js'
 import { reportErrors, toastShown, ToastTone } from '#core/toasts/index.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { emailRequested, openInRequested, shareRequested } from './actions.js'
@@ -63,17 +63,18 @@ function * watchExportRequests () {
 
 function * importIncomingFiles (files) {
   yield call(waitUntilUnlocked)
-  const items = yield call(importExternalFiles, { files, parentId: null })
-  yield put(toastShown({
-    textKey: 'library:imported',
-    values: { count: items.length, name: items[0].name },
-    button: { labelKey: 'show', directoryId: null }
-  }))
+  try {
+    const items = yield call(importExternalFiles, { files, parentId: null })
+    const values = { count: items.length, name: items[0].name }
+    yield put(toastShown({ textKey: 'library:imported', values, button: { labelKey: 'show', directoryId: null } }))
+  } catch (error) {
+    yield call(showImportFailure, error)
+  }
 }
 
 function * watchIncomingFiles () {
   const { externalFiles } = yield getServices()
-  yield consumeSubscription(externalFiles.subscribe, reportErrors(importIncomingFiles, 'library:importFailed'))
+  yield consumeSubscription(externalFiles.subscribe, importIncomingFiles)
 }
 
 export const exchangeSagas = [fork(watchExportRequests), takeEvery(copyingStarted.type, removeCopiesLater), fork(watchIncomingFiles)]

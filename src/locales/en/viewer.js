@@ -3,6 +3,7 @@ export default {
   fullScreen: 'Full screen',
   exportMenu: 'Pass on',
   reload: 'Reload',
+  openIn: 'Open in',
   openInOtherApp: 'Open in another app',
   expired: 'The viewing time is up, so “{{name}}” was closed and deleted.',
   pages: {

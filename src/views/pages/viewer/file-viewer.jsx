@@ -25,9 +25,10 @@ const OverlayName = Object.freeze({ RENAME: 'rename', DETAILS: 'details', EXPORT
 const MIN_HEIGHT_FOR_ACTION_BAR = 480
 
 function useExportActions (itemId) {
+  const { t } = useTranslation('viewer')
   const itemIds = useMemo(() => [itemId], [itemId])
   const { send, email, openIn, share } = useItemActions(itemIds, {})
-  return [send, email, openIn, share].filter(Boolean)
+  return [send, email, openIn && { ...openIn, label: t('openIn') }, share].filter(Boolean)
 }
 
 /** The viewer of ViewerPage and ViewerPane. `previewProps` go to FilePreview. */

@@ -1,0 +1,165 @@
+import { readFileSync } from 'node:fs'
+
+import { itemsSaved } from '#core/library/index.js'
+import { toastDismissed } from '#core/toasts/index.js'
+import { createSamplePdf } from '#dev/samples/sample-pdf.js'
+import { getLaunchOptions } from '#test/e2e/support/chromium.js'
+import { expect, test } from '#test/e2e/support/fixtures.js'
+import { createJapanesePdf, readEncryptedPdf, SHIFT_JIS_MINUTES } from '#test/support/viewer/documents.js'
+import { captureScreen, setFormFactor } from './capture.js'
+
+const SEATING_PLAN = 'Meeting room A\n\nWindow side: Amara, Jonas, Mei\nDoor side:   Priya, Tomás, Yuki\n'
+const LONG_JAPANESE_NAME = '2027年度 第1四半期 取締役会 議事録および添付資料一式（最終確定版）.pdf'
+
+async function openFile (device, namePattern) {
+  await device.press(namePattern)
+  await device.page.getByRole('button', { name: 'File details' }).waitFor()
+  await waitForPreview(device)
+}
+
+function waitForPreview (device) {
+  return expect(device.page.getByRole('progressbar', { name: 'Loading' })).toBeHidden()
+}
+
+// An emulated scale factor does not reach a sandboxed frame, whose PDF pages would be drawn at half resolution.
+const launchOptions = getLaunchOptions()
+test.use({ launchOptions: { ...launchOptions, args: [...launchOptions.args, '--force-device-scale-factor=2'] } })
+
+async function openLibrary (openDevice, extraFiles) {
+  const device = await openDevice({ name: 'Front desk' })
+  await device.importFiles({
+    'Board agenda.pdf': await createSamplePdf({ title: 'Board agenda', pageCount: 6 }),
+    'Salary review.pdf': await createSamplePdf({ title: 'Salary review 2027', pageCount: 6 }),
+    'Supplier contract.docx': 'content',
+    ...extraFiles
+  })
+  await expect(device.findText(/^Imported/)).toBeVisible()
+  await device.dispatch(toastDismissed())
+  return device
+}
+
+/** Turns the file into one that arrived 20 minutes ago with a limit of 30. */
+async function setViewLimit (device, name) {
+  const items = await device.evaluate(({ store }) => Object.values(store.getState().library.tree.itemsById))
+  const [createdAt, expiresAt] = [-20, 10].map((minutes) => new Date(Date.now() + minutes * 60_000).toISOString())
+  const item = items.find((candidate) => candidate.name === name)
+  await device.dispatch(itemsSaved([{ ...item, createdAt, modifiedAt: createdAt, expiresAt, senderName: 'Meeting room A' }]))
+}
+
+/** Has the viewer page report a failure that only a phone can cause. */
+function reportFailure (device, errorCode) {
+  const text = JSON.stringify({ type: 'failed', errorCode })
+  return device.page.evaluate((data) => {
+    window.dispatchEvent(new MessageEvent('message', { data, source: document.querySelector('iframe').contentWindow }))
+  }, text)
+}
+
+test('PDF', async ({ openDevice }) => {
+  const device = await openLibrary(openDevice)
+  await openFile(device, /^Board agenda/)
+  await captureScreen(device, 'viewer-pdf', { isMainScreen: true })
+
+  await device.press(/^Page 1 of/)
+  await device.typeText('Page number', '14')
+  await device.press('Go')
+  await captureScreen(device, 'viewer-go-to-page')
+  await device.press('Cancel')
+
+  await device.press('File details')
+  await captureScreen(device, 'viewer-details', { formFactors: ['phone', 'small', 'large-text'] })
+  await device.press('Close')
+
+  await setFormFactor(device, 'landscape')
+  await device.press('Pass on')
+  await captureScreen(device, 'viewer-export-menu', { formFactors: ['landscape'] })
+  await device.press('Close')
+
+  await reportFailure(device, 'renderer-terminated')
+  await captureScreen(device, 'viewer-terminated')
+  await device.press('Reload')
+  await waitForPreview(device)
+  await reportFailure(device, 'outdated-web-view')
+  await captureScreen(device, 'viewer-outdated')
+})
+
+test('expiring file', async ({ openDevice }) => {
+  const device = await openLibrary(openDevice)
+  await setViewLimit(device, 'Supplier contract.docx')
+  await openFile(device, /^Supplier contract/)
+  await captureScreen(device, 'viewer-expiring-unsupported')
+  await device.press('Close')
+
+  await setViewLimit(device, 'Salary review.pdf')
+  await openFile(device, /^Salary review/)
+  await captureScreen(device, 'viewer-expiring', { formFactors: ['phone', 'small'] })
+  await device.press('File details')
+  await captureScreen(device, 'viewer-expiring-details')
+
+  await device.evaluate(({ services }) => services.clock.advanceTime(600_000))
+  await expect(device.findText('was closed and deleted')).toBeVisible()
+  await captureScreen(device, 'viewer-expired')
+})
+
+test('tablet pane', async ({ openDevice }) => {
+  const device = await openLibrary(openDevice)
+  await setFormFactor(device, 'tablet')
+  await openFile(device, /^Board agenda/)
+  await captureScreen(device, 'viewer-pane', { formFactors: ['tablet'] })
+  await setViewLimit(device, 'Salary review.pdf')
+  await openFile(device, /^Salary review/)
+  await captureScreen(device, 'viewer-pane-expiring', { formFactors: ['tablet'] })
+})
+
+test('other files', async ({ openDevice }) => {
+  const device = await openLibrary(openDevice, {
+    'Whiteboard.jpg': readFileSync('dev/samples/whiteboard.jpg'),
+    'Seating plan.txt': SEATING_PLAN,
+    'Access log.txt': Buffer.alloc(12_400_000, 'a'),
+    'Broken scan.pdf': '%PDF-1.7',
+    'Draft.txt': '',
+    'Gijiroku.txt': SHIFT_JIS_MINUTES,
+    [LONG_JAPANESE_NAME]: await createJapanesePdf()
+  })
+  const namePatternsByScene = {
+    image: /^Whiteboard/,
+    text: /^Seating plan/,
+    unsupported: /^Supplier contract/,
+    'too-large': /^Access log/,
+    damaged: /^Broken scan/,
+    empty: /^Draft/,
+    japanese: /^2027年度/
+  }
+  for (const [sceneName, namePattern] of Object.entries(namePatternsByScene)) {
+    await openFile(device, namePattern)
+    await captureScreen(device, `viewer-${sceneName}`)
+    await device.press('Back')
+  }
+
+  await openFile(device, /^Gijiroku/)
+  await captureScreen(device, 'viewer-wrong-encoding')
+  await device.press(/^Encoding/)
+  await captureScreen(device, 'viewer-encoding-menu')
+})
+
+test('encrypted PDF', async ({ openDevice }) => {
+  const device = await openLibrary(openDevice, { 'Payslip.pdf': readEncryptedPdf() })
+  await device.press(/^Payslip/)
+  await device.typeText('PDF password', 'wrong1')
+  await device.press('Open')
+  await expect(device.findText('Wrong password')).toBeVisible()
+  await captureScreen(device, 'viewer-password')
+  await device.press('Cancel')
+  await captureScreen(device, 'viewer-protected')
+})
+
+test('slow and failing storage', async ({ openDevice }) => {
+  const device = await openLibrary(openDevice)
+  await device.evaluate(({ services }) => {
+    services.fileSystem.readRange = () => new Promise((resolve, reject) => { window.rejectRead = reject })
+  })
+  await device.press(/^Board agenda/)
+  await device.page.waitForFunction(() => Boolean(window.rejectRead))
+  await captureScreen(device, 'viewer-loading')
+  await device.page.evaluate(() => window.rejectRead(new Error('EIO')))
+  await captureScreen(device, 'viewer-read-failed')
+})

@@ -1,0 +1,71 @@
+// The viewer inside the app, with the real page.
+import { lockChangeRequested } from '#core/app-lock/index.js'
+import { createTextPdf, ENCRYPTED_PDF_PASSWORD, readEncryptedPdf, SHIFT_JIS_MINUTES } from '#test/support/viewer/documents.js'
+import { getDarkPixelFraction, locatePdfPage } from '#test/support/viewer/rendered-pages.js'
+import { expect, test } from './support/fixtures.js'
+
+async function openFile (openDevice, { name, content }) {
+  const device = await openDevice()
+  await device.importFiles({ [name]: content })
+  await device.press(new RegExp(`^${name}`))
+  return { device, frame: device.page.frameLocator('iframe') }
+}
+
+async function enterPdfPassword (device, password) {
+  await device.typeText('PDF password', password)
+  await device.press('Open')
+}
+
+test('renders the page that is scrolled to and shows its number', async ({ openDevice }) => {
+  const { device, frame } = await openFile(openDevice, { name: 'a.pdf', content: await createTextPdf(6) })
+
+  await locatePdfPage(frame, 4).evaluate((element) => element.scrollIntoView())
+
+  await expect(device.findText('4 / 6')).toBeVisible()
+  await expect.poll(() => getDarkPixelFraction(frame, 4)).toBeGreaterThan(0)
+})
+
+test('returns to the same page after the lock', async ({ openDevice }) => {
+  const { device, frame } = await openFile(openDevice, { name: 'a.pdf', content: await createTextPdf(30) })
+  await device.dispatch(lockChangeRequested({ newPassword: 'office42' }))
+  await expect.poll(() => device.evaluate(({ store }) => store.getState().appLock.isEnabled)).toBe(true)
+  await device.press('Page 1 of 30')
+  await device.typeText('Page number', '17')
+  await device.press('Go')
+  await expect(frame.getByText('Agenda item 17')).toBeInViewport()
+
+  await device.evaluate(({ services }) => ['background', 'active'].forEach(services.appState.setState))
+  await device.typeText('Password', 'office42')
+  await device.press('Unlock')
+
+  await expect(frame.getByText('Agenda item 17')).toBeInViewport()
+  await expect(device.findText('17 / 30')).toBeVisible()
+})
+
+test('opens an encrypted PDF after a wrong and then the right password', async ({ openDevice }) => {
+  const { device, frame } = await openFile(openDevice, { name: 'a.pdf', content: readEncryptedPdf() })
+
+  await enterPdfPassword(device, 'wrong1')
+  await expect(device.findText('Wrong password')).toBeVisible()
+  await enterPdfPassword(device, ENCRYPTED_PDF_PASSWORD)
+
+  await expect(frame.getByText('Agenda item 1')).toBeVisible()
+})
+
+test('says that a truncated PDF is damaged', async ({ openDevice }) => {
+  const pdfBytes = await createTextPdf(6)
+
+  const { device } = await openFile(openDevice, { name: 'a.pdf', content: pdfBytes.subarray(0, pdfBytes.length / 2) })
+
+  await expect(device.findText('File is damaged')).toBeVisible()
+})
+
+test('decodes Shift_JIS once it is chosen in the Encoding menu', async ({ openDevice }) => {
+  const { device, frame } = await openFile(openDevice, { name: 'a.txt', content: SHIFT_JIS_MINUTES })
+  await expect(device.findText('Some characters aren’t UTF-8')).toBeVisible()
+
+  await device.press('Encoding: UTF-8')
+  await device.press('Japanese (Shift_JIS)', 'radio')
+
+  await expect(frame.getByText('議事録', { exact: true })).toBeVisible()
+})
