@@ -1,0 +1,105 @@
+import { AuthorizationErrorCode } from '#core/authorization/index.js'
+import { disconnectRequested } from '#core/remote-browser/index.js'
+import { RemoteErrorCode, ServerProtocol } from '#core/servers/index.js'
+import { LOOPBACK_ADDRESS } from '#dev/node/loopback.js'
+import { POLICY_FILE_NAME } from '#protocols/remote-fs.js'
+import { ErrorCode } from '#shared/errors.js'
+import { createDiskTree } from '#test/support/disk-tree.js'
+import { getTestCertificate } from '#test/support/https-server.js'
+import { expectConsistentLibrary } from '#test/support/kill-harness.js'
+import { readLibraryTree, storeItems } from '#test/support/library.js'
+import { addServer, connectServer, downloadAll, listDirectory, uploadItems } from '#test/support/servers.js'
+import { startDevelopmentServer as startSftpServer } from '#test/support/ssh/development-server.js'
+import { cutAfter, startTcpProxy } from '#test/support/tcp-proxy.js'
+import { startDevice } from '#test/support/test-device.js'
+import { waitUntil } from '#test/support/wait-until.js'
+import { CREDENTIALS } from '#test/support/webdav/client.js'
+import { startDevelopmentServer } from '#test/support/webdav/servers.js'
+
+async function startWebDavServer () {
+  const { port, basePath, startDirectory } = await startDevelopmentServer()
+  const connectOptions = { protocol: ServerProtocol.WEBDAV, host: LOOPBACK_ADDRESS, port, basePath, ...CREDENTIALS }
+  return { tree: createDiskTree(startDirectory), connectOptions }
+}
+
+async function connectThroughProxy ({ startServer = startSftpServer, content = 'A' } = {}) {
+  const server = await startServer()
+  server.tree.writeFile('a.txt', content)
+  const proxy = await startTcpProxy({ targetPort: server.connectOptions.port })
+  const device = await startDevice({ trustedCertificate: (await getTestCertificate()).certificate })
+  await connectServer(device, await addServer(device, { ...server.connectOptions, port: proxy.port }))
+  return { device, server, proxy }
+}
+
+/** As after a firewall's idle timeout, the client learns of the loss only with its next request. */
+function dropIdleConnection (proxy) {
+  proxy.faults.toServer = (_chunk, link) => {
+    proxy.faults.toServer = null
+    link.cut()
+  }
+}
+
+describe('after an idle connection is dropped', () => {
+  test('a listing reconnects', async () => {
+    const { device, proxy } = await connectThroughProxy()
+    dropIdleConnection(proxy)
+
+    expect((await listDirectory(device, [])).entries).toMatchObject([{ name: 'a.txt' }])
+  })
+
+  test('a download reconnects', async () => {
+    const { device, proxy } = await connectThroughProxy()
+    dropIdleConnection(proxy)
+
+    await downloadAll(device)
+
+    expect(readLibraryTree(device)).toEqual({ 'a.txt': 'A' })
+  })
+
+  test('an upload reconnects', async () => {
+    const { device, server, proxy } = await connectThroughProxy()
+    dropIdleConnection(proxy)
+
+    await uploadItems(device, Object.values(await storeItems(device, { 'b.txt': 'B' })))
+
+    expect(server.tree.listNames('')).toEqual(['a.txt', 'b.txt'])
+  })
+
+  test('the policy of the new connection applies to the pending download', async () => {
+    const { device, server, proxy } = await connectThroughProxy()
+    server.tree.writeFile(POLICY_FILE_NAME, '{ "allowDownload": false }')
+    dropIdleConnection(proxy)
+
+    expect(await downloadAll(device)).toMatchObject({ errorCode: AuthorizationErrorCode.FORBIDDEN_BY_POLICY, values: { count: 0 } })
+  })
+})
+
+test.each([
+  ['SFTP', startSftpServer],
+  ['WebDAV', startWebDavServer]
+])('a %s download that is cut mid-file leaves no row and no temporary file', async (_protocolName, startServer) => {
+  const { device, proxy } = await connectThroughProxy({ startServer, content: Buffer.alloc(6_000_000) })
+  proxy.faults.toClient = cutAfter(5_000_000)
+
+  expect(await downloadAll(device)).toMatchObject({ errorCode: ErrorCode.CONNECTION_LOST })
+  expect(readLibraryTree(device)).toEqual({})
+  await expectConsistentLibrary(device)
+})
+
+test('closes the socket when the session ends', async () => {
+  const { device, server } = await connectThroughProxy()
+
+  device.dispatch(disconnectRequested())
+
+  await expect(waitUntil(() => server.getConnectionCount() === 0)).resolves.toBe(true)
+})
+
+test('sends a refused password only once', async () => {
+  const server = await startSftpServer()
+  const device = await startDevice()
+
+  const failure = await connectServer(device, await addServer(device, { ...server.connectOptions, password: 'wrong' }))
+
+  expect(failure.code).toBe(RemoteErrorCode.AUTHENTICATION_FAILED)
+  expect(server.authenticationRequests.filter(({ method }) => method !== 'none')).toHaveLength(1)
+})

@@ -1,0 +1,200 @@
+import { range } from 'es-toolkit'
+
+import { AuthorizationErrorCode } from '#core/authorization/index.js'
+import { getServices } from '#core/effects.js'
+import { selectItemsById } from '#core/library/index.js'
+import { BrowserErrorCode, disconnectRequested, selectServerTransfer, transferCancelled } from '#core/remote-browser/index.js'
+import { RemoteErrorCode, serverRemovalRequested } from '#core/servers/index.js'
+import { selectToast } from '#core/toasts/index.js'
+import { createMemoryServer } from '#dev/stand-ins/memory-remote-fs.js'
+import { WIFI_OFF } from '#dev/stand-ins/device-state.js'
+import { AppError, ErrorCode } from '#shared/errors.js'
+import { expectConsistentLibrary, killAtEveryWrite } from '#test/support/kill-harness.js'
+import { readLibraryTree, storeItems } from '#test/support/library.js'
+import {
+  addServer,
+  connectServer,
+  createDownloadAction,
+  downloadAll,
+  overrideRemoteFs,
+  startConnectedDevice,
+  startDeviceWithServer
+} from '#test/support/servers.js'
+import { waitUntil } from '#test/support/wait-until.js'
+
+const FILES = { 'a.txt': 'A', 'Docs/empty.txt': '', 'Docs/2027/b.txt': 'B' }
+const TREE = { 'a.txt': 'A', Docs: { 'empty.txt': '', 2027: { 'b.txt': 'B' } } }
+
+const createDirectoryEntry = (name) => ({ name, isDirectory: true, sizeBytes: 0, modifiedAt: null })
+
+async function connectWithOverrides (getOverrides) {
+  const { device, server, serverId } = await startDeviceWithServer({ files: FILES })
+  overrideRemoteFs(server, getOverrides)
+  await connectServer(device, serverId)
+  return device
+}
+
+test('downloads files and directories into the chosen directory', async () => {
+  const { device } = await startConnectedDevice({ files: FILES })
+  const { Inbox } = await storeItems(device, { Inbox: {} })
+
+  await downloadAll(device, { parentId: Inbox.id })
+
+  expect(readLibraryTree(device)).toEqual({ Inbox: TREE })
+})
+
+test('downloads an empty directory', async () => {
+  const { device, server, serverId } = await startDeviceWithServer()
+  server.tree.createDirectory('Empty')
+  await connectServer(device, serverId)
+
+  await downloadAll(device)
+
+  expect(readLibraryTree(device)).toEqual({ Empty: {} })
+})
+
+test('adds " (2)" to a name that is taken', async () => {
+  const { device } = await startConnectedDevice({ files: FILES })
+  await storeItems(device, { 'A.txt': 'Mine', docs: {} })
+
+  await downloadAll(device)
+
+  expect(readLibraryTree(device)).toEqual({ 'A.txt': 'Mine', docs: {}, 'a (2).txt': 'A', 'Docs (2)': TREE.Docs })
+})
+
+test('leaves out policy files at every depth', async () => {
+  const { device } = await startConnectedDevice({ files: { 'handout-policy.json': '{}', 'Docs/Handout-Policy.json': '{}' } })
+
+  await downloadAll(device)
+
+  expect(readLibraryTree(device)).toEqual({ Docs: {} })
+})
+
+test('stores 250 small files in three writes', async () => {
+  const { device } = await startConnectedDevice({ files: Object.fromEntries(range(250).map((index) => [`${index}.txt`, 'A'])) })
+  const setMany = jest.spyOn(device.services.storage, 'setMany')
+
+  await downloadAll(device)
+
+  expect(setMany.mock.calls.map(([entries]) => Object.keys(entries).length)).toEqual([100, 100, 50])
+})
+
+test('runs maxConcurrentTransfers downloads at a time', async () => {
+  const downloadFile = jest.fn(() => new Promise(() => {}))
+  const device = await connectWithOverrides(() => ({ maxConcurrentTransfers: 2, downloadFile }))
+
+  device.dispatch(createDownloadAction(device))
+  await waitUntil(() => downloadFile.mock.calls.length > 0)
+
+  expect(downloadFile).toHaveBeenCalledTimes(2)
+})
+
+test('skips and counts a directory that cannot be read', async () => {
+  const denial = new AppError(RemoteErrorCode.ACCESS_DENIED, 'the directory is unreadable')
+  const device = await connectWithOverrides((remoteFs) => ({
+    listDirectory: (options) => options.remotePath.includes('2027') ? Promise.reject(denial) : remoteFs.listDirectory(options)
+  }))
+
+  expect((await downloadAll(device)).values).toEqual({ count: 2, notes: '1 item couldn’t be read on the server.' })
+})
+
+test('skips a link cycle', async () => {
+  const device = await connectWithOverrides(() => ({
+    listDirectory: async ({ remotePath }) => [{ ...createDirectoryEntry('Loop'), isCycle: remotePath.length > 0 }]
+  }))
+
+  await downloadAll(device)
+
+  expect(readLibraryTree(device)).toEqual({ Loop: {} })
+})
+
+test.each([
+  [1, BrowserErrorCode.DOWNLOAD_TOO_DEEP],
+  [200, BrowserErrorCode.DOWNLOAD_TOO_LARGE]
+])('ends an endless tree with %d subdirectories each in %s', async (subdirectoryCount, errorCode) => {
+  const entries = range(subdirectoryCount).map((index) => createDirectoryEntry(String(index)))
+  const device = await connectWithOverrides(() => ({ listDirectory: async () => entries }))
+
+  expect(await downloadAll(device)).toMatchObject({ errorCode })
+})
+
+test('refuses a download that exceeds the free space', async () => {
+  const { device } = await startConnectedDevice({ files: FILES })
+  jest.spyOn(device.services.fileSystem, 'getFreeBytes').mockResolvedValue(1)
+
+  expect(await downloadAll(device)).toMatchObject({ errorCode: ErrorCode.DISK_FULL })
+})
+
+test('counts no file whose row could not be written', async () => {
+  const { device } = await startConnectedDevice({ files: { 'a.txt': 'A' } })
+  jest.spyOn(device.services.storage, 'setMany').mockRejectedValue(new AppError(ErrorCode.STORAGE_FAILED, 'setMany failed'))
+
+  expect(await downloadAll(device)).toMatchObject({ errorCode: ErrorCode.STORAGE_FAILED, values: { count: 0 } })
+})
+
+describe('while a download is running', () => {
+  async function startStalledDownload () {
+    const context = await startConnectedDevice({ files: { 'a.txt': 'A' } })
+    context.server.isStalled = true
+    const result = downloadAll(context.device)
+    return { ...context, result }
+  }
+
+  test('cancelling leaves nothing behind', async () => {
+    const { device, result } = await startStalledDownload()
+    await waitUntil(() => device.select(selectServerTransfer).fileCount)
+
+    device.dispatch(transferCancelled())
+
+    expect(await result).toMatchObject({ textKey: 'servers:download.cancelled' })
+    await expectConsistentLibrary(device)
+  })
+
+  test('going offline stops it with that reason', async () => {
+    const { device, result } = await startStalledDownload()
+
+    device.services.network.setState(WIFI_OFF)
+
+    expect(await result).toMatchObject({ errorCode: AuthorizationErrorCode.OFFLINE })
+  })
+
+  test('removing the server stops it', async () => {
+    const { device, serverId } = await startStalledDownload()
+
+    device.dispatch(serverRemovalRequested(serverId))
+    await waitUntil(() => device.select(selectServerTransfer) === null)
+
+    expect(readLibraryTree(device)).toEqual({})
+  })
+
+  test('leaving the browser lets it finish', async () => {
+    const { device, server, result } = await startStalledDownload()
+
+    device.dispatch(disconnectRequested())
+    server.isStalled = false
+    await result
+
+    expect(readLibraryTree(device)).toEqual({ 'a.txt': 'A' })
+  })
+
+  test('a second transfer is refused', async () => {
+    const { device } = await startStalledDownload()
+
+    expect(await downloadAll(device)).toMatchObject({ errorCode: BrowserErrorCode.TRANSFER_RUNNING })
+  })
+})
+
+test('keeps every reported item after a kill at any write of a download', async () => {
+  const server = createMemoryServer({ files: FILES })
+  let services
+  await killAtEveryWrite({
+    getDeviceOptions: () => ({ protocols: { createRemoteFs: () => server.createRemoteFs(services) } }),
+    async setUp (device) {
+      services = await device.store.runSaga(function * () { return yield getServices() })
+      await connectServer(device, await addServer(device))
+    },
+    startOperation: ({ device }) => device.dispatch(createDownloadAction(device)),
+    isComplete: ({ device }) => device.select(selectToast) !== null,
+    verify: ({ device, reportedItems }) => expect(Object.values(device.select(selectItemsById))).toEqual(expect.arrayContaining(reportedItems))
+  })
+})
