@@ -1,8 +1,9 @@
 import NetInfo from '@react-native-community/netinfo'
+import { isEqual } from 'es-toolkit'
 import { AppState, Platform } from 'react-native'
 
 const LOCAL_LINK_TYPES = ['wifi', 'ethernet']
-const HOTSPOT_ADDRESS_PREFIX = '192.168.'
+const HOTSPOT_POLL_INTERVAL_MS = 3000
 
 function getIpAddress ({ details }) {
   return details?.ipAddress && details.ipAddress !== '0.0.0.0' ? details.ipAddress : null
@@ -11,12 +12,8 @@ function getIpAddress ({ details }) {
 /** `state` describes only the default route, which may be cellular or a VPN while a local link is up too. */
 async function findLocalIpAddress (state) {
   if (LOCAL_LINK_TYPES.includes(state.type)) return getIpAddress(state)
-  const wifiAddress = getIpAddress(await NetInfo.fetch('wifi'))
-  if (wifiAddress || Platform.OS === 'ios') return wifiAddress
-
-  // For "ethernet", Android reports the first IPv4 address of any interface, which may be a hotspot's or the carrier's.
-  const firstAddress = getIpAddress(await NetInfo.fetch('ethernet'))
-  return state.type === 'none' || firstAddress?.startsWith(HOTSPOT_ADDRESS_PREFIX) ? firstAddress : null
+  // The patched library reports the address of the device's own hotspot for "wifi" on iOS, and for "ethernet" on Android.
+  return getIpAddress(await NetInfo.fetch('wifi')) ?? getIpAddress(await NetInfo.fetch('ethernet'))
 }
 
 async function getNetworkState (state) {
@@ -28,17 +25,29 @@ async function getNetworkState (state) {
 
 function subscribe (listener) {
   let latestState = null
-  const removeNetInfoListener = NetInfo.addEventListener(async (state) => {
+  let reportedNetworkState = null
+
+  async function handleState (state) {
     latestState = state
     const networkState = await getNetworkState(state)
-    if (state === latestState) listener(networkState)
-  })
+    if (state !== latestState || isEqual(networkState, reportedNetworkState)) return
+    reportedNetworkState = networkState
+    listener(networkState)
+  }
+
+  const removeNetInfoListener = NetInfo.addEventListener(handleState)
   // A radio or hotspot switch raises no event unless the default route changes. Android's `focus` covers Quick Settings.
   const appStateSubscription = AppState.addEventListener(Platform.OS === 'android' ? 'focus' : 'change', () => NetInfo.refresh())
+  // A hotspot gets its address some time after the switch: on iOS, when the first client joins.
+  const pollTimer = setInterval(() => {
+    if (reportedNetworkState?.ipAddress === null) handleState(latestState)
+  }, HOTSPOT_POLL_INTERVAL_MS)
+
   return () => {
     latestState = null
     removeNetInfoListener()
     appStateSubscription.remove()
+    clearInterval(pollTimer)
   }
 }
 
