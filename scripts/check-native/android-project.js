@@ -16,6 +16,8 @@ const INSTALL_TIME_PERMISSIONS = [
 
 const INTENT_ACTIONS = ['MAIN', 'VIEW', 'SEND', 'SEND_MULTIPLE'].map((name) => `android.intent.action.${name}`)
 
+const DISABLED_APPLICATION_FLAGS = ['android:allowBackup', 'android:supportsRtl']
+
 const xmlParser = new XMLParser({
   ignoreAttributes: false,
   attributeNamePrefix: '',
@@ -52,6 +54,12 @@ function checkIntents ({ manifest, requirements }) {
   return reportMissing({ required, declared, location: MANIFEST_PATH })
 }
 
+function checkApplicationFlags ({ manifest }) {
+  return DISABLED_APPLICATION_FLAGS
+    .filter((name) => manifest.application[0][name] !== 'false')
+    .map((name) => `${name} is not "false" in ${MANIFEST_PATH}`)
+}
+
 function checkClasses ({ files, manifest }) {
   const [namespace] = findMatches(files, GRADLE_PATH_PATTERN, /namespace = "(.+)"/g)
   const [application] = manifest.application
@@ -85,5 +93,6 @@ function checkAssets ({ files, requirements }) {
 
 export function checkAndroidProject (files) {
   const project = { files, manifest: parseManifest(files[MANIFEST_PATH]), requirements: getRequirements(files) }
-  return [checkPermissions, checkIntents, checkClasses, checkResources, checkAssets].flatMap((check) => check(project))
+  const checks = [checkPermissions, checkIntents, checkApplicationFlags, checkClasses, checkResources, checkAssets]
+  return checks.flatMap((check) => check(project))
 }

@@ -44,6 +44,7 @@ test.each([
   ['an undeclared URL scheme', 'platform/links.js', 'handout://', 'other://', 'other is missing'],
   ['a missing intent action', 'AndroidManifest.xml', /.*SEND_MULTIPLE.*/, '', 'SEND_MULTIPLE'],
   ['a missing package query', 'AndroidManifest.xml', /<package .*/, '', 'com.google.android.gm'],
+  ['a mirrored layout', 'AndroidManifest.xml', 'supportsRtl="false"', 'supportsRtl="true"', 'supportsRtl'],
   ['an activity in another package', 'MainActivity.kt', 'package app.', 'package com.', 'MainActivity'],
   ['an undefined color', 'values/styles.xml', 'handout_accent', 'other', 'color/other'],
   ['an unknown font', 'typography.js', '700Regular', 'Italic', 'CommitMono-Italic.otf'],

@@ -44,6 +44,7 @@
         <package android:name="com.google.android.gm" />
     </queries>
 
+    <!-- The text is English only, so a right-to-left system language must not mirror the layout. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -51,8 +52,9 @@
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:networkSecurityConfig="@xml/network_security_config"
-        android:supportsRtl="true"
-        android:theme="@style/AppTheme">
+        android:supportsRtl="false"
+        android:theme="@style/AppTheme"
+        tools:replace="android:allowBackup,android:supportsRtl">
 
         <!-- The viewer's WebView would otherwise contact Google. -->
         <meta-data android:name="android.webkit.WebView.EnableSafeBrowsing" android:value="false" />
