@@ -1,11 +1,16 @@
-import { useSyncExternalStore } from 'react'
-import { Keyboard } from 'react-native'
+import { useEffect, useState } from 'react'
+import { Keyboard, Platform } from 'react-native'
 
-function subscribeToKeyboard (listener) {
-  const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map((eventName) => Keyboard.addListener(eventName, listener))
-  return () => subscriptions.forEach((subscription) => subscription.remove())
-}
-
+/** Follows the same events as KeyboardAvoidingView, so that the tab bar is gone before the keyboard lifts it. */
 export function useIsKeyboardVisible () {
-  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible())
+  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible())
+  useEffect(() => {
+    const isIos = Platform.OS === 'ios'
+    const subscriptions = [
+      Keyboard.addListener(isIos ? 'keyboardWillShow' : 'keyboardDidShow', () => setIsVisible(true)),
+      Keyboard.addListener(isIos ? 'keyboardWillHide' : 'keyboardDidHide', () => setIsVisible(false))
+    ]
+    return () => subscriptions.forEach((subscription) => subscription.remove())
+  }, [])
+  return isVisible
 }

@@ -9,15 +9,37 @@ import { useIsUnderLock } from '#views/hooks/use-is-under-lock.js'
 import { createUseStyles, useTheme } from '#views/hooks/use-theme.js'
 
 /**
+ * Returns `value`, or the typed text until `value` changes. In a dialog, `value` passes through the Portal and arrives one
+ * commit after the keystroke. TextInput would write the stale text back, which moves the cursor and ends IME composition.
+ */
+function useOptimisticText (value) {
+  const [text, setText] = useState(value)
+  const [previousValue, setPreviousValue] = useState(value)
+  if (value !== previousValue) {
+    setPreviousValue(value)
+    setText(value)
+  }
+  return [text, setText]
+}
+
+/**
  * A labelled input with its `error` or `hint` below. Other props go to TextInput.
  * With `isLabelHidden`, where the surroundings already name the field, the label becomes the placeholder.
  */
-export function TextField ({ label, isLabelHidden = false, hint, error, trailing, readOnly = false, onBlur, ...props }) {
+export function TextField ({
+  label, isLabelHidden = false, value, hint, error, trailing, readOnly = false, onChangeText, onBlur, ...props
+}) {
   const styles = useStyles()
   const { colors, colorScheme } = useTheme()
   const [isFocused, setIsFocused] = useState(false)
+  const [text, setText] = useOptimisticText(value)
   const isUnderLock = useIsUnderLock()
   useAnnouncement(error)
+
+  function handleChangeText (typedText) {
+    setText(typedText)
+    onChangeText(typedText)
+  }
 
   function handleBlur (event) {
     setIsFocused(false)
@@ -30,6 +52,7 @@ export function TextField ({ label, isLabelHidden = false, hint, error, trailing
       <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid, readOnly && styles.readOnly]}>
         <TextInput
           aria-label={label}
+          value={text}
           placeholder={isLabelHidden ? label : undefined}
           readOnly={readOnly || isUnderLock}
           autoCapitalize='none'
@@ -39,6 +62,7 @@ export function TextField ({ label, isLabelHidden = false, hint, error, trailing
           maxFontSizeMultiplier={getMaxFontScale('body')}
           placeholderTextColor={colors.captionText}
           cursorColor={colors.accent}
+          onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={styles.input}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 
 import { Text } from '#views/components/text.jsx'
 
@@ -11,8 +11,9 @@ export function FileName ({ name, variant, ...props }) {
   if (characters.length <= MAX_UNSPLIT_LENGTH) {
     return <Text variant={variant} numberOfLines={1} ellipsizeMode='middle' {...props}>{name}</Text>
   }
+  // As with Text, only iOS needs `accessible`. TalkBack would leave a focusable child out of its row's announcement.
   return (
-    <View accessible aria-label={name} style={styles.name} {...props}>
+    <View accessible={Platform.OS === 'ios'} collapsable={false} aria-label={name} style={styles.name} {...props}>
       <Text variant={variant} numberOfLines={1} style={styles.head}>{characters.slice(0, -TAIL_LENGTH).join('')}</Text>
       <Text variant={variant} style={styles.tail}>{characters.slice(-TAIL_LENGTH).join('')}</Text>
     </View>
