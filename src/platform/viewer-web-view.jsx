@@ -28,7 +28,8 @@ function getIosProps () {
     // iOS asks about the first load too, and may report /private/var as /var.
     onShouldStartLoadWithRequest: ({ url, navigationType }) => navigationType === 'other' && isFileUri(url) && url.endsWith(PAGE_PATH),
     allowsLinkPreview: false,
-    dataDetectorTypes: ['none'],
+    dataDetectorTypes: 'none',
+    fraudulentWebsiteWarningEnabled: false,
     // The page scrolls an element of its own.
     bounces: false,
     automaticallyAdjustContentInsets: false

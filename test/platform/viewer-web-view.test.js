@@ -1,3 +1,4 @@
+import { registerCleanup } from '#test/support/cleanup.js'
 import { PLATFORMS, resetNativeModules } from '#test/support/native-modules/install-native-modules.js'
 
 const LIBRARY_DIRECTORY = '../../node_modules/react-native-webview/src'
@@ -13,8 +14,9 @@ function renderWebView (platform, props) {
   jest.doMock('react-native-webview', () => ({ WebView: require(`${LIBRARY_DIRECTORY}/WebView.${platform}.tsx`).default }))
 
   const { ViewerWebView } = require('#platform/viewer-web-view.jsx')
-  const { root } = require('@testing-library/react-native/pure').render(require('react').createElement(ViewerWebView, props))
-  return { nativeProps: root.findByType('RNCWebView').props, decideLoad, Linking }
+  const createElement = () => require('react').createElement(ViewerWebView, props)
+  const { root, rerender } = require('@testing-library/react-native/pure').render(createElement())
+  return { nativeProps: root.findByType('RNCWebView').props, decideLoad, Linking, rerenderWebView: () => rerender(createElement()) }
 }
 
 function createLoadEvent (url) {
@@ -58,6 +60,15 @@ test('on iOS, allows the first load of the bundled page', () => {
   nativeProps.onShouldStartLoadWithRequest(createLoadEvent(nativeProps.newSource.uri))
 
   expect(decideLoad).toHaveBeenCalledWith(true, 1)
+})
+
+test('on iOS, renders again without the warning about changed props', () => {
+  const warn = jest.spyOn(console, 'warn')
+  registerCleanup(() => warn.mockRestore())
+
+  renderWebView('ios').rerenderWebView()
+
+  expect(warn).not.toHaveBeenCalled()
 })
 
 test('on Android, loads the page from the assets with file access off', () => {
