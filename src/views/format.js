@@ -1,5 +1,6 @@
-import { format, isSameYear } from 'date-fns'
 import { secondsInDay, secondsInHour, secondsInMinute } from 'date-fns/constants'
+import { format } from 'date-fns/format'
+import { isSameYear } from 'date-fns/isSameYear'
 import prettyBytes from 'pretty-bytes'
 
 import { i18n } from '#locales/index.js'

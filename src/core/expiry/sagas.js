@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns'
+import { addSeconds } from 'date-fns/addSeconds'
 import { buffers } from 'redux-saga'
 import { actionChannel, call, delay, fork, put, race, select, take } from 'redux-saga/effects'
 import { z } from 'zod'

@@ -1,4 +1,4 @@
-import { differenceInSeconds } from 'date-fns'
+import { differenceInSeconds } from 'date-fns/differenceInSeconds'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
