@@ -53,7 +53,8 @@ test('send setup', async ({ openDevice }) => {
 test('session', async ({ openDevice }) => {
   const device = await openSendSetup(openDevice)
   await addFiles(device, [/^Annual report/, /^Board agenda/, /^Budget/])
-  await device.dispatch({ type: 'sendSession/sendSessionRequested', payload: { transport: 'wifi', password: 'meet42', viewLimitSeconds: 1800 } })
+  const options = { transport: 'wifi', password: 'meet42', viewLimitSeconds: 1800 }
+  await device.dispatch({ type: 'sendSession/sendSessionRequested', payload: options })
   await expect(device.findText(/^127\.0\.0\.1:/)).toBeVisible()
   await device.evaluate(({ services: { network } }) => network.setState({ ...network.getState(), ipAddress: '198.51.100.124' }))
   await captureScreen(device, 'session-empty')
@@ -90,7 +91,8 @@ test('session', async ({ openDevice }) => {
   await captureScreen(device, 'session-minimized', { formFactors: ['phone', 'tablet'] })
   await device.press('Sending over Wi-Fi')
 
-  await showPeers(device, { [LONG_NAME]: done, Warehouse: { state: 'failed', isRetrying: true }, 'Pixel 9': {}, Kitchen: { needsAdmission: true } })
+  const retrying = { state: 'failed', isRetrying: true }
+  await showPeers(device, { [LONG_NAME]: done, Warehouse: retrying, 'Pixel 9': {}, Kitchen: { needsAdmission: true } })
   await captureScreen(device, 'session-late-joiner', COMPACT)
   await showPeers(device, { 'Front desk': done, 'Sales iPad': done })
   await captureScreen(device, 'session-done')

@@ -14,7 +14,8 @@ test.use({ viewport: { width: 1440, height: 1100 } })
 
 test('a PDF sent with a password is in "Received" on the other device, byte for byte, also after a reload', async ({ page }) => {
   const pdf = Buffer.from(await createSamplePdf({ title: 'Handover' }))
-  const [sender, receiver] = ['Meeting room A', 'Front desk'].map((title) => createGestures({ page, root: page.frameLocator(`[title="${title}"]`) }))
+  const sender = createGestures({ page, root: page.frameLocator('[title="Meeting room A"]') })
+  const receiver = createGestures({ page, root: page.frameLocator('[title="Front desk"]') })
   await page.goto(process.env.PREVIEW_URL)
 
   await sender.importFiles({ 'Handover.pdf': pdf })

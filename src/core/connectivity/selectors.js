@@ -53,7 +53,8 @@ export function selectTransportStatus (state, transport) {
   // iOS does not report the Wi-Fi radio, and an unknown state does not block.
   const isWifiOff = network.isWifiEnabled === false
   if (transport === TransportKind.BLUETOOTH) {
-    return isWifiOff && bluetoothState === BluetoothState.ON ? TransportStatus.WIFI_RADIO_OFF : TRANSPORT_STATUS_BY_BLUETOOTH_STATE[bluetoothState]
+    if (isWifiOff && bluetoothState === BluetoothState.ON) return TransportStatus.WIFI_RADIO_OFF
+    return TRANSPORT_STATUS_BY_BLUETOOTH_STATE[bluetoothState]
   }
   if (network.isWifiConnected) return TransportStatus.READY
   return isWifiOff ? TransportStatus.RADIO_OFF : TransportStatus.NO_NETWORK

@@ -45,7 +45,12 @@ export async function openJoinRecord ({ keychain, crypto }, target) {
   const records = await readRecords(keychain)
   const storedRecord = records.find((record) => isSameSession(record, target))
   const otherRecords = records.filter((record) => record !== storedRecord)
-  let record = storedRecord ?? { peerId: createId(crypto), sessionId: target.summary?.sessionId ?? null, resumeToken: null, expiringFileIndexes: [] }
+  let record = storedRecord ?? {
+    peerId: createId(crypto),
+    sessionId: target.summary?.sessionId ?? null,
+    resumeToken: null,
+    expiringFileIndexes: []
+  }
 
   function updateRecord (changes) {
     record = { ...record, ...changes }

@@ -7,7 +7,6 @@ export {
   selectPeer,
   selectPeerCount,
   selectPeerIds,
-  selectPeers,
   selectSendDraft,
   selectSendProgress,
   selectSendSession,

@@ -66,13 +66,14 @@ function * enforcePolicy () {
 /** Notifies each time that sending comes to rest with more peers done, until the session ends. */
 function * notifyDeliveries () {
   let notifiedCount = 0
-  do {
+  while (true) {
     yield waitForState((state) => selectSendState(state) !== SendState.TRANSFERRING && selectDoneCount(state) !== notifiedCount)
-    notifiedCount = yield select(selectDoneCount)
-    if (notifiedCount > 0) {
-      yield fork(showNotification, { title: i18n.t('send:notification.title'), body: i18n.t('send:notification.body', { count: notifiedCount }) })
-    }
-  } while (notifiedCount > 0)
+    const count = yield select(selectDoneCount)
+    if (count === 0) return
+    const content = { title: i18n.t('send:notification.title'), body: i18n.t('send:notification.body', { count }) }
+    if (count > notifiedCount) yield fork(showNotification, content)
+    notifiedCount = count
+  }
 }
 
 /** The permission prompt follows a session that delivered files, when it interrupts nothing. */

@@ -32,7 +32,7 @@ export function getPeerStatus ({ state, needsAdmission, hasAccepted, isRetrying 
 
 export const selectSendDraft = (state) => state.sendSession.draft
 export const selectSendSession = (state) => state.sendSession.session
-export const selectPeers = (state) => state.sendSession.peers
+const selectPeers = (state) => state.sendSession.peers
 export const selectPeer = (state, peerId) => selectPeers(state).find((peer) => peer.peerId === peerId)
 
 function selectPeersWithStatus (state, statuses) {

@@ -22,7 +22,12 @@ export default {
     justOverSize: 'This is just over the {{limit}} recommended for {{transport}}. You can still send it.',
     estimate: 'Takes about {{duration}} for each device.'
   },
-  password: { title: 'Password', toggle: 'Ask for a password', length: '4–16 characters', confirmation: 'Repeat password' },
+  password: {
+    title: 'Password',
+    toggle: 'Ask for a password',
+    confirmation: 'Repeat password',
+    hint: '4 to 16 characters. Tell it in person.'
+  },
   viewLimit: {
     title: 'Viewing limit',
     unviewable_one: 'Handout can’t show “{{name}}”, and a limit keeps it from other apps. Nobody could open it.',

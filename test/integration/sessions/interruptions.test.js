@@ -3,7 +3,9 @@ import { randomBytes } from 'node:crypto'
 import { TransportKind } from '#core/connectivity/index.js'
 import { selectItemsById } from '#core/library/index.js'
 import { callWithSystemDialog } from '#core/lifecycle/index.js'
-import { ReceiverState, selectNearbySessions, selectReceiveSession, selectStoredFileCount, TransferReason } from '#core/receive-session/index.js'
+import {
+  ReceiverState, selectNearbySessions, selectReceiveSession, selectStoredFileCount, TransferReason
+} from '#core/receive-session/index.js'
 import { peerRetryRequested, PeerStatus, selectPeerIds, transferStarted } from '#core/send-session/index.js'
 import { WIFI_CONNECTED, WIFI_OFF } from '#dev/stand-ins/device-state.js'
 import { createMessageBus } from '#dev/stand-ins/message-bus.js'
@@ -11,7 +13,8 @@ import { AppState } from '#shared/services.js'
 import { killAtEveryWrite } from '#test/support/kill-harness.js'
 import { readLibraryTree, storeItems } from '#test/support/library.js'
 import {
-  discoverSession, joinAndAccept, listFiles, openSession, startDevicePair, startHeldTransfer, waitForCompletion, waitForPeer, waitForReceiverState
+  discoverSession, joinAndAccept, listFiles, openSession, startDevicePair, startHeldTransfer, waitForCompletion,
+  waitForPeer, waitForReceiverState
 } from '#test/support/sessions.js'
 import { startDevice } from '#test/support/test-device.js'
 import { waitUntil } from '#test/support/wait-until.js'
@@ -50,6 +53,21 @@ describe.each(Object.values(TransportKind))('over %s', (transport) => {
       expect(readLibraryTree(devices.receiver)).toEqual({ Received: TREE })
       expect(getReadBytes()).toBeLessThanOrEqual(0.15 * TOTAL_BYTES)
     })
+  })
+
+  test('Retry completes the files after a lost link', async () => {
+    const devices = await startDevicePair(TREE)
+    const { radio, tcp } = devices.receiver.services
+    const openConnection = jest.spyOn(tcp, 'openConnection')
+    const { releaseReads } = await startHeldTransfer(devices, { transport, afterBytes: TOTAL_BYTES / 2 })
+
+    radio.dropLinks()
+    for (const { value: connection } of openConnection.mock.results) (await connection).close()
+    await retryFailedPeer(devices.sender)
+    releaseReads()
+    await waitForCompletion(devices)
+
+    expect(readLibraryTree(devices.receiver)).toEqual({ Received: TREE })
   })
 
   test('a session is listed again when its radio returns', async () => {

@@ -1,10 +1,12 @@
 import { TransportKind } from '#core/connectivity/index.js'
 import { selectHasItemsInUse } from '#core/library/index.js'
 import { discoveryRequested, receiveSessionClosed, selectDiscoveryErrorCode, selectNearbySessions } from '#core/receive-session/index.js'
+import { transferProgressed } from '#core/remote-browser/slice.js'
 import { selectSendDraft, sendSessionEnded } from '#core/send-session/index.js'
 import { BluetoothErrorCode } from '#shared/bluetooth-services.js'
 import { Permission, PermissionStatus } from '#shared/services.js'
 import { completeTransfer, discoverSession, joinAndAccept, openSession, startDevicePair } from '#test/support/sessions.js'
+import { startDevice } from '#test/support/test-device.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 test('keeps both screens awake during a session', async () => {
@@ -14,6 +16,14 @@ test('keeps both screens awake during a session', async () => {
   await joinAndAccept({ sender, receiver })
 
   expect([sender, receiver].map(({ services }) => services.keepAwake.isEnabled)).toEqual([true, true])
+})
+
+test('keeps the screen awake during a server transfer', async () => {
+  const device = await startDevice()
+
+  device.dispatch(transferProgressed({ transferredBytes: 0 }))
+
+  expect(device.services.keepAwake.isEnabled).toBe(true)
 })
 
 test('lets both screens turn off after a session', async () => {

@@ -139,9 +139,10 @@ test('keeps both files of the same name from two sessions', async () => {
 test('joins a sender with three addresses, two of them unreachable', async () => {
   const { sender, receiver } = await startDevicePair()
   const { openConnection } = receiver.services.tcp
-  jest.spyOn(receiver.services.tcp, 'openConnection').mockImplementation((options) => (
-    options.host === '127.0.0.1' ? openConnection(options) : Promise.reject(new AppError(ErrorCode.UNREACHABLE, `no route to ${options.host}`))
-  ))
+  jest.spyOn(receiver.services.tcp, 'openConnection').mockImplementation(async (options) => {
+    if (options.host !== '127.0.0.1') throw new AppError(ErrorCode.UNREACHABLE, `no route to host ${options.host}`)
+    return openConnection(options)
+  })
   await openSession(sender)
   const target = await discoverSession({ sender, receiver })
 

@@ -5,6 +5,8 @@ import { createDevice } from '#test/support/test-device.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const { WIFI, BLUETOOTH } = TransportKind
+const { DENIED, GRANTED, UNDETERMINED } = PermissionStatus
+const WIFI_UNKNOWN = { ...WIFI_OFF, isWifiEnabled: null }
 
 async function startConfiguredDevice (configureServices) {
   const device = createDevice()
@@ -23,11 +25,11 @@ test.each([
   [WIFI, TransportStatus.NO_NETWORK, 'without a network', ({ network }) => network.setState(WIFI_DISCONNECTED)],
   [WIFI, TransportStatus.RADIO_OFF, 'with its radio off', ({ network }) => network.setState(WIFI_OFF)],
   [BLUETOOTH, TransportStatus.READY, 'without a network', ({ network }) => network.setState(WIFI_DISCONNECTED)],
-  [BLUETOOTH, TransportStatus.READY, 'with an unknown Wi-Fi radio', ({ network }) => network.setState({ ...WIFI_OFF, isWifiEnabled: null })],
+  [BLUETOOTH, TransportStatus.READY, 'with an unknown Wi-Fi radio', ({ network }) => network.setState(WIFI_UNKNOWN)],
   [BLUETOOTH, TransportStatus.WIFI_RADIO_OFF, 'with the Wi-Fi radio off', ({ network }) => network.setState(WIFI_OFF)],
   [BLUETOOTH, TransportStatus.RADIO_OFF, 'with its radio off', ({ radio }) => radio.setState(BluetoothState.OFF)],
   [BLUETOOTH, TransportStatus.UNSUPPORTED, 'without a radio', ({ radio }) => radio.setState(BluetoothState.UNSUPPORTED)],
-  [BLUETOOTH, TransportStatus.PERMISSION_DENIED, 'when denied', ({ permissions }) => permissions.setStatus(Permission.BLUETOOTH, PermissionStatus.DENIED)]
+  [BLUETOOTH, TransportStatus.PERMISSION_DENIED, 'when denied', ({ permissions }) => permissions.setStatus(Permission.BLUETOOTH, DENIED)]
 ])('%s has status %s %s', async (transport, expectedStatus, description, configureServices) => {
   const device = await startConfiguredDevice(configureServices)
 
@@ -37,13 +39,13 @@ test.each([
 })
 
 test('asks for no permission before a transport is requested', async () => {
-  const device = await startConfiguredDevice(({ permissions }) => permissions.setStatus(Permission.BLUETOOTH, PermissionStatus.UNDETERMINED))
+  const device = await startConfiguredDevice(({ permissions }) => permissions.setStatus(Permission.BLUETOOTH, UNDETERMINED))
 
   expect(await readStatus(device, BLUETOOTH)).toBe(TransportStatus.PERMISSION_REQUIRED)
 })
 
 test('asks for the permission of a requested transport', async () => {
-  const device = await startConfiguredDevice(({ permissions }) => permissions.setStatus(Permission.BLUETOOTH, PermissionStatus.UNDETERMINED))
+  const device = await startConfiguredDevice(({ permissions }) => permissions.setStatus(Permission.BLUETOOTH, UNDETERMINED))
 
   device.dispatch(transportRequested(BLUETOOTH))
 
@@ -51,12 +53,12 @@ test('asks for the permission of a requested transport', async () => {
 })
 
 test('notices a permission that was granted in the system settings', async () => {
-  const device = await startConfiguredDevice(({ permissions }) => permissions.setStatus(Permission.LOCAL_NETWORK, PermissionStatus.DENIED))
+  const device = await startConfiguredDevice(({ permissions }) => permissions.setStatus(Permission.LOCAL_NETWORK, DENIED))
   const { appState, permissions } = device.services
   await readStatus(device, WIFI)
 
   appState.setState(AppState.BACKGROUND)
-  permissions.setStatus(Permission.LOCAL_NETWORK, PermissionStatus.GRANTED)
+  permissions.setStatus(Permission.LOCAL_NETWORK, GRANTED)
   appState.setState(AppState.ACTIVE)
 
   await waitUntil(() => device.select(selectTransportStatus, WIFI) === TransportStatus.READY)

@@ -35,6 +35,12 @@ export function SessionChips ({ content, passwordRequired = false, viewLimitSeco
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: sizes.maxContentWidth - 2 * spacing.lg, alignSelf: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
+  column: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth - 2 * spacing.lg,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs
+  },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm }
 })

@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectTransportStatus, systemSettingsRequested, TransportKind, transportRequested, TransportStatus } from '#core/connectivity/index.js'
+import {
+  selectTransportStatus, systemSettingsRequested, TransportKind, transportRequested, TransportStatus
+} from '#core/connectivity/index.js'
 import { ErrorCode } from '#shared/errors.js'
 import { SystemSettingsPage } from '#shared/services.js'
 
@@ -23,14 +25,17 @@ function getProblemKind (status, errorCode) {
   return errorCode ? FAILED : null
 }
 
+function createSettingsRemedy (page) {
+  return { labelKey: 'openSettings', action: systemSettingsRequested(page) }
+}
+
 function getRemedy (kind, transport) {
-  const openRadioSettings = { labelKey: 'openSettings', action: systemSettingsRequested(RADIOS[transport].settingsPage) }
   return {
-    [TransportStatus.RADIO_OFF]: openRadioSettings,
-    [TransportStatus.WIFI_RADIO_OFF]: { labelKey: 'openSettings', action: systemSettingsRequested(SystemSettingsPage.WIFI), icon: WifiOff },
-    [TransportStatus.NO_NETWORK]: openRadioSettings,
+    [TransportStatus.RADIO_OFF]: createSettingsRemedy(RADIOS[transport].settingsPage),
+    [TransportStatus.WIFI_RADIO_OFF]: { ...createSettingsRemedy(SystemSettingsPage.WIFI), icon: WifiOff },
+    [TransportStatus.NO_NETWORK]: createSettingsRemedy(SystemSettingsPage.WIFI),
     [TransportStatus.PERMISSION_REQUIRED]: { labelKey: 'allow', action: transportRequested(transport), icon: ShieldAlert },
-    [TransportStatus.PERMISSION_DENIED]: { labelKey: 'openSettings', action: systemSettingsRequested(SystemSettingsPage.APP), icon: ShieldAlert },
+    [TransportStatus.PERMISSION_DENIED]: { ...createSettingsRemedy(SystemSettingsPage.APP), icon: ShieldAlert },
     [FAILED]: { labelKey: 'tryAgain', action: transportRequested(transport) }
   }[kind]
 }

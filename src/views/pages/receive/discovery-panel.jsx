@@ -75,7 +75,14 @@ export function DiscoveryPanel ({ label, sessionCount }) {
 }
 
 const styles = StyleSheet.create({
-  rings: { height: HEIGHT, marginTop: -spacing.lg, marginHorizontal: -spacing.lg, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  rings: {
+    height: HEIGHT,
+    marginTop: -spacing.lg,
+    marginHorizontal: -spacing.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden'
+  },
   pulse: { position: 'absolute', width: WIDTH, height: WIDTH, borderRadius: WIDTH / 2, borderWidth: 3 * sizes.line, borderColor: accent },
   caption: {
     width: '100%',

@@ -45,7 +45,11 @@ export function DiscoveryView ({ session, transport, onTransportChange }) {
   const picker = <TransportPicker label={t('transportLabel')} value={transport} onChange={onTransportChange} />
 
   if (session) {
-    return <PageContent header={<DiscoveryPanel label={t('connecting')} sessionCount={1} />}><JoiningSection senderName={session.senderName} /></PageContent>
+    return (
+      <PageContent header={<DiscoveryPanel label={t('connecting')} sessionCount={1} />}>
+        <JoiningSection senderName={session.senderName} />
+      </PageContent>
+    )
   }
   if (problem) {
     return (
@@ -54,7 +58,9 @@ export function DiscoveryView ({ session, transport, onTransportChange }) {
         <StateView icon={problem.icon} title={problem.title} message={problem.message}>
           {problem.button && <Button variant='filled' {...problem.button} />}
           {isWifi && errorCode && <Button label={t('address.title')} onPress={openAddressPrompt} />}
-          {!isWifi && !problem.button && <Button variant='filled' label={t('useWifi')} onPress={() => onTransportChange(TransportKind.WIFI)} />}
+          {!isWifi && !problem.button && (
+            <Button variant='filled' label={t('useWifi')} onPress={() => onTransportChange(TransportKind.WIFI)} />
+          )}
         </StateView>
       </>
     )

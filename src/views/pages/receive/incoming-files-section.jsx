@@ -33,8 +33,12 @@ export function IncomingFilesSection ({ offer: { sessionId, entries, fileCount, 
   const hiddenCount = entries.length - MAX_ROW_COUNT
   return (
     <Section title={t('transfer.files')} detail={joinDetails(String(fileCount), formatBytes(totalBytes))}>
-      {entries.slice(0, MAX_ROW_COUNT).map((entry, index) => <IncomingRow key={index} entry={entry} sessionId={sessionId} fileIndex={index} />)}
-      {hiddenCount > 0 && <SectionBody><Text variant='caption' color='captionText'>{t('transfer.more', { count: hiddenCount })}</Text></SectionBody>}
+      {entries.slice(0, MAX_ROW_COUNT).map((entry, index) => (
+        <IncomingRow key={index} entry={entry} sessionId={sessionId} fileIndex={index} />
+      ))}
+      {hiddenCount > 0 && (
+        <SectionBody><Text variant='caption' color='captionText'>{t('transfer.more', { count: hiddenCount })}</Text></SectionBody>
+      )}
     </Section>
   )
 }

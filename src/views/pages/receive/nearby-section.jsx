@@ -48,11 +48,12 @@ function EmptyList ({ transport, onTransportChange }) {
 
   if (!isHelpShown) return <SectionBody><Text variant='secondary' color='secondaryText'>{t('nearby.empty')}</Text></SectionBody>
   const otherTransport = transport === TransportKind.WIFI ? TransportKind.BLUETOOTH : TransportKind.WIFI
+  const switchLabel = t('help.switchTransport', { transport: t(`transports.${otherTransport}`) })
   return (
     <SectionBody>
       <Text role='heading' variant='bodyBold'>{t('help.title')}</Text>
       <Text variant='secondary' color='secondaryText'>{t(`help.${transport}`)}</Text>
-      <Button label={t('help.switchTransport', { transport: t(`transports.${otherTransport}`) })} onPress={() => onTransportChange(otherTransport)} />
+      <Button label={switchLabel} onPress={() => onTransportChange(otherTransport)} />
     </SectionBody>
   )
 }

@@ -10,8 +10,10 @@ import { Path } from '#views/paths.js'
 
 function MinimizedSession ({ session, onPress }) {
   const { t } = useTranslation('receive')
-  const fraction = useSelector((state) => session.state === ReceiverState.RECEIVING ? getProgressFraction(selectReceiveProgress(state)) : null)
-  return <CompactStatusPanel text={t('activity', { context: session.state, name: session.senderName })} fraction={fraction} onPress={onPress} />
+  const isRunning = session.state === ReceiverState.RECEIVING
+  const fraction = useSelector((state) => isRunning ? getProgressFraction(selectReceiveProgress(state)) : null)
+  const text = t('activity', { context: session.state, name: session.senderName })
+  return <CompactStatusPanel text={text} fraction={fraction} onPress={onPress} />
 }
 
 export function ReceiveActivity () {

@@ -44,7 +44,9 @@ export function TransferView ({ session }) {
   const problem = useTransportProblem(target.transport)
   return (
     <PageContent header={<TransferBanner session={session} />}>
-      {state === ReceiverState.INTERRUPTED && <Notice tone='error' text={t('transfer.interrupted', { reason: t(`reasons.${reason}`), context: reason })} />}
+      {state === ReceiverState.INTERRUPTED && (
+        <Notice tone='error' text={t('transfer.interrupted', { reason: t(`reasons.${reason}`), context: reason })} />
+      )}
       {state !== ReceiverState.DONE && <TransportNotice problem={problem} />}
       <IncomingFilesSection offer={offer} />
       <ViewLimitNotice offer={offer} />

@@ -47,9 +47,11 @@ export function FilesSection ({ itemIds, plan, exceededLimit }) {
   const items = itemIds.map((itemId) => itemsById[itemId]).filter(Boolean)
   const nextRowCount = Math.min(items.length - rowCount, ROW_COUNT_STEP)
   const addButtonProps = { label: t('files.add'), onPress: () => setIsPickerOpen(true) }
+  const moreButtonProps = { label: t('files.showMore', { count: nextRowCount }), onPress: () => setRowCount(rowCount + nextRowCount) }
+  const closePicker = () => setIsPickerOpen(false)
 
   function addItems (addedItemIds) {
-    setIsPickerOpen(false)
+    closePicker()
     dispatch(sendItemsAdded(addedItemIds))
   }
 
@@ -65,14 +67,16 @@ export function FilesSection ({ itemIds, plan, exceededLimit }) {
         )}
         {items.length > 0 && (
           <View style={styles.toolbar}>
-            <View>{nextRowCount > 0 && <TextButton color='captionText' label={t('files.showMore', { count: nextRowCount })} onPress={() => setRowCount(rowCount + nextRowCount)} />}</View>
+            <View>{nextRowCount > 0 && <TextButton color='captionText' {...moreButtonProps} />}</View>
             <TextButton {...addButtonProps} />
           </View>
         )}
       </Section>
       {plan.excludedCount > 0 && <Notice icon={Timer} text={t('files.excluded', { count: plan.excludedCount })} />}
       {exceededLimit && <Notice tone='error' text={translateErrorCode(exceededLimit, { namespace: 'send' })} />}
-      {isPickerOpen && <ItemPickerSheet title={t('files.add')} confirmLabel={t('files.confirmAdd')} onConfirm={addItems} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <ItemPickerSheet title={t('files.add')} confirmLabel={t('files.confirmAdd')} onConfirm={addItems} onClose={closePicker} />
+      )}
     </>
   )
 }

@@ -12,12 +12,13 @@ export function PeerMenu ({ peer, description, onClose }) {
   const { t } = useTranslation('send')
   const dispatch = useDispatch()
   const { peerId, peerName } = peer
+  const hasFailed = getPeerStatus(peer) === PeerStatus.FAILED
   return (
     <MenuSheet
       title={peerName}
       header={<SheetSubject leading={<Identicon name={peerName} />} title={peerName} subtitle={description} />}
       actions={[
-        getPeerStatus(peer) === PeerStatus.FAILED && { label: t('peers.retry'), icon: RotateCw, onPress: () => dispatch(peerRetryRequested(peerId)) },
+        hasFailed && { label: t('peers.retry'), icon: RotateCw, onPress: () => dispatch(peerRetryRequested(peerId)) },
         { label: t('peers.remove'), icon: UserX, isDestructive: true, onPress: () => dispatch(peerRemovalRequested(peerId)) }
       ]}
       onClose={onClose}

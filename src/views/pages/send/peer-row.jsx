@@ -74,7 +74,9 @@ function PeerRowContent ({ peer, session: { hasStarted, fileCount, totalBytes, p
         <View style={styles.texts}>
           <View style={styles.heading}>
             <Text numberOfLines={1}>{name}</Text>
-            {!isLateJoiner && <StatusValue status={status} text={isSending ? formatPercent(fraction) : statusText} hasStarted={hasStarted} />}
+            {!isLateJoiner && (
+              <StatusValue status={status} text={isSending ? formatPercent(fraction) : statusText} hasStarted={hasStarted} />
+            )}
           </View>
           {(isLateJoiner || detail) && <Text variant='caption' color='captionText'>{detail ?? t('peers.joinedLate')}</Text>}
           {isSending && <View style={styles.progress}><ProgressBar fraction={fraction} label={name} /></View>}

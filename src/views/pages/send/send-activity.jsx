@@ -7,7 +7,9 @@ import { getProgressFraction } from '#views/components/transfer/progress-summary
 import { Path } from '#views/paths.js'
 import { useSendStateText } from './use-send-state-text.js'
 
-const selectRunningFraction = (state) => selectSendState(state) === SendState.TRANSFERRING ? getProgressFraction(selectSendProgress(state)) : null
+function selectRunningFraction (state) {
+  return selectSendState(state) === SendState.TRANSFERRING ? getProgressFraction(selectSendProgress(state)) : null
+}
 
 function MinimizedSession ({ session }) {
   const navigate = useNavigate()

@@ -9,7 +9,9 @@ import { useNavigate } from 'react-router-native'
 import { Operation, selectIsOperationAllowed } from '#core/authorization/index.js'
 import { selectTransportStatus, TransportStatus } from '#core/connectivity/index.js'
 import { selectExportPlan } from '#core/library/index.js'
-import { findExceededPlanLimit, isPlanEmpty, selectSendDraft, selectSendSession, sendSessionEnded, sendSessionRequested } from '#core/send-session/index.js'
+import {
+  findExceededPlanLimit, isPlanEmpty, selectSendDraft, selectSendSession, sendSessionEnded, sendSessionRequested
+} from '#core/send-session/index.js'
 import { newPasswordSchema } from '#shared/password.js'
 import { Button } from '#views/components/button.jsx'
 import { DeviceNameNotice } from '#views/components/device-name-notice.jsx'

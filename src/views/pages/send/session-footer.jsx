@@ -9,14 +9,17 @@ export function SessionFooter ({ hasStarted, hasUnfinishedPeers, onEnd }) {
   const dispatch = useDispatch()
   const hasReadyPeer = useSelector((state) => selectPeerCount(state, [PeerStatus.READY]) > 0)
   const failedPeerIds = useSelector((state) => selectPeerIds(state, [PeerStatus.FAILED]), shallowEqual)
+  const startTransfer = () => dispatch(transferStarted())
   const retryFailedPeers = () => failedPeerIds.forEach((peerId) => dispatch(peerRetryRequested(peerId)))
 
-  if (!hasStarted) return <Button variant='filled' label={t('session.start')} disabled={!hasReadyPeer} onPress={() => dispatch(transferStarted())} />
+  if (!hasStarted) return <Button variant='filled' label={t('session.start')} disabled={!hasReadyPeer} onPress={startTransfer} />
   if (!hasUnfinishedPeers) return <Button variant='filled' label={t('done')} onPress={onEnd} />
   return (
     <ButtonRow>
       <Button label={t('session.stop')} onPress={onEnd} />
-      {failedPeerIds.length > 0 && <Button variant='filled' label={t('session.retry', { count: failedPeerIds.length })} onPress={retryFailedPeers} />}
+      {failedPeerIds.length > 0 && (
+        <Button variant='filled' label={t('session.retry', { count: failedPeerIds.length })} onPress={retryFailedPeers} />
+      )}
     </ButtonRow>
   )
 }

@@ -12,10 +12,12 @@ function ExtraPeerWarning ({ transport }) {
   const dispatch = useDispatch()
   const peerIds = useSelector((state) => selectPeerIds(state, [PeerStatus.AWAITING_ADMISSION]), shallowEqual)
   const count = peerIds.length
+  const limit = RECOMMENDED_LIMITS[transport].peerCount
+  const admitPeers = () => peerIds.forEach((peerId) => dispatch(peerAdmissionRequested(peerId)))
   if (count === 0) return null
   return (
-    <Notice text={t('session.extraPeers', { count, limit: RECOMMENDED_LIMITS[transport].peerCount, transport: t(`transports.${transport}`) })}>
-      <Button isCompact label={t('session.admit', { count })} onPress={() => peerIds.forEach((peerId) => dispatch(peerAdmissionRequested(peerId)))} />
+    <Notice text={t('session.extraPeers', { count, limit, transport: t(`transports.${transport}`) })}>
+      <Button isCompact label={t('session.admit', { count })} onPress={admitPeers} />
     </Notice>
   )
 }

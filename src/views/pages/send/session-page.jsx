@@ -50,16 +50,19 @@ function OpenSession ({ session }) {
   useBackButton(hasStarted ? minimizeSession : requestEnd)
 
   const minimizeButton = <IconButton label={t('session.minimize')} icon={ChevronDown} onPress={minimizeSession} />
+  const inviteButton = <IconButton label={t('join.invite')} icon={QrCodeIcon} onPress={() => setIsJoinSheetOpen(true)} />
   return (
     <Page
       title={t('session.title')}
       hidesTabBar
       leading={hasStarted ? minimizeButton : <IconButton label={t('session.end')} icon={X} onPress={requestEnd} />}
-      actions={hasStarted ? <IconButton label={t('join.invite')} icon={QrCodeIcon} onPress={() => setIsJoinSheetOpen(true)} /> : minimizeButton}
+      actions={hasStarted ? inviteButton : minimizeButton}
       footer={<SessionFooter hasStarted={hasStarted} hasUnfinishedPeers={unfinishedCount > 0} onEnd={requestEnd} />}
     >
       {hasStarted ? <ProgressView session={session} problem={problem} /> : <WaitingView session={session} problem={problem} />}
-      {isJoinSheetOpen && <Sheet title={t('join.invite')} onClose={() => setIsJoinSheetOpen(false)}><JoinInstructions session={session} /></Sheet>}
+      {isJoinSheetOpen && (
+        <Sheet title={t('join.invite')} onClose={() => setIsJoinSheetOpen(false)}><JoinInstructions session={session} /></Sheet>
+      )}
       {isStopDialogOpen && <StopDialog unfinishedCount={unfinishedCount} onClose={() => setIsStopDialogOpen(false)} />}
     </Page>
   )

@@ -13,7 +13,8 @@ import { TransportPicker } from '#views/components/transfer/transport-picker.jsx
 import { useTransportProblem } from '#views/components/transfer/use-transport-problem.js'
 import { formatBytes, formatDuration } from '#views/format.js'
 
-function formatEstimate (seconds) {
+function formatEstimate (totalBytes) {
+  const seconds = estimateBluetoothSeconds(totalBytes)
   return formatDuration(seconds < secondsInMinute ? seconds : Math.round(seconds / secondsInMinute) * secondsInMinute)
 }
 
@@ -22,7 +23,8 @@ function SizeWarning ({ transport, totalBytes }) {
   const recommendedBytes = RECOMMENDED_LIMITS[transport].totalBytes
   if (totalBytes <= recommendedBytes) return null
   const [size, limit] = [totalBytes, recommendedBytes].map(formatBytes)
-  return <Notice text={t(size === limit ? 'transport.justOverSize' : 'transport.overSize', { size, limit, transport: t(`transports.${transport}`) })} />
+  const textKey = size === limit ? 'transport.justOverSize' : 'transport.overSize'
+  return <Notice text={t(textKey, { size, limit, transport: t(`transports.${transport}`) })} />
 }
 
 export function TransportSection ({ transport, totalBytes, onChange }) {
@@ -38,7 +40,7 @@ export function TransportSection ({ transport, totalBytes, onChange }) {
         <TransportNotice problem={problem} />
         <SizeWarning transport={transport} totalBytes={totalBytes} />
         {transport === TransportKind.BLUETOOTH && totalBytes > 0 && (
-          <Text variant='caption' color='captionText'>{t('transport.estimate', { duration: formatEstimate(estimateBluetoothSeconds(totalBytes)) })}</Text>
+          <Text variant='caption' color='captionText'>{t('transport.estimate', { duration: formatEstimate(totalBytes) })}</Text>
         )}
       </SectionBody>
     </Section>

@@ -26,7 +26,9 @@ export function WaitingView ({ session, problem }) {
   const { t } = useTranslation('send')
   const peerIds = useSelector(selectPeerIds, shallowEqual)
   const departedCount = useSelector((state) => selectPeerCount(state, [PeerStatus.REFUSED, PeerStatus.FAILED]))
-  const detail = t('peers.count', { count: peerIds.length - departedCount, limit: RECOMMENDED_LIMITS[session.transport].peerCount })
+  const count = peerIds.length - departedCount
+  const limit = RECOMMENDED_LIMITS[session.transport].peerCount
+  const detail = count > limit ? count : t('peers.count', { count, limit })
   return (
     <PageContent header={<VisibilityBanner session={session} problem={problem} />}>
       <SessionNotices session={session} problem={problem} />
