@@ -132,7 +132,11 @@ export default {
   problems: {
     wifi: {
       radioOff: { title: 'Wi-Fi is off', message: 'Turn on Wi-Fi and join the same network as the other device.' },
-      noNetwork: { title: 'No Wi-Fi network', message: 'Join the same Wi-Fi network as the other device, or use Bluetooth.' },
+      noNetwork: {
+        title: 'No Wi-Fi network',
+        message: 'Join the same Wi-Fi network as the other device, or use Bluetooth.',
+        message_ios: 'Join the same Wi-Fi network as the other device, let it join your Personal Hotspot, or use Bluetooth.'
+      },
       permissionRequired: { title: 'Permission needed', message: 'Handout needs your permission to find devices on this network.' },
       permissionDenied: {
         title: 'Permission needed',
