@@ -13,6 +13,7 @@ const NATIVE_LIBRARIES = [
 
 const PHONE_ONLY_IMPORTS = [
   { name: 'react-native', importNames: ['Modal', 'Alert'], message: 'These open a native window above the lock. Use Sheet or Dialog.' },
+  { name: 'date-fns', message: 'Import each function by path, so that Metro bundles only the functions in use.' },
   { name: 'lucide-react-native', message: 'Import each icon by path, so that Metro bundles only the icons in use.' }
 ]
 
