@@ -18,9 +18,9 @@ export function getChildren (tree, parentId) {
   return tree.childrenByParentId[parentId] ?? NO_ITEMS
 }
 
-/** Leaves out unknown and repeated ids. */
-export function getItems (tree, itemIds) {
-  return [...new Set(itemIds)].map((id) => tree.itemsById[id]).filter(Boolean)
+/** Leaves out unknown ids. */
+function getItems (tree, itemIds) {
+  return itemIds.map((id) => tree.itemsById[id]).filter(Boolean)
 }
 
 export function hasDirectory (tree, directoryId) {
@@ -33,11 +33,11 @@ export function getPathItems (tree, itemId) {
   return item ? [...getPathItems(tree, item.parentId), item] : []
 }
 
-/** Leaves out each item that lies inside another of `itemIds`. */
+/** Leaves out repeated ids, and each item that lies inside another of `itemIds`. */
 export function getOutermostItems (tree, itemIds) {
   const ids = new Set(itemIds)
   const isNested = ({ parentId }) => parentId !== null && (ids.has(parentId) || isNested(tree.itemsById[parentId]))
-  return getItems(tree, ids).filter((item) => !isNested(item))
+  return getItems(tree, [...ids]).filter((item) => !isNested(item))
 }
 
 /** Returns the items and all their descendants, each once, parents before children. */
