@@ -24,16 +24,17 @@ function setOnline (device, isOnline) {
 /** Replaces the stored record `key` with `getNextValue(value)`, and restarts the app. */
 async function changeRecord (device, key, getNextValue) {
   const { [key]: json } = await device.evaluate(({ services }, key) => services.storage.getMany([key]), key)
-  await device.evaluate(({ services }, entries) => services.storage.setMany(entries), { [key]: JSON.stringify(getNextValue(JSON.parse(json))) })
+  const nextJson = JSON.stringify(getNextValue(JSON.parse(json)))
+  await device.evaluate(({ services }, entries) => services.storage.setMany(entries), { [key]: nextJson })
   await device.page.reload()
   await device.openTab('Server')
 }
 
-/** From now on, that method of the HTTP service reports some progress and then never answers. */
+/** From now on, that method of the HTTP service never answers. A download first reports some progress. */
 function stallHttp (device, methodName) {
   return device.evaluate(({ services: { http } }, methodName) => {
     http[methodName] = ({ signal, onProgress }) => new Promise((resolve, reject) => {
-      onProgress?.(1200)
+      if (methodName === 'downloadFile') onProgress(1200)
       signal.addEventListener('abort', () => reject(signal.reason))
     })
   }, methodName)
@@ -60,7 +61,10 @@ test('host keys and sign-in', async ({ openDevice }) => {
   await device.press('Back')
   await captureText(device, 'Not allowed', 'servers', { isMainScreen: true })
 
-  await changeRecord(device, 'servers', ([sftp, webDav]) => [{ ...sftp, hostKeyFingerprint: OTHER_FINGERPRINT }, { ...webDav, username: 'guest' }])
+  await changeRecord(device, 'servers', ([sftp, webDav]) => [
+    { ...sftp, hostKeyFingerprint: OTHER_FINGERPRINT },
+    { ...webDav, username: 'guest' }
+  ])
   await device.press(/^Head office/)
   await captureText(device, 'Connection blocked', 'servers-host-key-changed', COMPACT_FORM_FACTORS)
   await device.press('Close')
@@ -133,7 +137,8 @@ test('download and upload', async ({ openDevice }) => {
   await captureScreen(device, 'servers-download-picker')
   await device.press('All files')
   await captureText(device, 'Downloaded 4 files.', 'servers-download-done')
-  await device.press('Dismiss')
+  await device.press('Show')
+  await device.openTab('Server')
 
   await stallHttp(device, 'downloadFile')
   await device.press('Download Board meeting')

@@ -24,7 +24,10 @@ const selectDownloadedItems = createSelector(
 )
 
 /** `(state, address)` */
-export const selectDownloadedFileCount = createSelector([selectDownloadedItems], (items) => items.filter((item) => !isDirectory(item)).length)
+export const selectDownloadedFileCount = createSelector(
+  [selectDownloadedItems],
+  (items) => items.filter((item) => !isDirectory(item)).length
+)
 
 /** The files downloaded from `address`, and those of its directories that hold nothing else. */
 export function selectRemovableItemIds (state, address) {

@@ -1,6 +1,6 @@
 // An omitted key allows, an unknown key is ignored, and an invalid value gets the strictest reading.
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js'
-import { attempt, isPlainObject, mapValues } from 'es-toolkit'
+import { attempt, escapeRegExp, isPlainObject, mapValues } from 'es-toolkit'
 import { z } from 'zod'
 
 import { POLICY_FILE_NAME } from '#protocols/remote-fs.js'
@@ -18,10 +18,12 @@ export const POLICY_FLAGS = ['allowSend', 'allowReceive', 'allowEmail', 'allowOp
 // The shortest viewing limit that a sender can set.
 const STRICTEST_VIEW_LIMIT_SECONDS = 60
 
+const quotedIntegerSchema = z.string().regex(/^\d+$/).transform(Number)
+
 const RULE_DEFINITIONS = {
   ...Object.fromEntries(POLICY_FLAGS.map((flag) => [flag, { schema: z.boolean().default(true), strictestValue: false }])),
   maxViewLimitSeconds: {
-    schema: z.int().min(STRICTEST_VIEW_LIMIT_SECONDS).nullable().default(null),
+    schema: z.number().or(quotedIntegerSchema).pipe(z.int().min(STRICTEST_VIEW_LIMIT_SECONDS)).nullable().default(null),
     strictestValue: STRICTEST_VIEW_LIMIT_SECONDS
   }
 }
@@ -56,10 +58,11 @@ export function getRestrictedKeys (rules) {
   return Object.keys(rules).filter((key) => rules[key] !== true && rules[key] !== null)
 }
 
-// macOS ignores format characters in a name. Windows ignores a stream suffix, and trailing dots and spaces.
-const IGNORED_NAME_PARTS = /\p{Cf}|[. ]*(:.*)?$/gu
+// macOS ignores format characters in a name. Windows ignores trailing dots and spaces, and a stream suffix.
+const FORMAT_CHARACTERS = /\p{Cf}/gu
+const UPPERCASE_POLICY_NAME = new RegExp(`^${escapeRegExp(POLICY_FILE_NAME.toUpperCase())}[. ]*(:|$)`)
 
 /** Whether some server's file system would take `name` for the policy file. */
 export function isPolicyFileName (name) {
-  return name.normalize('NFKC').replace(IGNORED_NAME_PARTS, '').toUpperCase() === POLICY_FILE_NAME.toUpperCase()
+  return UPPERCASE_POLICY_NAME.test(name.normalize('NFKC').replace(FORMAT_CHARACTERS, '').toUpperCase())
 }

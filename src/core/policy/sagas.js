@@ -65,7 +65,8 @@ export function * refreshPolicy ({ server, remoteFs, signal }) {
   const cachedEntry = (yield select(selectPolicyEntries))[address] ?? EMPTY_ENTRY
   const fetchedAt = new Date(clock.getWallTimeMs()).toISOString()
   const changes = yield call(fetchEntryChanges, { remoteFs, cachedEntry, fetchedAt, signal })
-  yield call(savePolicies, { ...(yield select(selectPolicyEntries)), [address]: { ...cachedEntry, ...changes, serverName: server.name } })
+  const entry = { ...cachedEntry, ...changes, serverName: server.name }
+  yield call(savePolicies, { ...(yield select(selectPolicyEntries)), [address]: entry })
 }
 
 /** The files go first, so that a kill leaves none of them without its rules. */

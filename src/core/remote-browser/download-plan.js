@@ -41,7 +41,8 @@ export async function createDownloadPlan ({ remoteFs, remotePath, entries, signa
 
   async function addDirectory (directoryPath, workerSignal) {
     try {
-      addEntries(await listVisibleEntries(remoteFs, { remotePath: [...remotePath, ...directoryPath], signal: workerSignal }), directoryPath)
+      const options = { remotePath: [...remotePath, ...directoryPath], signal: workerSignal }
+      addEntries(await listVisibleEntries(remoteFs, options), directoryPath)
       plan.directoryPaths.push(directoryPath)
     } catch (error) {
       if (!isEntryUnreadable(error)) throw error

@@ -1,9 +1,17 @@
 // A file gets its row only when it is complete. Complete files are kept even if the download stops.
 import { sumBy } from 'es-toolkit'
-import { call } from 'redux-saga/effects'
+import { call, select } from 'redux-saga/effects'
 
 import { getSagaRunner, getServices } from '#core/effects.js'
-import { createDirectories, createTemporaryPath, ItemSource, storeFiles } from '#core/library/index.js'
+import {
+  createDirectories,
+  createTemporaryPath,
+  isDirectory,
+  ItemSource,
+  removeItems,
+  selectSubtreeItems,
+  storeFiles
+} from '#core/library/index.js'
 import { formatServerAddress } from '#core/servers/index.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { runConcurrently } from './concurrency.js'
@@ -73,6 +81,11 @@ async function assertFreeSpace (fileSystem, totalBytes) {
   if (totalBytes > freeBytes) throw new AppError(ErrorCode.DISK_FULL, `totalBytes ${totalBytes} exceeds freeBytes ${freeBytes}`)
 }
 
+function * removeDirectoriesWithoutFiles (directoryIds) {
+  const state = yield select()
+  yield call(removeItems, directoryIds.filter((directoryId) => selectSubtreeItems(state, [directoryId]).every(isDirectory)))
+}
+
 export function * downloadEntries ({ server, remoteFs, request: { remotePath, entries, parentId }, report, signal }) {
   const services = yield getServices()
   const { progress, skippedCounts } = report
@@ -89,9 +102,13 @@ export function * downloadEntries ({ server, remoteFs, request: { remotePath, en
     sizeBytes,
     itemFields: { ...fields, name, parentId: getDirectoryId(directoryPath) }
   }))
-  const fileErrors = yield call(downloadFiles, { services, runSaga: yield getSagaRunner(), remoteFs, files, progress, signal })
-
-  const errors = [...plan.errors, ...fileErrors]
-  if (errors.length > 0 && progress.completedCount === 0) throw errors[0]
-  skippedCounts.unreadable = errors.length
+  try {
+    const fileErrors = yield call(downloadFiles, { services, runSaga: yield getSagaRunner(), remoteFs, files, progress, signal })
+    const errors = [...plan.errors, ...fileErrors]
+    if (errors.length > 0 && progress.completedCount === 0) throw errors[0]
+    skippedCounts.unreadable = errors.length
+  } catch (error) {
+    yield call(removeDirectoriesWithoutFiles, plan.directoryPaths.map(getDirectoryId))
+    throw error
+  }
 }

@@ -1,6 +1,12 @@
 export { BrowserErrorCode } from './errors.js'
 export { remoteBrowserSagas } from './sagas.js'
-export { selectIsServerTransferRunning, selectListing, selectRemoteSort, selectServerSession, selectServerTransfer } from './selectors.js'
+export {
+  selectIsServerTransferRunning,
+  selectListing,
+  selectRemoteSort,
+  selectServerSession,
+  selectServerTransfer
+} from './selectors.js'
 export {
   browserOpened,
   connectRequested,

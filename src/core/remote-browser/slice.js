@@ -68,7 +68,8 @@ const slice = createSlice({
       state.listingsByDepth[remotePath.length] = { remotePath, entries, failure: null, isRefreshing }
     },
     listingEnded (state, { payload: { remotePath, entries = null, failure = null } }) {
-      if (findListing(state, remotePath)) state.listingsByDepth[remotePath.length] = { remotePath, entries, failure, isRefreshing: false }
+      if (!findListing(state, remotePath)) return
+      state.listingsByDepth[remotePath.length] = { remotePath, entries, failure, isRefreshing: false }
     },
     remoteSortChanged (state, { payload: sort }) {
       state.sort = sort

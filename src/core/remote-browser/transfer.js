@@ -55,7 +55,9 @@ function * runTransfer ({ button, ...transfer }) {
   const report = createTransferReport()
   try {
     yield call(assertOperationAllowed, direction, request.itemIds)
-    if (yield select(selectIsServerTransferRunning)) throw new AppError(BrowserErrorCode.TRANSFER_RUNNING, 'another transfer is running')
+    if (yield select(selectIsServerTransferRunning)) {
+      throw new AppError(BrowserErrorCode.TRANSFER_RUNNING, `cannot start the ${direction} while another transfer is running`)
+    }
     yield call(superviseTransfer, { ...transfer, report })
     yield call(showTransferResult, { direction, report, button })
     return true

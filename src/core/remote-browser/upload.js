@@ -49,7 +49,8 @@ async function uploadFiles ({ fileSystem, remoteFs, remotePath, files, emptyDire
 
   await runConcurrently({ inputs: emptyDirectories, concurrency, signal }, ensureDirectory)
   await runConcurrently({ inputs: files, concurrency, signal }, async ({ item, directoryPath }, workerSignal) => {
-    const options = { localPath: getContentPath(fileSystem, item), sizeBytes: item.sizeBytes, onProgress: createProgressListener(progress) }
+    const onProgress = createProgressListener(progress)
+    const options = { localPath: getContentPath(fileSystem, item), sizeBytes: item.sizeBytes, onProgress }
     const createEntry = (filePath) => remoteFs.uploadFile({ ...options, remotePath: filePath, signal: workerSignal })
     await createUniqueEntry({ directory: await ensureDirectory(directoryPath), name: item.name, createEntry })
     progress.completedCount += 1

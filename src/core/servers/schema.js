@@ -30,6 +30,16 @@ export const serverSchema = z.object({
   lastConnectedAt: z.iso.datetime().nullable().default(null)
 })
 
+const formValuesSchema = z.object({
+  name: z.string().trim(),
+  protocol: z.enum(ServerProtocol),
+  host: z.string(),
+  port: z.string().trim(),
+  basePath: z.string().trim(),
+  username: z.string().trim(),
+  password: z.string()
+})
+
 /** Returns the arguments of `saveServer` that the form's texts stand for, and an error code for each invalid field. */
 function resolveFormValues (formValues, savedServer) {
   const [hostError, hostFields] = attempt(() => parseHostField(formValues.host))
@@ -48,14 +58,11 @@ function resolveFormValues (formValues, savedServer) {
 
 /** The form that adds a server, or edits `savedServer`. The message of each issue is an error code. */
 export function createServerFormSchema (savedServer) {
-  const text = z.string().trim()
-  return z
-    .object({ name: text, protocol: z.enum(ServerProtocol), host: text, port: text, basePath: text, username: text, password: z.string() })
-    .transform((formValues, context) => {
-      const { fields, errorCodes } = resolveFormValues(formValues, savedServer)
-      for (const [fieldName, errorCode] of Object.entries(errorCodes)) {
-        if (errorCode) context.addIssue({ code: 'custom', path: [fieldName], message: errorCode })
-      }
-      return fields
-    })
+  return formValuesSchema.transform((formValues, context) => {
+    const { fields, errorCodes } = resolveFormValues(formValues, savedServer)
+    for (const [fieldName, errorCode] of Object.entries(errorCodes)) {
+      if (errorCode) context.addIssue({ code: 'custom', path: [fieldName], message: errorCode })
+    }
+    return fields
+  })
 }

@@ -2,6 +2,8 @@ import { createAction, createSlice } from '@reduxjs/toolkit'
 
 import { formatServerAddress } from './address.js'
 
+/** The payload is the argument of `saveServer`, and a `formId` for `selectIsFormSaved`. */
+export const serverSaveRequested = createAction('servers/serverSaveRequested')
 /** The payload is a serverId. */
 export const serverRemovalRequested = createAction('servers/serverRemovalRequested')
 /** The payload is a serverId. */
@@ -25,9 +27,6 @@ const slice = createSlice({
     selectIsFormSaved: (state, formId) => state.savedFormId === formId
   }
 })
-
-/** The payload is the argument of `saveServer`, and a `formId` for `selectIsFormSaved`. */
-export const serverSaveRequested = createAction('servers/serverSaveRequested')
 
 export const serversReducer = slice.reducer
 export const { serversChanged, serverSaved } = slice.actions

@@ -28,9 +28,8 @@ export default {
     signInSection: 'Sign-in',
     protocol: 'Protocol',
     name: 'Name',
-    namePlaceholder: 'Head office',
     host: 'Host',
-    hostPlaceholder: 'files.example.com',
+    hostPlaceholder: 'e.g. files.example.com',
     hostHint: 'Or paste an sftp:// or https:// link.',
     port: 'Port',
     basePath: 'Start folder',
@@ -118,7 +117,7 @@ export default {
   rules: {
     title: 'Office rules',
     none: 'No restrictions',
-    noneDetail: 'Handout checks for rules each time you connect.',
+    noneDetail: 'Checked each time you connect.',
     names: {
       allowSend: 'Send',
       allowReceive: 'Receive',
@@ -165,6 +164,7 @@ export default {
     'host-key-changed': 'The server’s fingerprint has changed, so the connection was blocked. Ask your administrator.',
     'local-network-denied': `${UNREACHABLE} Handout also lacks the local network permission, which an office server needs.`,
     'not-webdav': 'Not a WebDAV address. Check the host and the start folder.',
+    offline: 'This device has no network. Join one to use the server.',
     'path-not-found': 'The folder or file wasn’t found on the server.',
     'port-invalid': 'Use 1 to 65535.',
     'protocol-violation': 'The server answered in a way that Handout can’t trust. Check the protocol and the port.',

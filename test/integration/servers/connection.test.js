@@ -79,7 +79,7 @@ test.each([
   ['WebDAV', startWebDavServer]
 ])('a %s download that is cut mid-file leaves no row and no temporary file', async (_protocolName, startServer) => {
   const { device, proxy } = await connectThroughProxy({ startServer, content: Buffer.alloc(6_000_000) })
-  proxy.faults.toClient = cutAfter(5_000_000)
+  proxy.faults.toClient = cutAfter(5_990_000)
 
   expect(await downloadAll(device)).toMatchObject({ errorCode: ErrorCode.CONNECTION_LOST })
   expect(readLibraryTree(device)).toEqual({})

@@ -89,6 +89,18 @@ test('runs maxConcurrentTransfers downloads at a time', async () => {
   expect(downloadFile).toHaveBeenCalledTimes(2)
 })
 
+test('publishes many progress events as one store update', async () => {
+  const downloadFile = ({ onProgress }) => new Promise(() => range(1, 1001).forEach((byteCount) => onProgress(byteCount)))
+  const device = await connectWithOverrides(() => ({ maxConcurrentTransfers: 1, downloadFile }))
+  const publishedByteCounts = new Set()
+  device.store.subscribe(() => publishedByteCounts.add(device.select(selectServerTransfer)?.transferredBytes ?? 0))
+
+  device.dispatch(createDownloadAction(device))
+  await waitUntil(() => publishedByteCounts.has(1000))
+
+  expect([...publishedByteCounts]).toEqual([0, 1000])
+})
+
 test('skips and counts a directory that cannot be read', async () => {
   const denial = new AppError(RemoteErrorCode.ACCESS_DENIED, 'the directory is unreadable')
   const device = await connectWithOverrides((remoteFs) => ({
@@ -96,6 +108,18 @@ test('skips and counts a directory that cannot be read', async () => {
   }))
 
   expect((await downloadAll(device)).values).toEqual({ count: 2, notes: '1 item couldn’t be read on the server.' })
+})
+
+test('keeps complete files and no empty directory after a failure', async () => {
+  const failure = new AppError(RemoteErrorCode.SERVER_FAILED, 'status 500')
+  const device = await connectWithOverrides((remoteFs) => ({
+    maxConcurrentTransfers: 1,
+    downloadFile: (options) => options.remotePath.includes('Docs') ? Promise.reject(failure) : remoteFs.downloadFile(options)
+  }))
+
+  await downloadAll(device)
+
+  expect(readLibraryTree(device)).toEqual({ 'a.txt': 'A' })
 })
 
 test('skips a link cycle', async () => {
@@ -195,6 +219,8 @@ test('keeps every reported item after a kill at any write of a download', async 
     },
     startOperation: ({ device }) => device.dispatch(createDownloadAction(device)),
     isComplete: ({ device }) => device.select(selectToast) !== null,
-    verify: ({ device, reportedItems }) => expect(Object.values(device.select(selectItemsById))).toEqual(expect.arrayContaining(reportedItems))
+    verify ({ device, reportedItems }) {
+      expect(Object.values(device.select(selectItemsById))).toEqual(expect.arrayContaining(reportedItems))
+    }
   })
 })

@@ -78,7 +78,9 @@ test('pairs each host with its own password after a kill at any write of an edit
   const passwordsByHost = { [SERVER_FIELDS.host]: SERVER_FIELDS.password, nas: 'other' }
   await killAtEveryWrite({
     setUp: async (device) => ({ serverId: await addServer(device) }),
-    startOperation: ({ device, serverId }) => device.dispatch(serverSaveRequested({ ...SERVER_FIELDS, serverId, host: 'nas', password: 'other' })),
+    startOperation ({ device, serverId }) {
+      device.dispatch(serverSaveRequested({ ...SERVER_FIELDS, serverId, host: 'nas', password: 'other' }))
+    },
     isComplete: ({ device }) => device.select(selectToast) !== null,
     async verify ({ device }) {
       const [server] = device.select(selectServers)

@@ -120,6 +120,19 @@ test('cancels a download from the panel on another tab', async () => {
   expect(await app.findByText('Download cancelled.')).toBeOnTheScreen()
 })
 
+test('returns to the open directory from the panel on another tab', async () => {
+  const { app, server } = await openBrowser()
+  await app.press(/^Docs/)
+  await app.press('Download 2027')
+  server.isStalled = true
+  await app.press('All files')
+  await app.openTab('Settings')
+
+  await app.press('Preparing download')
+
+  expect(app.getByText('2027')).toBeOnTheScreen()
+})
+
 test('disables Download and Upload offline and says why', async () => {
   const { app, device } = await openBrowser()
 

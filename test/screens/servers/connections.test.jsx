@@ -27,7 +27,8 @@ describe('the form', () => {
     await app.typeText('Host', ' https://nas.example.com:5006/Team%20files ')
     await act(async () => fireEvent(app.getByLabelText('Host'), 'blur'))
 
-    expect(['Host', 'Port', 'Start folder'].map((label) => app.getByLabelText(label).props.value)).toEqual(['nas.example.com', '5006', '/Team files'])
+    const values = ['Host', 'Port', 'Start folder'].map((label) => app.getByLabelText(label).props.value)
+    expect(values).toEqual(['nas.example.com', '5006', '/Team files'])
     expect(app.getByRole('radio', { name: 'WebDAV' })).toBeChecked()
   })
 

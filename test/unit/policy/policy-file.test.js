@@ -20,8 +20,14 @@ test.each(['true', 1, null, {}])('denies a flag with the value %j', (allowSend) 
   expect(parseValues({ allowSend })).toMatchObject({ rules: { allowSend: false }, invalidKeys: ['allowSend'] })
 })
 
-test.each(['3600', 0, -1, 90.5, false])('takes the shortest limit for maxViewLimitSeconds %j', (maxViewLimitSeconds) => {
-  expect(parseValues({ maxViewLimitSeconds })).toMatchObject({ rules: { maxViewLimitSeconds: 60 }, invalidKeys: ['maxViewLimitSeconds'] })
+test('reads a quoted maxViewLimitSeconds as its number', () => {
+  expect(parseValues({ maxViewLimitSeconds: '3600' })).toEqual(parseValues({ maxViewLimitSeconds: 3600 }))
+})
+
+test.each(['1 h', 0, -1, 90.5, false])('takes the shortest limit for maxViewLimitSeconds %j', (maxViewLimitSeconds) => {
+  const policy = parseValues({ maxViewLimitSeconds })
+
+  expect(policy).toMatchObject({ rules: { maxViewLimitSeconds: 60 }, invalidKeys: ['maxViewLimitSeconds'] })
 })
 
 test.each([
@@ -39,7 +45,8 @@ test.each(['', '[]', 'null', '{"allowEmail": false,}', '{"allowEmail": fal'])('r
 
 test('returns valid rules or INVALID_JSON for any bytes', () => {
   const keys = fc.oneof(fc.constantFrom('__proto__', ...Object.keys(rulesSchema.shape)), fc.string())
-  const jsonFiles = fc.oneof(fc.dictionary(keys, fc.jsonValue({ maxDepth: 1 })), fc.jsonValue()).map((value) => Buffer.from(JSON.stringify(value)))
+  const jsonFiles = fc.oneof(fc.dictionary(keys, fc.jsonValue({ maxDepth: 1 })), fc.jsonValue())
+    .map((value) => Buffer.from(JSON.stringify(value)))
   const mutatedFiles = fc.tuple(fc.constantFrom('utf8', 'utf16le'), fc.nat(POLICY_TEXT.length), fc.nat(255))
     .map(([encoding, index, byte]) => Buffer.from(BOM + POLICY_TEXT, encoding).fill(byte, index, index + 1))
 

@@ -31,7 +31,11 @@ test('accepts an empty password for an unchanged endpoint', () => {
   expect(parseForm({ host: 'NAS:22', password: '' }, SAVED_SERVER).success).toBe(true)
 })
 
-test.each([{ host: 'other' }, { port: '2222' }, { protocol: 'webdav', port: '22' }])('requires a password after the change %j', (changes) => {
+test.each([
+  { host: 'other' },
+  { port: '2222' },
+  { protocol: 'webdav', port: '22' }
+])('requires a password after the change %j', (changes) => {
   const { error } = parseForm({ ...changes, password: '' }, SAVED_SERVER)
 
   expect(error.issues).toMatchObject([{ path: ['password'], message: 'server-password-not-transferable' }])

@@ -18,7 +18,7 @@ export function EmptyListing ({ children }) {
   return <StateView icon={DirectoryOpen} title={t('browser.emptyTitle')} message={t('browser.emptyMessage')}>{children}</StateView>
 }
 
-/** Only a failure for want of a network is retried without the user, so a refused password never is. */
+/** Only an OFFLINE failure is retried automatically, so a refused password never is. */
 export function FailedListing ({ server, listing: { remotePath, failure }, onRetry }) {
   const { isFocused } = usePage()
   const isInSubdirectory = remotePath.length > 0

@@ -20,7 +20,8 @@ import { useDownloadAction, useUploadAction } from './use-transfer-actions.jsx'
 
 function UploadButton ({ upload: { isVisible, isEnabled, openPicker }, isCompact }) {
   const { t } = useTranslation('servers')
-  return isVisible && <Button isCompact={isCompact} variant='filled' label={t('upload.action')} disabled={!isEnabled} onPress={openPicker} />
+  if (!isVisible) return null
+  return <Button isCompact={isCompact} variant='filled' label={t('upload.action')} disabled={!isEnabled} onPress={openPicker} />
 }
 
 /** The header and footer of the Page, while browsing and while selecting. */
@@ -34,22 +35,25 @@ function usePageProps ({ entries, selection, download, upload, onRefresh }) {
   useAnnouncement(isSelecting && selectionTitle)
 
   if (isSelecting) {
+    const downloadSelection = () => download.openPicker(selectedEntries)
     const isDisabled = !download.isEnabled || selectedEntries.length === 0
     return {
       title: selectionTitle,
       leading: null,
       hidesTabBar: true,
       primaryAction: <Button isCompact label={t('done')} onPress={endSelection} />,
-      footer: <Button variant='filled' label={t('download.action')} disabled={isDisabled} onPress={() => download.openPicker(selectedEntries)} />
+      footer: <Button variant='filled' label={t('download.action')} disabled={isDisabled} onPress={downloadSelection} />
     }
   }
+  const canSelect = hasEntries && download.isVisible
+  const hasRoomForRefresh = !isNarrow || !hasEntries
   return {
     title: t('tabs.servers'),
     primaryAction: hasEntries && <UploadButton isCompact upload={upload} />,
     actions: (
       <>
-        {entries && !(isNarrow && hasEntries) && <IconButton label={t('browser.refresh')} icon={RefreshCw} onPress={onRefresh} />}
-        {hasEntries && download.isVisible && <IconButton label={t('browser.select')} icon={ListChecks} onPress={() => selectKeys([])} />}
+        {entries && hasRoomForRefresh && <IconButton label={t('browser.refresh')} icon={RefreshCw} onPress={onRefresh} />}
+        {canSelect && <IconButton label={t('browser.select')} icon={ListChecks} onPress={() => selectKeys([])} />}
       </>
     )
   }

@@ -26,11 +26,7 @@ export function RemoteToolbar ({ server, listing: { remotePath, entries }, selec
       <ListToolbar trailing={hasEntries && <SortButton sort={sort} onChange={(nextSort) => dispatch(remoteSortChanged(nextSort))} />}>
         {isSelecting && <SelectionButtons onSelectAll={selectAll} onDeselectAll={() => selectKeys([])} />}
         {!isSelecting && (
-          <Breadcrumb
-            names={[server.name, ...remotePath.map(sanitizeName)]}
-            detail={hasEntries && remotePath.length === 0 && t('itemCount', { count: entries.length })}
-            onSelect={(depth) => navigate(getBrowserPath(depth))}
-          />
+          <Breadcrumb names={[server.name, ...remotePath.map(sanitizeName)]} onSelect={(depth) => navigate(getBrowserPath(depth))} />
         )}
       </ListToolbar>
       {!isOnline && entries && <Notice icon={WifiOff} text={t('offline')} />}

@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
@@ -14,11 +15,21 @@ import { getTabPath, Path } from '#views/paths.js'
 // In a lower window the full panel would leave too little of the list.
 const MIN_FULL_PANEL_WINDOW_HEIGHT = 640
 
+/** Returns the function that opens the Server tab where it was left, or undefined while that tab is open. */
+function useServerTabOpener () {
+  const navigate = useNavigate()
+  const { pathname } = useLocation()
+  const [lastPathname, setLastPathname] = useState(Path.SERVERS)
+  const isTabOpen = getTabPath(pathname) === Path.SERVERS
+  if (isTabOpen && pathname !== lastPathname) setLastPathname(pathname)
+  return isTabOpen ? undefined : () => navigate(lastPathname)
+}
+
 /** The running download or upload: in full beneath the server list and the remote browser, and compact elsewhere. */
 export function ServerActivity () {
   const { t } = useTranslation('servers')
   const dispatch = useDispatch()
-  const navigate = useNavigate()
+  const openServerTab = useServerTabOpener()
   const { pathname } = useLocation()
   const { height, fontScale } = useWindowDimensions()
   const transfer = useSelector(selectServerTransfer)
@@ -32,8 +43,7 @@ export function ServerActivity () {
   const isOnOwnPage = [Path.SERVERS, Path.REMOTE_BROWSER].some((path) => matchPath(path, pathname))
 
   if (!isOnOwnPage || height / fontScale < MIN_FULL_PANEL_WINDOW_HEIGHT) {
-    const openServers = getTabPath(pathname) === Path.SERVERS ? undefined : () => navigate(Path.SERVERS)
-    return <CompactStatusPanel text={text} fraction={getProgressFraction(transfer)} onPress={openServers} onCancel={cancelTransfer} />
+    return <CompactStatusPanel text={text} fraction={getProgressFraction(transfer)} onPress={openServerTab} onCancel={cancelTransfer} />
   }
   return (
     <StatusPanel style={styles.panel}>

@@ -30,6 +30,7 @@ export function AddressSection ({ form }) {
   const { t } = useTranslation('servers')
   const { isNarrow } = useLayout()
   const protocol = useWatch({ control: form.control, name: 'protocol' })
+  const defaultPort = String(DEFAULT_PORTS[protocol])
   return (
     <Section title={t('form.serverSection')}>
       <SectionBody>
@@ -39,7 +40,7 @@ export function AddressSection ({ form }) {
           value={protocol}
           onChange={(value) => form.setValue('protocol', value, { shouldDirty: true })}
         />
-        <ServerField form={form} name='name' nextName='host' placeholder={t('form.namePlaceholder')} autoCapitalize='sentences' />
+        <ServerField form={form} name='name' nextName='host' placeholder={t('form.optional')} autoCapitalize='sentences' />
         <ServerField
           form={form}
           name='host'
@@ -54,7 +55,7 @@ export function AddressSection ({ form }) {
             <ServerField form={form} name='basePath' nextName='username' placeholder={t('form.optional')} />
           </View>
           <View style={!isNarrow && styles.port}>
-            <ServerField form={form} name='port' nextName='username' inputMode='numeric' placeholder={String(DEFAULT_PORTS[protocol])} />
+            <ServerField form={form} name='port' nextName='username' inputMode='numeric' placeholder={defaultPort} />
           </View>
         </View>
       </SectionBody>

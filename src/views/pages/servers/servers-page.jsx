@@ -31,7 +31,9 @@ function SavedServers ({ servers }) {
     <>
       {!isOnline && <Notice icon={WifiOff} text={t('offline')} />}
       <Section title={t('savedServers')} detail={servers.length}>
-        {servers.map((server) => <ServerRow key={server.id} server={server} isOnline={isOnline} isConnecting={server.id === connectingId} />)}
+        {servers.map((server) => (
+          <ServerRow key={server.id} server={server} isOnline={isOnline} isConnecting={server.id === connectingId} />
+        ))}
       </Section>
       {isFocused && failure && <ConnectionDialog server={servers.find(({ id }) => id === serverId)} failure={failure} />}
       {isFocused && status === SessionStatus.CONNECTED && <Navigate to={getBrowserPath(0)} />}

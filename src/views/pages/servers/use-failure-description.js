@@ -21,8 +21,8 @@ const DEFAULT_DESCRIPTION = { icon: ServerOff, titleKey: 'connectTitle', actionN
 const SIGN_IN_DESCRIPTION = { icon: KeyRound, titleKey: 'signInTitle', actionNames: ['edit'] }
 
 const DESCRIPTIONS_BY_CODE = {
-  [AuthorizationErrorCode.OFFLINE]: { icon: WifiOff, titleKey: 'offlineTitle', actionNames: ['retry'] },
-  [BrowserErrorCode.LOCAL_NETWORK_DENIED]: { actionNames: ['openSettings', 'retry'] },
+  [AuthorizationErrorCode.OFFLINE]: { icon: WifiOff, titleKey: 'offlineTitle', actionNames: ['openWifiSettings'] },
+  [BrowserErrorCode.LOCAL_NETWORK_DENIED]: { actionNames: ['openAppSettings', 'retry'] },
   [ErrorCode.CONNECTION_LOST]: { actionNames: ['retry'] },
   [ErrorCode.UNTRUSTED_CERTIFICATE]: { icon: ShieldAlert },
   [RemoteErrorCode.ACCESS_DENIED]: { icon: Lock, titleKey: 'listingTitle' },
@@ -40,12 +40,15 @@ export function useFailureDescription ({ failure: { code, details }, serverId, i
   const dispatch = useDispatch()
   const navigate = useNavigate()
   const { icon, titleKey, actionNames } = { ...DEFAULT_DESCRIPTION, ...DESCRIPTIONS_BY_CODE[code] }
-  const canSettingsBeAtFault = !isInSubdirectory || titleKey === SIGN_IN_DESCRIPTION.titleKey
+  const isEditRelevant = !isInSubdirectory || titleKey === SIGN_IN_DESCRIPTION.titleKey
 
+  const createSettingsAction = (page) => ({ label: t('openSettings'), onPress: () => dispatch(systemSettingsRequested(page)) })
+  const editServer = () => navigate(generatePath(Path.EDIT_SERVER, { serverId }))
   const actionsByName = {
     retry: { label: t('tryAgain'), onPress: onRetry },
-    edit: canSettingsBeAtFault && { label: t('editServer'), onPress: () => navigate(generatePath(Path.EDIT_SERVER, { serverId })) },
-    openSettings: { label: t('openSettings'), onPress: () => dispatch(systemSettingsRequested(SystemSettingsPage.APP)) }
+    edit: isEditRelevant && { label: t('editServer'), onPress: editServer },
+    openAppSettings: createSettingsAction(SystemSettingsPage.APP),
+    openWifiSettings: createSettingsAction(SystemSettingsPage.WIFI)
   }
   const reason = translateErrorCode(code, { namespace: 'servers' })
   const methods = details?.methods?.join(', ')
