@@ -21,9 +21,9 @@ function waitForPreview (device) {
   return expect(device.page.getByRole('progressbar', { name: 'Loading' })).toBeHidden()
 }
 
-// An emulated scale factor does not reach a sandboxed frame, whose PDF pages would be drawn at half resolution.
+// In a process of its own, the viewer's frame would miss the emulated scale factor and paint later than the app.
 const launchOptions = getLaunchOptions()
-test.use({ launchOptions: { ...launchOptions, args: [...launchOptions.args, '--force-device-scale-factor=2'] } })
+test.use({ launchOptions: { ...launchOptions, args: [...launchOptions.args, '--disable-site-isolation-trials'] } })
 
 async function openLibrary (openDevice, extraFiles) {
   const device = await openDevice({ name: 'Front desk' })

@@ -4,11 +4,19 @@ import { createTextPdf, ENCRYPTED_PDF_PASSWORD, readEncryptedPdf, SHIFT_JIS_MINU
 import { getDarkPixelFraction, locatePdfPage } from '#test/support/viewer/rendered-pages.js'
 import { expect, test } from './support/fixtures.js'
 
-async function openFile (openDevice, { name, content }) {
+async function openFile (openDevice, { name, content, viewport }) {
   const device = await openDevice()
+  if (viewport) await device.page.setViewportSize(viewport)
   await device.importFiles({ [name]: content })
   await device.press(new RegExp(`^${name}`))
   return { device, frame: device.page.frameLocator('iframe') }
+}
+
+async function goToPage (device, pageNumber) {
+  await device.press(/^Page 1 of/)
+  await device.typeText('Page number', String(pageNumber))
+  await device.press('Go')
+  await expect(device.page.frameLocator('iframe').getByText(`Agenda item ${pageNumber}`)).toBeInViewport()
 }
 
 async function enterPdfPassword (device, password) {
@@ -29,10 +37,7 @@ test('returns to the same page after the lock', async ({ openDevice }) => {
   const { device, frame } = await openFile(openDevice, { name: 'a.pdf', content: await createTextPdf(30) })
   await device.dispatch(lockChangeRequested({ newPassword: 'office42' }))
   await expect.poll(() => device.evaluate(({ store }) => store.getState().appLock.isEnabled)).toBe(true)
-  await device.press('Page 1 of 30')
-  await device.typeText('Page number', '17')
-  await device.press('Go')
-  await expect(frame.getByText('Agenda item 17')).toBeInViewport()
+  await goToPage(device, 17)
 
   await device.evaluate(({ services }) => ['background', 'active'].forEach(services.appState.setState))
   await device.typeText('Password', 'office42')
@@ -40,6 +45,17 @@ test('returns to the same page after the lock', async ({ openDevice }) => {
 
   await expect(frame.getByText('Agenda item 17')).toBeInViewport()
   await expect(device.findText('17 / 30')).toBeVisible()
+})
+
+test('keeps the page when the tablet pane goes full screen', async ({ openDevice }) => {
+  const viewport = { width: 1194, height: 834 }
+  const { device, frame } = await openFile(openDevice, { name: 'a.pdf', content: await createTextPdf(30), viewport })
+  await goToPage(device, 17)
+
+  await device.press('Full screen')
+
+  await expect(device.page.getByRole('button', { name: 'Back' })).toBeVisible()
+  await expect(frame.getByText('Agenda item 17')).toBeInViewport()
 })
 
 test('opens an encrypted PDF after a wrong and then the right password', async ({ openDevice }) => {

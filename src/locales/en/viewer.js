@@ -63,7 +63,7 @@ export default {
     'file-too-large': { title: 'Too large to show', message: 'This file is {{size}}. Handout shows files of this kind up to {{maxSize}}.' },
     'empty-file': { title: 'Empty file', message: 'There is nothing in this file. If there should be, get a new copy.' },
     'damaged-file': { title: 'File is damaged', message: 'It is incomplete, or isn’t the kind of file that its name says. Try to get a new copy.' },
-    'read-failed': { title: 'Can’t read the file', message: 'This device’s storage didn’t return it.' },
+    'read-failed': { title: 'Can’t read the file', message: 'This device’s storage isn’t responding. Reload to try again.' },
     'renderer-terminated': {
       title: 'Preview stopped',
       message: 'The system closed it, most likely to free memory. Reload to continue where you were.'
