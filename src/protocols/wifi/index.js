@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit'
+import { delay, noop, partition } from 'es-toolkit'
 
 import { addAbortListener } from '#shared/abort.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
@@ -8,6 +8,7 @@ import { encodeTxt, parseService } from './service-record.js'
 const SERVICE_TYPE = 'handout'
 // Long enough for one lost SYN, and for a phone whose radio is saving power.
 const CONNECT_TIMEOUT_MS = 2500
+const PUBLISH_RETRY_DELAY_MS = 5000
 
 /** @returns {import('#protocols/transport.js').Transport} TCP, discovered through mDNS. */
 export function createWifiTransport ({ tcp, mdns }) {
@@ -19,21 +20,27 @@ export function createWifiTransport ({ tcp, mdns }) {
     return tcp.startServer({ port: preferredPort, onConnection }).catch(() => tcp.startServer({ onConnection }))
   }
 
-  async function advertiseSession ({ summary, preferredPort, onConnection, signal }) {
-    const server = await startServer({ preferredPort, onConnection })
-    const { port } = server
-    const removeAbortListener = addAbortListener(signal, () => server.close())
-    signal.throwIfAborted()
-    try {
-      const name = `handout-${summary.sessionId}`
-      const unpublishService = await mdns.publishService({ type: SERVICE_TYPE, name, port, txt: encodeTxt(summary) })
-      addAbortListener(signal, () => unpublishService())
-      return { port }
-    } catch (error) {
-      removeAbortListener()
-      server.close()
-      throw error
+  /** Receivers can join by address while mDNS fails, so only a denied permission is an error. */
+  async function publishWithRetry ({ service, onError, signal }) {
+    while (!signal.aborted) {
+      try {
+        const unpublishService = await mdns.publishService(service)
+        addAbortListener(signal, () => unpublishService())
+        return
+      } catch (error) {
+        if (error.code === ErrorCode.PERMISSION_DENIED) return onError(error)
+        await delay(PUBLISH_RETRY_DELAY_MS, { signal }).catch(noop)
+      }
     }
+  }
+
+  async function advertiseSession ({ summary, preferredPort, onConnection, onError, signal }) {
+    const server = await startServer({ preferredPort, onConnection })
+    addAbortListener(signal, () => server.close())
+    signal.throwIfAborted()
+    const service = { type: SERVICE_TYPE, name: `handout-${summary.sessionId}`, port: server.port, txt: encodeTxt(summary) }
+    publishWithRetry({ service, onError, signal })
+    return { port: server.port }
   }
 
   async function discoverSessions ({ onSessions, onError, signal }) {
