@@ -5,11 +5,9 @@ import prettyBytes from 'pretty-bytes'
 
 import { i18n } from '#locales/index.js'
 
-const BYTES_PER_MB = 1_000_000
-
 /** "412 KB" or "1.5 MB". */
 export function formatBytes (sizeBytes) {
-  return prettyBytes(sizeBytes, { maximumFractionDigits: sizeBytes < BYTES_PER_MB ? 0 : 1 }).toUpperCase()
+  return prettyBytes(sizeBytes, { nonBreakingSpace: true }).toUpperCase()
 }
 
 /** "Jan 8" in the current year, and "Dec 18, 2026" in any other. */

@@ -4,10 +4,9 @@ import { screen } from '@testing-library/react-native'
 import { selectReceivedDirectory } from '#core/library/index.js'
 import { BluetoothState } from '#shared/services.js'
 import { readItemContent } from '#test/support/library.js'
-import { renderApp } from '#test/support/render-app.jsx'
+import { renderApp, renderApps } from '#test/support/render-app.jsx'
 import { listFiles, startDevicePair } from '#test/support/sessions.js'
 import { startDevice } from '#test/support/test-device.js'
-import { renderApps } from './render-apps.jsx'
 
 /** Renders three apps, with the one file of `sizeBytes` added to the sender's Send setup. */
 async function renderSendSetup (sizeBytes = 1000) {
