@@ -6,7 +6,7 @@ import { AuthorizationErrorCode } from '#core/authorization/index.js'
 import { ensurePermission, selectIsOnline } from '#core/connectivity/index.js'
 import { getProtocols, getServices } from '#core/effects.js'
 import { refreshPolicy } from '#core/policy/index.js'
-import { ServerErrorCode, updateServer } from '#core/servers/index.js'
+import { RemoteErrorCode, ServerErrorCode, updateServer } from '#core/servers/index.js'
 import { addAbortListener } from '#shared/abort.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { Permission, PermissionStatus } from '#shared/services.js'
@@ -55,6 +55,7 @@ function * openRemoteFs ({ server, signal }) {
 export function createConnection ({ server, runSaga, signal }) {
   let remoteFs = null
   let pendingRemoteFs = null
+  let authenticationError = null
 
   async function openConnection () {
     remoteFs = null
@@ -63,14 +64,25 @@ export function createConnection ({ server, runSaga, signal }) {
     return remoteFs
   }
 
-  /** Calls `operation(remoteFs)`. Servers drop idle connections, so after a lost one it connects and calls it once more. */
-  async function callServer (operation, { signal: callSignal, canRepeat = () => true }) {
+  /** Servers drop idle connections, so after a lost one this connects and calls `operation` once more. */
+  async function callWithReconnect (operation, { signal: callSignal, canRepeat = () => true }) {
     try {
       if (remoteFs) return await operation(remoteFs)
     } catch (error) {
       if (error.code !== ErrorCode.CONNECTION_LOST || signal.aborted || !canRepeat()) throw error
     }
     return operation(await pTimeout(openConnection(), { milliseconds: Infinity, signal: callSignal }))
+  }
+
+  /** Calls `operation(remoteFs)`. A refused password is not sent again, because a few more refusals can lock the account. */
+  async function callServer (operation, options) {
+    if (authenticationError) throw authenticationError
+    try {
+      return await callWithReconnect(operation, options)
+    } catch (error) {
+      if (error.code === RemoteErrorCode.AUTHENTICATION_FAILED) authenticationError = error
+      throw error
+    }
   }
 
   return { server, openConnection, callServer }

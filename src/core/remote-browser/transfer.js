@@ -4,7 +4,7 @@ import { call, cancel, delay, fork, put, race, select, take } from 'redux-saga/e
 import { assertOperationAllowed, Operation, selectDenialCode } from '#core/authorization/index.js'
 import { getSagaRunner, PROGRESS_INTERVAL_MS, waitForState } from '#core/effects.js'
 import { callWithItemsInUse } from '#core/library/index.js'
-import { formatServerAddress, RemoteErrorCode, selectIsAddressSaved } from '#core/servers/index.js'
+import { formatServerAddress, selectIsAddressSaved } from '#core/servers/index.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { downloadEntries } from './download.js'
 import { BrowserErrorCode } from './errors.js'
@@ -46,10 +46,7 @@ function * superviseTransfer ({ connection, direction, transferFiles, request, r
   }
 }
 
-/**
- * `direction` is Operation.DOWNLOAD or Operation.UPLOAD.
- * Returns whether to list the destination again, which is never so after a refused password.
- */
+/** `direction` is Operation.DOWNLOAD or Operation.UPLOAD. Returns whether the destination may have changed. */
 function * runTransfer ({ button, ...transfer }) {
   const { direction, request } = transfer
   const report = createTransferReport()
@@ -63,7 +60,7 @@ function * runTransfer ({ button, ...transfer }) {
     return true
   } catch (error) {
     yield call(showTransferFailure, { direction, report, error })
-    return hasTransferBegun(report) && error.code !== RemoteErrorCode.AUTHENTICATION_FAILED
+    return hasTransferBegun(report)
   }
 }
 

@@ -8,7 +8,7 @@ import { createDiskTree } from '#test/support/disk-tree.js'
 import { getTestCertificate } from '#test/support/https-server.js'
 import { expectConsistentLibrary } from '#test/support/kill-harness.js'
 import { readLibraryTree, storeItems } from '#test/support/library.js'
-import { addServer, connectServer, downloadAll, listDirectory, uploadItems } from '#test/support/servers.js'
+import { addServer, connectServer, downloadAll, listDirectory, startConnectedDevice, uploadItems } from '#test/support/servers.js'
 import { startDevelopmentServer as startSftpServer } from '#test/support/ssh/development-server.js'
 import { cutAfter, startTcpProxy } from '#test/support/tcp-proxy.js'
 import { startDevice } from '#test/support/test-device.js'
@@ -102,4 +102,13 @@ test('sends a refused password only once', async () => {
 
   expect(failure.code).toBe(RemoteErrorCode.AUTHENTICATION_FAILED)
   expect(server.authenticationRequests.filter(({ method }) => method !== 'none')).toHaveLength(1)
+})
+
+test('sends no further request once the password is refused during a session', async () => {
+  const { device, server } = await startConnectedDevice()
+  server.errorCode = RemoteErrorCode.AUTHENTICATION_FAILED
+  await listDirectory(device, [])
+  server.errorCode = null
+
+  expect((await listDirectory(device, [])).failure.code).toBe(RemoteErrorCode.AUTHENTICATION_FAILED)
 })
