@@ -39,7 +39,7 @@ function relay ({ source, destination, delayMs, getFault }) {
   const schedule = (action) => delayMs > 0 ? setTimeout(action, delayMs) : action()
   const link = {
     forward: (bytes) => schedule(() => destination.writable && destination.write(bytes)),
-    cut: () => schedule(() => destination.destroySoon())
+    cut: () => schedule(() => destination.writable && destination.destroySoon())
   }
   source.on('data', (chunk) => getFault() ? getFault()(chunk, link) : link.forward(chunk))
   source.on('error', link.cut)
