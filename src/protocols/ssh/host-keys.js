@@ -10,6 +10,7 @@ import { createWireReader } from './wire.js'
 
 const MIN_RSA_MODULUS_BITS = 2048
 const MAX_RSA_MODULUS_BITS = 16384
+const MAX_BLOB_BYTES = 4096
 const RSA_SCHEME = 'RSASSA-PKCS1-v1_5'
 
 /** RFC 8709 §4 and §6. `zip215: false` selects the stricter rules of RFC 8032. */
@@ -50,11 +51,17 @@ export const HOST_KEY_ALGORITHMS = Object.freeze({
   'rsa-sha2-256': { keyType: 'ssh-rsa', verify: verifyRsa, hash: 'SHA-256' }
 })
 
+/** The peer is not trusted yet, and Hermes blocks for quadratic time while it converts a long integer to a BigInt. */
+function createBlobReader (blob) {
+  if (blob.length > MAX_BLOB_BYTES) throw createProtocolError(`blob length ${blob.length} exceeds MAX_BLOB_BYTES ${MAX_BLOB_BYTES}`)
+  return createWireReader(blob)
+}
+
 /** RFC 4253 §6.6: each blob starts with its format name, which must be the negotiated one. */
 async function isSignatureValid ({ crypto, algorithmName, keyBlob, signatureBlob, exchangeHash }) {
   const { keyType, verify, ...parameters } = HOST_KEY_ALGORITHMS[algorithmName]
-  const keyReader = createWireReader(keyBlob)
-  const signatureReader = createWireReader(signatureBlob)
+  const keyReader = createBlobReader(keyBlob)
+  const signatureReader = createBlobReader(signatureBlob)
   if (keyReader.readText() !== keyType || signatureReader.readText() !== algorithmName) return false
   return verify({ ...parameters, crypto, keyReader, signature: signatureReader.readString(), exchangeHash })
 }
