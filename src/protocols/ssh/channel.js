@@ -1,4 +1,4 @@
-// One session channel that runs a subsystem, RFC 4254. Every request from the server is refused.
+// One session channel that runs a subsystem, RFC 4254. The server's requests are refused, and it may open no channel.
 import { RemoteErrorCode } from '#protocols/remote-fs.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { createChannelWriter } from './channel-writer.js'
@@ -56,13 +56,19 @@ async function openSession (transport) {
   return { transport, writer, recipient: encodeUint32(remoteChannelId), consumedWindowBytes: 0 }
 }
 
-/** Handles window adjustments (§5.2), the end of the channel (§5.3) and requests (§5.4), and resolves to any other message. */
-async function receiveSessionMessage ({ transport, writer, recipient }) {
+/** Handles the messages of §5.2 to §5.4 that can arrive at any time, and resolves to the next data or reply. */
+async function receiveSessionMessage (session) {
+  const { transport, writer, recipient } = session
   while (true) {
     const message = await receiveChannelMessage(transport)
     switch (message.type) {
       case MessageType.CHANNEL_WINDOW_ADJUST:
         writer.extendWindow(message.reader.readUint32())
+        break
+      // Standard error uses up the window and is discarded. ProFTPD sends its login message there, before CHANNEL_SUCCESS.
+      case MessageType.CHANNEL_EXTENDED_DATA:
+        message.reader.readUint32() // data type code
+        await consumeWindow(session, message.reader.readString().length)
         break
       case MessageType.CHANNEL_REQUEST:
         await refuseRequest({ transport, request: message, failure: createMessage(MessageType.CHANNEL_FAILURE, recipient) })
@@ -85,14 +91,9 @@ async function consumeWindow (session, byteCount) {
   await session.transport.sendMessages(adjustment)
 }
 
-/** §5.2. Extended data is the subsystem's standard error: it uses up the window and is discarded. */
+/** §5.2. */
 async function readData (session) {
-  let message = await receiveSessionMessage(session)
-  while (message.type === MessageType.CHANNEL_EXTENDED_DATA) {
-    message.reader.readUint32() // data type code
-    await consumeWindow(session, message.reader.readString().length)
-    message = await receiveSessionMessage(session)
-  }
+  const message = await receiveSessionMessage(session)
   assertMessageType(message, MessageType.CHANNEL_DATA)
   const data = message.reader.readString()
   await consumeWindow(session, data.length)

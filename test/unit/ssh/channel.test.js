@@ -10,11 +10,13 @@ import { waitUntil } from '#test/support/wait-until.js'
 
 const CHANNEL_ID = encodeUint32(0)
 const DATA = createMessage(MessageType.CHANNEL_DATA, CHANNEL_ID, encodeText('data'))
+const STANDARD_ERROR = createMessage(MessageType.CHANNEL_EXTENDED_DATA, CHANNEL_ID, encodeUint32(1), encodeText('warning'))
 const KEEP_ALIVE_FIELDS = [encodeText('keepalive@openssh.com'), encodeBoolean(true)]
 
-async function openChannel (messages, { windowBytes = 1000, maxPacketBytes = 1000 } = {}) {
+async function openChannel (messages, { windowBytes = 1000, maxPacketBytes = 1000, messagesBeforeSuccess = [] } = {}) {
   const transport = createScriptedTransport([
     createMessage(MessageType.CHANNEL_OPEN_CONFIRMATION, CHANNEL_ID, ...[7, windowBytes, maxPacketBytes].map(encodeUint32)),
+    ...messagesBeforeSuccess,
     createMessage(MessageType.CHANNEL_SUCCESS, CHANNEL_ID),
     ...messages
   ])
@@ -51,8 +53,12 @@ test.each([
 })
 
 test('discards standard error', async () => {
-  const warning = createMessage(MessageType.CHANNEL_EXTENDED_DATA, CHANNEL_ID, encodeUint32(1), encodeText('warning'))
-  const { channel } = await openChannel([warning, DATA])
+  const { channel } = await openChannel([STANDARD_ERROR, DATA])
+  expect((await channel.read()).toString()).toBe('data')
+})
+
+test('discards standard error that precedes the reply to the subsystem request', async () => {
+  const { channel } = await openChannel([DATA], { messagesBeforeSuccess: [STANDARD_ERROR] })
   expect((await channel.read()).toString()).toBe('data')
 })
 
