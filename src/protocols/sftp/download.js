@@ -46,6 +46,8 @@ async function storeBlocks ({ fileSystem, signal }, { readBlock, localPath, onPr
 
 export async function downloadFile (context, { remotePath, localPath, sizeBytes, onProgress }) {
   const handle = await openFile(context, joinPath(context.startDirectory, ...remotePath), OpenFlag.READ)
-  const readBlock = createBlockReader(context, { handle, expectedBytes: sizeBytes })
-  return readAndClose(context, handle, () => storeBlocks(context, { readBlock, localPath, onProgress }))
+  return readAndClose(context, handle, (handleContext) => {
+    const readBlock = createBlockReader(handleContext, { handle, expectedBytes: sizeBytes })
+    return storeBlocks(context, { readBlock, localPath, onProgress })
+  })
 }

@@ -55,7 +55,7 @@ async function resolveLink (context, { name, path, getVisitedPaths }) {
 export async function listDirectory (context, { remotePath }) {
   const directory = joinPath(context.startDirectory, ...remotePath)
   const handle = await openDirectory(context, directory)
-  const entries = await readAndClose(context, handle, () => readAllEntries(context, handle))
+  const entries = await readAndClose(context, handle, (handleContext) => readAllEntries(handleContext, handle))
 
   // Any name of remotePath can itself be a link, so each level has its own real path.
   const getVisitedPaths = once(() => Promise.all(range(remotePath.length + 1).map((depth) => (

@@ -59,6 +59,15 @@ test.each([0, 7])('downloadFile rejects %i bytes in answer to a READ of 6', asyn
   await expect(downloadFile(context, FILE)).rejects.toMatchObject({ code: RemoteErrorCode.PROTOCOL_VIOLATION })
 })
 
+test('downloadFile requests no remainder of a short READ after it has closed the handle', async () => {
+  const responses = [createStatusResponse(StatusCode.FAILURE)]
+  const shortResponse = { type: PacketType.DATA, fields: [encodeString(new Uint8Array(1024))] }
+  const { context, requestTypes } = await openServer({ [PacketType.READ]: () => responses.shift() ?? shortResponse })
+  await Promise.allSettled([downloadFile(context, { ...FILE, sizeBytes: 65_535 })])
+  await flushPromises()
+  expect(requestTypes.at(-1)).toBe(PacketType.CLOSE)
+})
+
 test.each([
   [RemoteErrorCode.SERVER_FULL, 0],
   [RemoteErrorCode.SERVER_FAILED, 1000]
