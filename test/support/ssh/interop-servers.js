@@ -31,13 +31,13 @@ function prepareServer (keygenArguments) {
   return { stateDirectory, directory, login, ...keyFile }
 }
 
-/** sshd never runs as root: under root it runs as "nobody", so permissions apply and no privilege separation is needed. */
+/** A server never runs as root: under root it runs as "nobody", so permissions apply and no privilege separation is needed. */
 function getUnprivilegedUser () {
   if (process.getuid() !== 0) return { uid: process.getuid(), gid: process.getgid(), setprivArguments: [] }
   return { uid: NOBODY_ID, gid: NOBODY_ID, setprivArguments: [`--reuid=${NOBODY_ID}`, `--regid=${NOBODY_ID}`, '--clear-groups'] }
 }
 
-/** Returns the environment in which nss_wrapper shows sshd an account that the system does not have. */
+/** Returns the environment in which nss_wrapper shows a server an account that the system does not have. */
 function createVirtualAccount ({ stateDirectory, directory, password, uid, gid }) {
   writeFileSync(`${stateDirectory}/passwd`, `${USERNAME}:${hashSync(password, 4)}:${uid}:${gid}::${directory}:/bin/sh\n`)
   writeFileSync(`${stateDirectory}/group`, `${USERNAME}:x:${gid}:\n`)
@@ -48,29 +48,17 @@ function createVirtualAccount ({ stateDirectory, directory, password, uid, gid }
   }
 }
 
-/** @param {{ keygenArguments?: string[], settings?: Record<string, string> }} [options] `settings` are sshd_config keywords. */
-export async function startOpenSsh ({ keygenArguments, settings } = {}) {
-  const sshd = findProgram({ program: 'sshd', debianPackage: 'openssh-server' })
-  const { stateDirectory, directory, login, keyPath, publicKeyLine } = prepareServer(keygenArguments)
+/** Runs `getCommand(port)` as the unprivileged user, who also owns the files that a test writes through `tree`. */
+async function startUnprivilegedServer ({ stateDirectory, directory, login, getCommand }) {
   const { uid, gid, setprivArguments } = getUnprivilegedUser()
   const environment = createVirtualAccount({ stateDirectory, directory, password: login.password, uid, gid })
   const grantOwnership = () => execFileSync('chown', ['-R', `${uid}:${gid}`, stateDirectory])
   grantOwnership()
 
-  const sshdOptions = Object.entries({
-    ListenAddress: LOOPBACK_ADDRESS,
-    HostKey: keyPath,
-    PidFile: 'none',
-    UsePAM: 'no',
-    DisableForwarding: 'yes',
-    Subsystem: 'sftp internal-sftp',
-    ForceCommand: 'internal-sftp',
-    ...settings
-  }).flatMap(([keyword, value]) => ['-o', `${keyword}=${value}`])
   const { port, getOutput } = await startServerProcess({
     program: 'setpriv',
     debianPackage: 'util-linux',
-    getArguments: (port) => [...setprivArguments, sshd, '-D', '-e', '-f', '/dev/null', '-p', String(port), ...sshdOptions],
+    getArguments: (port) => [...setprivArguments, ...getCommand(port)],
     environment
   })
 
@@ -82,7 +70,38 @@ export async function startOpenSsh ({ keygenArguments, settings } = {}) {
       grantOwnership()
     }
   }
-  return { directory, tree, publicKeyLine, getOutput, connectOptions: { ...login, port } }
+  return { directory, tree, getOutput, connectOptions: { ...login, port } }
+}
+
+/** @param {{ keygenArguments?: string[], settings?: Record<string, string> }} [options] `settings` are sshd_config keywords. */
+export async function startOpenSsh ({ keygenArguments, settings } = {}) {
+  const sshd = findProgram({ program: 'sshd', debianPackage: 'openssh-server' })
+  const { keyPath, publicKeyLine, ...server } = prepareServer(keygenArguments)
+  const sshdOptions = Object.entries({
+    ListenAddress: LOOPBACK_ADDRESS,
+    HostKey: keyPath,
+    PidFile: 'none',
+    UsePAM: 'no',
+    DisableForwarding: 'yes',
+    Subsystem: 'sftp internal-sftp',
+    ForceCommand: 'internal-sftp',
+    ...settings
+  }).flatMap(([keyword, value]) => ['-o', `${keyword}=${value}`])
+  const getCommand = (port) => [sshd, '-D', '-e', '-f', 'none', '-p', String(port), ...sshdOptions]
+  return { ...await startUnprivilegedServer({ ...server, getCommand }), publicKeyLine }
+}
+
+/** Dropbear runs OpenSSH's sftp-server. */
+export function startDropbear () {
+  const findDropbearProgram = (program) => findProgram({ program, debianPackage: 'dropbear-bin' })
+  const { keyPath, ...server } = prepareServer()
+  const convertedKeyPath = `${keyPath}.dropbear`
+  execFileSync(findDropbearProgram('dropbearconvert'), ['openssh', 'dropbear', keyPath, convertedKeyPath], { stdio: 'pipe' })
+  const getCommand = (port) => [
+    findDropbearProgram('dropbear'), '-F', '-E', '-j', '-k', '-r', convertedKeyPath,
+    '-P', `${server.stateDirectory}/pid`, '-p', `${LOOPBACK_ADDRESS}:${port}`
+  ]
+  return startUnprivilegedServer({ ...server, getCommand })
 }
 
 export async function startRcloneSftp () {
