@@ -27,6 +27,7 @@ export async function exchangeSecret ({ crypto, algorithms, transcript, trustedH
 
   const sharedSecret = agreement.computeSharedSecret(serverPublicKey)
   const strings = [...transcript, keyBlob, agreement.publicKey, serverPublicKey]
+  // RFC 8731 §3.1: the bytes of an X25519 secret count as big-endian too.
   const exchangeHash = hashFields(crypto, [...strings.map(encodeString), encodeMpint(sharedSecret)])
 
   const hostKey = await verifyHostSignature({ crypto, algorithmName: algorithms.hostKeyName, keyBlob, signatureBlob, exchangeHash })
