@@ -11,20 +11,22 @@ export function createByteReader (connection) {
     return bytes
   }
 
-  /** The caller bounds `length`, because it is allocated before the bytes arrive. */
-  async function readBytes (length) {
-    if (remainder.length >= length) return takeBytes(length)
-
-    const bytes = new Uint8Array(length)
+  /** Fills `target`, and resolves to it. */
+  async function readInto (target) {
     let offset = 0
-    while (offset < length) {
+    while (offset < target.length) {
       if (remainder.length === 0) remainder = await connection.read()
-      const part = takeBytes(length - offset)
-      bytes.set(part, offset)
+      const part = takeBytes(target.length - offset)
+      target.set(part, offset)
       offset += part.length
     }
-    return bytes
+    return target
   }
 
-  return { readBytes }
+  /** The caller bounds `length`, because it is allocated before the bytes arrive. */
+  async function readBytes (length) {
+    return remainder.length >= length ? takeBytes(length) : readInto(new Uint8Array(length))
+  }
+
+  return { readBytes, readInto }
 }

@@ -3,10 +3,8 @@ import { concatBytes } from '@noble/hashes/utils.js'
 import { sumBy } from 'es-toolkit'
 
 import { AppError } from '#shared/errors.js'
-import { encodeHeader } from './frames.js'
+import { encodeHeader, TAG_BYTES } from './frames.js'
 import { TransferReason } from './reasons.js'
-
-export const TAG_BYTES = 16
 
 const ALGORITHM = 'aes-256-gcm'
 const NONCE_BYTES = 12
@@ -38,12 +36,12 @@ export function createEncryptor ({ crypto, key }) {
 /** The result returns a frame's plaintext, or throws a DecryptionError. */
 export function createDecryptor ({ crypto, key }) {
   let frameCount = 0
-  return function decryptFrame ({ type, header, payload }) {
-    if (payload.length <= TAG_BYTES) throw new DecryptionError(`frameLength ${payload.length} leaves no ciphertext`)
+  return function decryptFrame ({ type, header, payload, tag }) {
+    if (payload.length === 0) throw new DecryptionError(`frameLength ${tag.length} leaves no ciphertext`)
     const decipher = crypto.createDecipheriv(ALGORITHM, key, encodeNonce(frameCount++))
     decipher.setAAD(header)
-    decipher.setAuthTag(payload.subarray(-TAG_BYTES))
-    const plaintext = decipher.update(payload.subarray(0, -TAG_BYTES))
+    decipher.setAuthTag(tag)
+    const plaintext = decipher.update(payload)
     try {
       decipher.final()
     } catch (error) {

@@ -1,5 +1,8 @@
 // A frame is a 4-byte big-endian payload length, a 1-byte type and the payload.
+import { createByteReader } from '#protocols/byte-reader.js'
 import { createProtocolError } from './reasons.js'
+
+export const TAG_BYTES = 16
 
 const HEADER_BYTES = 5
 const TYPE_OFFSET = 4
@@ -36,10 +39,23 @@ export function encodeHeader ({ type, frameLength }) {
   return header
 }
 
-/** Refuses an oversized frame by its header, before any of its payload is buffered. */
-export async function readFrame (byteReader, maxFrameBytes) {
-  const header = await byteReader.readBytes(HEADER_BYTES)
-  const frameLength = new DataView(header.buffer, header.byteOffset).getUint32(0)
-  if (frameLength > maxFrameBytes) throw createProtocolError(`frameLength ${frameLength} exceeds maxFrameBytes ${maxFrameBytes}`)
-  return { type: header[TYPE_OFFSET], header, payload: await byteReader.readBytes(frameLength) }
+/**
+ * The result reads one frame, whose `payload` excludes the authentication `tag` and is valid until the next read.
+ * It refuses an oversized frame by its header, before any of its payload is buffered.
+ */
+export function createFrameReader (connection) {
+  const { readBytes, readInto } = createByteReader(connection)
+  // DATA frames have equal lengths, so they share this. It spans its ArrayBuffer, which saves quick-crypto a copy.
+  let payload = new Uint8Array(0)
+
+  return async function readFrame (maxFrameBytes) {
+    const header = await readBytes(HEADER_BYTES)
+    const type = header[TYPE_OFFSET]
+    const frameLength = new DataView(header.buffer, header.byteOffset).getUint32(0)
+    if (frameLength > maxFrameBytes) throw createProtocolError(`frameLength ${frameLength} exceeds maxFrameBytes ${maxFrameBytes}`)
+    const payloadLength = isEncryptedType(type) ? Math.max(0, frameLength - TAG_BYTES) : frameLength
+    if (payload.length !== payloadLength) payload = new Uint8Array(payloadLength)
+    await readInto(payload)
+    return { type, header, payload, tag: await readBytes(frameLength - payloadLength) }
+  }
 }

@@ -1,5 +1,6 @@
 import { AppError } from '#shared/errors.js'
-import { TAG_BYTES } from './frame-cipher.js'
+import { hasTooManyDirectories } from './directory-count.js'
+import { TAG_BYTES } from './frames.js'
 import { MAX_DIRECTORY_DEPTH, MAX_FILE_BYTES, MAX_FILE_COUNT, MAX_FRAME_BYTES, PROTOCOL_VERSION } from './limits.js'
 import { encodeMessage } from './messages.js'
 
@@ -20,6 +21,7 @@ function describeFile ({ name, sizeBytes, mimeType, directoryPath }, sha256) {
 
 export function findExceededLimit ({ files, emptyDirectories }) {
   if (Math.max(files.length, emptyDirectories.length) > MAX_FILE_COUNT) return ManifestLimit.TOO_MANY_FILES
+  if (hasTooManyDirectories({ files, emptyDirectories })) return ManifestLimit.TOO_MANY_FILES
   if (files.some((file) => file.sizeBytes > MAX_FILE_BYTES)) return ManifestLimit.FILE_TOO_LARGE
 
   const directoryPaths = [...files.map((file) => file.directoryPath), ...emptyDirectories]

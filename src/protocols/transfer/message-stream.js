@@ -1,14 +1,13 @@
 import { concatBytes } from '@noble/hashes/utils.js'
 
-import { createByteReader } from '#protocols/byte-reader.js'
-import { encodeHeader, FrameType, isEncryptedType, readFrame } from './frames.js'
+import { createFrameReader, encodeHeader, FrameType, isEncryptedType } from './frames.js'
 import { MAX_FRAME_BYTES, MAX_HANDSHAKE_FRAME_BYTES } from './limits.js'
 import { decodeMessage, encodeMessage } from './messages.js'
 import { createProtocolError } from './reasons.js'
 
 /** Reads and writes `{ type, body }` messages on a Connection. The body of DATA is bytes. */
 export function createMessageStream (connection) {
-  const byteReader = createByteReader(connection)
+  const readFrame = createFrameReader(connection)
   let ciphers = {}
   let isAuthenticated = false
 
@@ -23,7 +22,7 @@ export function createMessageStream (connection) {
 
   async function readMessage () {
     while (true) {
-      const frame = await readFrame(byteReader, isAuthenticated ? MAX_FRAME_BYTES : MAX_HANDSHAKE_FRAME_BYTES)
+      const frame = await readFrame(isAuthenticated ? MAX_FRAME_BYTES : MAX_HANDSHAKE_FRAME_BYTES)
       const { type } = frame
       if (type === FrameType.HEARTBEAT && frame.payload.length === 0) continue
       const plaintext = getPlaintext(frame)

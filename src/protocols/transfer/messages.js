@@ -1,6 +1,7 @@
 import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js'
 import { z } from 'zod'
 
+import { hasTooManyDirectories } from './directory-count.js'
 import { createHexSchema, idSchema, sanitizeDeviceName } from './fields.js'
 import { FrameType } from './frames.js'
 import { MAX_DIRECTORY_DEPTH, MAX_FILE_BYTES, MAX_FILE_COUNT, MAX_WRONG_PROOFS_PER_PEER, PROTOCOL_VERSION } from './limits.js'
@@ -55,7 +56,7 @@ const MESSAGE_SCHEMAS = {
     passwordRequired: z.boolean(),
     salt: saltSchema,
     viewLimitSeconds: z.int().min(1).max(MAX_VIEW_LIMIT_SECONDS).nullable()
-  }),
+  }).refine((manifest) => !hasTooManyDirectories(manifest)),
   [FrameType.ACCEPT]: z.object({
     completedFileIndexes: createArraySchema(z.int().min(0), MAX_FILE_COUNT),
     partialFileOffset: z.int().min(0)

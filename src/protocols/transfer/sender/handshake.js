@@ -2,10 +2,9 @@
 // and decrypts nothing for a peer that has no attempt left.
 import { createDecryptor, createEncryptor, DecryptionError } from '#protocols/transfer/frame-cipher.js'
 import { FrameType } from '#protocols/transfer/frames.js'
-import { calculateProof, createKeyShare, deriveFrameKeys } from '#protocols/transfer/key-exchange.js'
+import { calculateProof, deriveFrameKeys } from '#protocols/transfer/key-exchange.js'
 import { PROTOCOL_VERSION } from '#protocols/transfer/limits.js'
 import { createProtocolError, TransferReason } from '#protocols/transfer/reasons.js'
-import { createId } from '#shared/create-id.js'
 import { AppError } from '#shared/errors.js'
 
 /** A locked session still lets a listed peer try, so that it can resume. */
@@ -27,15 +26,16 @@ function countAttempt ({ session, peerId, decryptFrame }) {
   }
 }
 
-async function exchangeKeys ({ channel, hello, nonce, session: { crypto, manifest, passwordHash } }) {
+async function exchangeKeys ({ channel, hello, session: { crypto, keySharePool, manifest } }) {
   const { sessionId, passwordRequired, salt } = manifest
-  const { scalar, keyShare } = await createKeyShare({ crypto, passwordHash, nonce })
+  const { nonce, scalar, keyShare } = await keySharePool.takeKeyShare()
   const challenge = { sessionId, passwordRequired, salt, nonce, keyShare }
   channel.sendMessage(FrameType.CHALLENGE, challenge)
 
   const { body: { keyShare: receiverKeyShare } } = await channel.readMessage(FrameType.KEY_SHARE)
   const keys = await deriveFrameKeys({ hello, challenge, receiverKeyShare, scalar, remoteKeyShare: receiverKeyShare })
   return {
+    nonce,
     encryptFrame: createEncryptor({ crypto, key: keys.senderKey }),
     decryptFrame: createDecryptor({ crypto, key: keys.receiverKey })
   }
@@ -43,9 +43,8 @@ async function exchangeKeys ({ channel, hello, nonce, session: { crypto, manifes
 
 /** Resolves to the AuthMessage. Rejects with a DecryptionError for a wrong password. */
 async function challengeReceiver ({ channel, hello, session }) {
-  const { accessControl, crypto, manifest, passwordHash, peerList } = session
-  const nonce = createId(crypto)
-  const { encryptFrame, decryptFrame } = await exchangeKeys({ channel, hello, nonce, session })
+  const { accessControl, manifest, passwordHash, peerList } = session
+  const { nonce, encryptFrame, decryptFrame } = await exchangeKeys({ channel, hello, session })
   channel.setCiphers({ decryptFrame: countAttempt({ session, peerId: hello.peerId, decryptFrame }) })
 
   const { body } = await channel.readMessage(FrameType.AUTH)

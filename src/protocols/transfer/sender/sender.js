@@ -9,6 +9,7 @@ import { TransferReason } from '#protocols/transfer/reasons.js'
 import { PeerState } from '#protocols/transfer/states.js'
 import { AppError } from '#shared/errors.js'
 import { createAccessControl } from './access-control.js'
+import { createKeySharePool } from './key-share-pool.js'
 import { createOutgoingFiles } from './outgoing-files.js'
 import { createPeerList } from './peer-list.js'
 import { serveChannel } from './serve-channel.js'
@@ -87,6 +88,7 @@ function createConnectionCommands (session) {
 
     async close () {
       closeError = new AppError(TransferReason.CANCELLED, 'session is closed')
+      session.keySharePool.stopFilling()
       await abortChannels(closeError)
       session.stopReporting()
     }
@@ -121,7 +123,10 @@ export async function createSender (options) {
   signal?.throwIfAborted()
 
   const passwordHash = hashPassword({ password, salt })
-  const session = { crypto, manifest, passwordHash, outgoingFiles, ...createPeerTracking({ crypto, recommendedPeerCount, onChange }) }
+  const keySharePool = createKeySharePool({ crypto, passwordHash })
+  keySharePool.fillPool(recommendedPeerCount)
+  const peerTracking = createPeerTracking({ crypto, recommendedPeerCount, onChange })
+  const session = { crypto, manifest, passwordHash, keySharePool, outgoingFiles, ...peerTracking }
   const { totalBytes } = outgoingFiles
   return {
     summary: { sessionId, senderName, fileCount: files.length, totalBytes, passwordRequired: manifest.passwordRequired },
