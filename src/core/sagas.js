@@ -1,4 +1,4 @@
-import { all, call } from 'redux-saga/effects'
+import { all, call, delay, fork } from 'redux-saga/effects'
 
 import { appLockSagas } from './app-lock/index.js'
 import { connectivitySagas } from './connectivity/index.js'
@@ -15,10 +15,25 @@ import { serversSagas } from './servers/index.js'
 import { settingsSagas } from './settings/index.js'
 import { runStartup } from './startup/index.js'
 
+const RESTART_DELAY_MS = 5000
+
+/** An uncaught error would otherwise end every watcher, and with them the lock and the viewing limits. */
+function * superviseWatcher (forkEffect) {
+  while (true) {
+    try {
+      // The error of a fork can be caught only around the call of its parent.
+      return yield call(function * () { yield forkEffect })
+    } catch (error) {
+      console.error(error)
+      yield delay(RESTART_DELAY_MS)
+    }
+  }
+}
+
 /** No watcher runs until start-up succeeds, so nothing is written over data that could not be read. */
 export function * runRootSaga () {
   yield call(runStartup)
-  yield all([
+  const watchers = [
     ...appLockSagas,
     ...settingsSagas,
     ...librarySagas,
@@ -32,5 +47,6 @@ export function * runRootSaga () {
     ...exchangeSagas,
     ...connectivitySagas,
     ...lifecycleSagas
-  ])
+  ]
+  yield all(watchers.map((forkEffect) => fork(superviseWatcher, forkEffect)))
 }

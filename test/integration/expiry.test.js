@@ -124,3 +124,13 @@ test('notifies of an expired file without naming it', async () => {
 
   expect(device.services.notifications.shownNotifications).toEqual([{ title: 'Viewing time is up', body: 'A file was deleted from Handout.' }])
 })
+
+test('starts although the notification of an expired file never settles', async () => {
+  const device = await startDeviceWithExpiringFile(1)
+  device.services.notifications.showNotification = () => new Promise(() => {})
+
+  device.services.clock.advanceTime(2 * MINUTE_MS)
+  await device.startApp()
+
+  await expectOnlyExpiringFileRemoved(device)
+})

@@ -27,7 +27,7 @@ const TOAST_REASONS = [TransferReason.DECLINED, TransferReason.FORBIDDEN_BY_POLI
 /** The result stays until the user leaves the Receive screen. The permission prompt follows, when it interrupts nothing. */
 function * reportCompletion ({ joinId, senderName, offer }) {
   const values = { count: offer.fileCount, name: senderName }
-  yield fork(showNotification, { title: i18n.t('receive:notificationTitle'), body: i18n.t('receive:received', values) })
+  yield call(showNotification, { title: i18n.t('receive:notificationTitle'), body: i18n.t('receive:received', values) })
   if (!(yield select(selectRequestedTransport))) {
     const directoryId = (yield select(selectReceivedDirectory))?.id ?? null
     yield put(toastShown({ textKey: 'receive:received', values, button: { labelKey: 'common:show', directoryId } }))

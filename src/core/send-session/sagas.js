@@ -71,7 +71,7 @@ function * notifyDeliveries () {
     const count = yield select(selectDoneCount)
     if (count === 0) return
     const content = { title: i18n.t('send:notification.title'), body: i18n.t('send:notification.body', { count }) }
-    if (count > notifiedCount) yield fork(showNotification, content)
+    if (count > notifiedCount) yield call(showNotification, content)
     notifiedCount = count
   }
 }
