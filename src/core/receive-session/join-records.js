@@ -1,6 +1,6 @@
 // A device that joins a session again, also after it was killed, is the same peer to the sender.
 // The records are in the keychain because a resume token is a secret.
-import { intersection } from 'es-toolkit'
+import { intersection, range } from 'es-toolkit'
 import { z } from 'zod'
 
 import { createId } from '#shared/create-id.js'
@@ -8,13 +8,29 @@ import { createId } from '#shared/create-id.js'
 const CREDENTIAL_REF = 'join-records'
 const MAX_RECORD_COUNT = 8
 
+/** Returns `[start, end)` pairs. Android may encrypt the entry in a slow secure element, so it has to stay small. */
+function convertToRanges (indexes) {
+  const ranges = []
+  for (const index of [...indexes].sort((left, right) => left - right)) {
+    const lastRange = ranges.at(-1)
+    if (lastRange && index <= lastRange[1]) lastRange[1] = index + 1
+    else ranges.push([index, index + 1])
+  }
+  return ranges
+}
+
+function convertToIndexes (ranges) {
+  return ranges.flatMap(([start, end]) => range(start, end))
+}
+
 const recordsSchema = z.array(z.object({
   peerId: z.string(),
   sessionId: z.string().nullable(),
   endpoint: z.object({ addresses: z.array(z.string()).default([]), port: z.number().optional() }),
   resumeToken: z.string().nullable(),
-  /** The files that were stored with a viewing limit. Unlike their rows, these outlive the expiry. */
-  expiringFileIndexes: z.array(z.number())
+  qualifiedSessionId: z.string().optional(),
+  /** The files of `qualifiedSessionId` that were stored with a viewing limit. Unlike their rows, these outlive the expiry. */
+  expiringFileIndexes: z.array(z.tuple([z.int(), z.int()])).transform(convertToIndexes)
 }))
 
 // Only rejoining depends on the records, so a keychain failure does not stop a transfer.
@@ -28,8 +44,11 @@ async function readRecords (keychain) {
 }
 
 async function writeRecords (keychain, records) {
+  const storedRecords = records
+    .slice(0, MAX_RECORD_COUNT)
+    .map((record) => ({ ...record, expiringFileIndexes: convertToRanges(record.expiringFileIndexes) }))
   try {
-    await keychain.setSecret(CREDENTIAL_REF, JSON.stringify(records.slice(0, MAX_RECORD_COUNT)))
+    await keychain.setSecret(CREDENTIAL_REF, JSON.stringify(storedRecords))
   } catch (error) {
     console.warn(`keychain entry "${CREDENTIAL_REF}" could not be written`, error)
   }
@@ -57,13 +76,19 @@ export async function openJoinRecord ({ keychain, crypto }, target) {
     return writeRecords(keychain, [record, ...otherRecords])
   }
 
+  function getExpiringFileIndexes (qualifiedSessionId) {
+    return qualifiedSessionId === record.qualifiedSessionId ? record.expiringFileIndexes : []
+  }
+
+  function addExpiringFileIndexes (qualifiedSessionId, fileIndexes) {
+    return updateRecord({ qualifiedSessionId, expiringFileIndexes: [...getExpiringFileIndexes(qualifiedSessionId), ...fileIndexes] })
+  }
+
   await updateRecord({ endpoint: target.endpoint })
   return {
     getRecord: () => record,
-    addExpiringFileIndexes: (fileIndexes) => updateRecord({ expiringFileIndexes: [...record.expiringFileIndexes, ...fileIndexes] }),
-    // A record that was found by its address may belong to an earlier session at that address.
-    saveResumeToken: ({ sessionId, resumeToken }) => (
-      updateRecord({ sessionId, resumeToken, expiringFileIndexes: sessionId === record.sessionId ? record.expiringFileIndexes : [] })
-    )
+    getExpiringFileIndexes,
+    addExpiringFileIndexes,
+    saveResumeToken: ({ sessionId, resumeToken }) => updateRecord({ sessionId, resumeToken })
   }
 }

@@ -36,9 +36,9 @@ function createOffer ({ sessionId, files, emptyDirectories, viewLimitSeconds }) 
 }
 
 /** A file that has expired since an earlier attempt counts too: receiving it again would extend its viewing limit. */
-function * findCompletedFileIndexes ({ sessionId, files }, { expiringFileIndexes }) {
+function * findCompletedFileIndexes ({ sessionId, files }, joinRecord) {
   const items = yield select(selectReceivedItems, sessionId)
-  const expiringIndexes = new Set(expiringFileIndexes)
+  const expiringIndexes = new Set(joinRecord.getExpiringFileIndexes(sessionId))
   return [...files.keys()].filter((index) => expiringIndexes.has(index) || items.get(index)?.sizeBytes === files[index].sizeBytes)
 }
 
@@ -46,7 +46,7 @@ export function * reviewManifest ({ joinId, joinRecord, manifest }) {
   const { fileSystem } = yield getServices()
   const { senderName, files } = manifest
   const offer = createOffer(manifest)
-  const completedFileIndexes = yield call(findCompletedFileIndexes, manifest, joinRecord.getRecord())
+  const completedFileIndexes = yield call(findCompletedFileIndexes, manifest, joinRecord)
 
   const requiredBytes = offer.totalBytes - sumBy(completedFileIndexes, (index) => files[index].sizeBytes)
   const missingBytes = requiredBytes - (yield call(fileSystem.getFreeBytes))

@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit'
 import { call, put, race, select } from 'redux-saga/effects'
 
 import { selectIsLocked } from '#core/app-lock/index.js'
@@ -8,25 +9,29 @@ import { selectSettings } from '#core/settings/index.js'
 import { createReceiver, TransferReason } from '#protocols/transfer/index.js'
 import { openJoinRecord } from './join-records.js'
 import { requestPassword, reviewManifest } from './prompts.js'
+import { qualifyManifest } from './qualify-manifest.js'
 import { selectIsCurrentJoin } from './selectors.js'
 import { progressChanged, receiveSessionUpdated } from './slice.js'
 import { storeBatch } from './store-batch.js'
 
 function * startReceiver ({ joinId, joinRecord, target }) {
+  const services = yield getServices()
   const { transports } = yield getProtocols()
   const runSaga = yield getSagaRunner()
   const dispatchAction = (action) => runSaga(function * () { yield put(action) })
   const { peerId, resumeToken } = joinRecord.getRecord()
+  // A receiver has one manifest, and passes it again with each batch.
+  const getQualifiedManifest = once((manifest) => qualifyManifest(services.crypto, manifest))
   return createReceiver({
-    services: yield getServices(),
+    services,
     peerId,
     peerName: (yield select(selectSettings)).deviceName,
     resumeToken,
     summary: target.summary ?? undefined,
     openConnection: ({ signal }) => transports[target.transport].joinSession({ endpoint: target.endpoint, signal }),
     requestPassword: (passwordRequest) => runSaga(requestPassword, { joinId, passwordRequest }),
-    reviewManifest: (manifest) => runSaga(reviewManifest, { joinId, joinRecord, manifest }),
-    storeFiles: (batch) => runSaga(storeBatch, { joinRecord, ...batch }),
+    reviewManifest: (manifest) => runSaga(reviewManifest, { joinId, joinRecord, manifest: getQualifiedManifest(manifest) }),
+    storeFiles: (batch) => runSaga(storeBatch, { ...batch, joinRecord, manifest: getQualifiedManifest(batch.manifest) }),
     onState: (status) => dispatchAction(receiveSessionUpdated({ joinId, ...status })),
     onProgress: (progress) => dispatchAction(progressChanged({ joinId, ...progress })),
     onResumeToken: joinRecord.saveResumeToken

@@ -7,7 +7,7 @@ import { ReceiverState } from '#protocols/transfer/index.js'
  * @typedef {{ transport: string, endpoint: object, summary: import('#protocols/transport.js').SessionSummary | null }} JoinTarget
  *
  * @typedef {object} Offer
- * @property {string} sessionId
+ * @property {string} sessionId From `qualifyManifest`, as in the stored items.
  * @property {{ name: string, directoryPath: string[], sizeBytes: number | null }[]} entries The files in order, then the empty directories.
  * @property {number} fileCount
  * @property {number} totalBytes

@@ -15,5 +15,5 @@ export function * storeBatch ({ joinRecord, manifest, files, emptyDirectories })
   yield call(storeFiles, files.map(({ temporaryPath, directoryPath, name, sizeBytes, fileIndex }) => (
     { ...fields, temporaryPath, parentId: getDirectoryId(directoryPath), name, sizeBytes, fileIndex, expiresAt }
   )))
-  if (expiresAt) yield call(joinRecord.addExpiringFileIndexes, files.map((file) => file.fileIndex))
+  if (expiresAt) yield call(joinRecord.addExpiringFileIndexes, manifest.sessionId, files.map((file) => file.fileIndex))
 }
