@@ -33,11 +33,6 @@ function * assertPassword (password) {
   yield call(updateLockRecord, NO_FAILURES)
 }
 
-function * unlockApp ({ currentPassword }) {
-  yield call(assertPassword, currentPassword)
-  yield put(lockReleased())
-}
-
 function * createEnabledLock (password) {
   const { crypto } = yield getServices()
   const salt = SALT_PREFIX + encodeBase64(crypto.randomBytes(SALT_BYTES), SALT_BYTES)
@@ -65,8 +60,10 @@ function * handleNextRequest () {
   // The user may leave the app while bcrypt runs, and must then find it locked.
   const backgroundEvents = yield actionChannel(appBackgrounded.type)
   try {
-    yield call(unlockRequested.match(action) ? unlockApp : changeLock, action.payload)
+    const isUnlockRequest = unlockRequested.match(action)
+    yield isUnlockRequest ? call(assertPassword, action.payload.currentPassword) : call(changeLock, action.payload)
     if ((yield flush(backgroundEvents)).length > 0) yield put(lockEngaged())
+    else if (isUnlockRequest) yield put(lockReleased())
   } finally {
     backgroundEvents.close()
   }

@@ -1,11 +1,16 @@
 import {
   lockChangeRequested, selectBlockEndMonotonicTimeMs, selectFailedCount, selectIsLocked, selectIsLockEnabled, unlockRequested
 } from '#core/app-lock/index.js'
+import { shareRequested } from '#core/exchange/index.js'
 import { importRequested } from '#core/library/index.js'
+import { createJoinLink, selectAddressPrompt } from '#core/receive-session/index.js'
 import { selectStartupStatus, StartupStatus } from '#core/startup/index.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { AppState } from '#shared/services.js'
 import { enterWrongPasswords, LOCK_PASSWORD, startDeviceWithLock, startLockedDevice, submitLockRequest } from '#test/support/app-lock.js'
+import { holdNextCall } from '#test/support/hold-call.js'
+import { storeItems } from '#test/support/library.js'
+import { startDevice } from '#test/support/test-device.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const HOUR_MS = 3_600_000
@@ -154,6 +159,49 @@ describe('leaving the app', () => {
     const attempt = enterPassword(device)
     device.services.appState.setState(AppState.BACKGROUND)
     await attempt
+
+    expect(device.select(selectIsLocked)).toBe(true)
+  })
+
+  test('during the comparison keeps a link waiting', async () => {
+    const device = await startLockedDevice()
+    device.services.links.emitEvent(createJoinLink({ host: '127.0.0.1', port: 47120 }))
+
+    const attempt = enterPassword(device)
+    device.services.appState.setState(AppState.BACKGROUND)
+    await attempt
+
+    expect(device.select(selectAddressPrompt)).toBeNull()
+  })
+
+  test('while the first password is hashed engages the new lock', async () => {
+    const device = await startDevice()
+
+    const request = submitLockRequest(device, lockChangeRequested({ newPassword: LOCK_PASSWORD }))
+    device.services.appState.setState(AppState.BACKGROUND)
+    await request
+
+    expect(device.select(selectIsLocked)).toBe(true)
+  })
+
+  test('while the lock is being turned off leaves it unlocked', async () => {
+    const device = await startDeviceWithLock()
+
+    const request = submitLockRequest(device, lockChangeRequested({ currentPassword: LOCK_PASSWORD, newPassword: null }))
+    device.services.appState.setState(AppState.BACKGROUND)
+    await request
+
+    expect(device.select(selectIsLocked)).toBe(false)
+  })
+
+  test('through a share sheet engages the lock', async () => {
+    const device = await startDeviceWithLock()
+    const { 'a.txt': item } = await storeItems(device, { 'a.txt': '' })
+    const shareSheet = holdNextCall(device.services.share, 'shareFiles')
+    device.dispatch(shareRequested({ itemIds: [item.id] }))
+    await shareSheet.waitForCall()
+
+    device.services.appState.setState(AppState.BACKGROUND)
 
     expect(device.select(selectIsLocked)).toBe(true)
   })
