@@ -1,4 +1,6 @@
 // The effects with which sagas reach services, protocols and promise-based code.
+import { memoize } from 'es-toolkit'
+import pLimit from 'p-limit'
 import { buffers, eventChannel } from 'redux-saga'
 import { call, getContext, select, take } from 'redux-saga/effects'
 
@@ -41,5 +43,18 @@ export function consumeSubscription (subscribe, worker) {
 export function waitForState (predicate) {
   return call(function * () {
     while (!(yield select(predicate))) yield take('*')
+  })
+}
+
+/**
+ * Returns the effect creator `callExclusively(saga, ...parameters)`, whose sagas run one at a time and in order.
+ * Each runs to its end even if its caller is cancelled, because storage and the store would otherwise disagree.
+ */
+export function createMutex () {
+  // Each store has its own `runSaga`, and so its own queue.
+  const getQueue = memoize(() => pLimit(1), { cache: new WeakMap() })
+  return (saga, ...parameters) => call(function * () {
+    const runSaga = yield getSagaRunner()
+    return yield call(getQueue(runSaga), () => runSaga(saga, ...parameters))
   })
 }

@@ -1,5 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit'
-import { call, cancel, fork, put, select, take, takeEvery } from 'redux-saga/effects'
+import { call, cancel, fork, put, select, take, takeEvery, takeLeading } from 'redux-saga/effects'
 
 import { callWithSignal, getSagaRunner } from '#core/effects.js'
 import { saveHostKey, selectServer } from '#core/servers/index.js'
@@ -50,12 +50,14 @@ function * connectServer ({ payload: serverId }) {
   if (server) yield callWithSignal((signal) => runSession(server, signal))
 }
 
+/** Only a first key can be accepted. A changed one stays blocked until the saved key is forgotten. */
 function * trustHostKey ({ payload: { serverId, hostKey } }) {
+  if ((yield select(selectServer, serverId))?.hostKeyFingerprint) return
   yield call(saveHostKey, serverId, hostKey)
   yield put(connectRequested(serverId))
 }
 
 export const remoteBrowserSagas = [
   takeEvery(connectRequested.type, connectServer),
-  takeEvery(hostKeyAccepted.type, reportErrors(trustHostKey, 'servers:form.saveFailed'))
+  takeLeading(hostKeyAccepted.type, reportErrors(trustHostKey, 'servers:form.saveFailed'))
 ]

@@ -2,7 +2,7 @@
 import { call, put, select, takeEvery, takeLeading } from 'redux-saga/effects'
 import { z } from 'zod'
 
-import { getServices } from '#core/effects.js'
+import { createMutex, getServices } from '#core/effects.js'
 import { readRecord, writeRecord } from '#core/storage/index.js'
 import { reportErrors, toastShown } from '#core/toasts/index.js'
 import { createId } from '#shared/create-id.js'
@@ -21,21 +21,18 @@ import {
 
 const SERVERS_KEY = 'servers'
 
+const callExclusively = createMutex()
+
 export function * loadServers () {
   yield put(serversChanged((yield call(readRecord, { key: SERVERS_KEY, schema: z.array(serverSchema) })) ?? []))
 }
 
-/** The store changes first, so that a change which starts during the write builds on this one. */
 function * changeServers (getNextServers) {
-  const previousServers = yield select(selectServers)
-  const servers = getNextServers(previousServers)
-  yield put(serversChanged(servers))
-  try {
+  yield callExclusively(function * () {
+    const servers = getNextServers(yield select(selectServers))
     yield call(writeRecord, { key: SERVERS_KEY, value: servers })
-  } catch (error) {
-    yield put(serversChanged(previousServers))
-    throw error
-  }
+    yield put(serversChanged(servers))
+  })
 }
 
 export function * updateServer (serverId, changes) {
@@ -59,7 +56,12 @@ export function * saveServer ({ serverId, password, ...fields }) {
   const id = savedServer?.id ?? createId(crypto)
   const server = serverSchema.parse({ ...(keepsEndpoint && savedServer), ...fields, id, credentialRef })
   if (password) yield call(keychain.setSecret, credentialRef, password)
-  yield savedServer ? call(updateServer, id, server) : call(changeServers, (servers) => [...servers, server])
+  try {
+    yield savedServer ? call(updateServer, id, server) : call(changeServers, (servers) => [...servers, server])
+  } catch (error) {
+    if (password) yield call(keychain.removeSecret, credentialRef)
+    throw error
+  }
   if (password && savedServer) yield call(keychain.removeSecret, savedServer.credentialRef)
   return server
 }

@@ -1,6 +1,6 @@
-import { actionChannel, call, fork, put, select, take } from 'redux-saga/effects'
+import { call, put, select, takeEvery } from 'redux-saga/effects'
 
-import { getServices } from '#core/effects.js'
+import { createMutex, getServices } from '#core/effects.js'
 import { readRecord, writeRecord } from '#core/storage/index.js'
 import { reportErrors } from '#core/toasts/index.js'
 import { createId } from '#shared/create-id.js'
@@ -12,6 +12,8 @@ const NAME_SUFFIX_LENGTH = 3
 
 // iOS reports only the kind of device, so a room full of them would share one name.
 const GENERIC_DEVICE_NAMES = ['', 'iPhone', 'iPad']
+
+const callExclusively = createMutex()
 
 function * createDefaultDeviceName () {
   const { crypto, deviceInfo } = yield getServices()
@@ -32,13 +34,8 @@ export function * saveSettings (changes) {
   yield put(settingsChanged(settings))
 }
 
-/** Changes are saved one at a time, so that none overwrites another. */
-function * watchSettingsChanges () {
-  const requests = yield actionChannel(settingsChangeRequested.type)
-  while (true) {
-    const { payload: changes } = yield take(requests)
-    yield call(reportErrors(saveSettings, 'settings:saveFailed'), changes)
-  }
+function * changeSettings ({ payload: changes }) {
+  yield callExclusively(saveSettings, changes)
 }
 
-export const settingsSagas = [fork(watchSettingsChanges)]
+export const settingsSagas = [takeEvery(settingsChangeRequested.type, reportErrors(changeSettings, 'settings:saveFailed'))]

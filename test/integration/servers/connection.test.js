@@ -1,14 +1,15 @@
 import { AuthorizationErrorCode } from '#core/authorization/index.js'
-import { disconnectRequested } from '#core/remote-browser/index.js'
-import { RemoteErrorCode, ServerProtocol } from '#core/servers/index.js'
+import { disconnectRequested, hostKeyAccepted } from '#core/remote-browser/index.js'
+import { RemoteErrorCode, selectServer, ServerProtocol } from '#core/servers/index.js'
 import { LOOPBACK_ADDRESS } from '#dev/node/loopback.js'
+import { createMemoryServer } from '#dev/stand-ins/memory-remote-fs.js'
 import { POLICY_FILE_NAME } from '#protocols/remote-fs.js'
 import { ErrorCode } from '#shared/errors.js'
 import { createDiskTree } from '#test/support/disk-tree.js'
 import { getTestCertificate } from '#test/support/https-server.js'
 import { expectConsistentLibrary } from '#test/support/kill-harness.js'
 import { readLibraryTree, storeItems } from '#test/support/library.js'
-import { addServer, connectServer, downloadAll, listDirectory, startConnectedDevice, uploadItems } from '#test/support/servers.js'
+import { addServer, connectServer, downloadAll, HOST_KEY, listDirectory, startConnectedDevice, uploadItems } from '#test/support/servers.js'
 import { startDevelopmentServer as startSftpServer } from '#test/support/ssh/development-server.js'
 import { cutAfter, startTcpProxy } from '#test/support/tcp-proxy.js'
 import { startDevice } from '#test/support/test-device.js'
@@ -111,4 +112,20 @@ test('sends no further request once the password is refused during a session', a
   server.errorCode = null
 
   expect((await listDirectory(device, [])).failure.code).toBe(RemoteErrorCode.AUTHENTICATION_FAILED)
+})
+
+test('a dispatched acceptance does not replace a saved host key', async () => {
+  const device = await startDevice({ protocols: { createRemoteFs: () => createMemoryServer().createRemoteFs(device.services) } })
+  const serverId = await addServer(device, { hostKey: HOST_KEY })
+
+  device.dispatch(hostKeyAccepted({ serverId, hostKey: { ...HOST_KEY, fingerprint: 'SHA256:changed' } }))
+  await connectServer(device, serverId)
+
+  expect(device.select(selectServer, serverId).hostKeyFingerprint).toBe(HOST_KEY.fingerprint)
+})
+
+test('hides the policy file in a listing', async () => {
+  const { device } = await startConnectedDevice({ files: { [POLICY_FILE_NAME]: '{}', 'a.txt': 'A' } })
+
+  expect((await listDirectory(device, [])).entries).toMatchObject([{ name: 'a.txt' }])
 })

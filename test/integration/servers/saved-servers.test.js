@@ -1,9 +1,11 @@
-import { saveServer, selectServer, selectServers, serverRemovalRequested, serverSaveRequested } from '#core/servers/index.js'
+import { saveServer, selectServer, selectServers, serverRemovalRequested, serverSaveRequested, updateServer } from '#core/servers/index.js'
 import { selectToast } from '#core/toasts/index.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { killAtEveryWrite } from '#test/support/kill-harness.js'
 import { addServer, dispatchUntilToast, HOST_KEY, SERVER_FIELDS } from '#test/support/servers.js'
 import { startDevice } from '#test/support/test-device.js'
+
+const STORAGE_ERROR = new AppError(ErrorCode.STORAGE_FAILED, 'setMany failed')
 
 async function startDeviceWithTrustedServer () {
   const device = await startDevice()
@@ -67,11 +69,29 @@ test('removes the password together with its server', async () => {
 
 test('lists no server that storage refused', async () => {
   const device = await startDevice()
-  jest.spyOn(device.services.storage, 'setMany').mockRejectedValue(new AppError(ErrorCode.STORAGE_FAILED, 'setMany failed'))
+  jest.spyOn(device.services.storage, 'setMany').mockRejectedValue(STORAGE_ERROR)
 
   await dispatchUntilToast(device, serverSaveRequested(SERVER_FIELDS))
 
   expect(device.select(selectServers)).toEqual([])
+})
+
+test('keeps no password of a server that storage refused', async () => {
+  const device = await startDevice()
+  jest.spyOn(device.services.storage, 'setMany').mockRejectedValue(STORAGE_ERROR)
+
+  await dispatchUntilToast(device, serverSaveRequested(SERVER_FIELDS))
+
+  expect([...device.services.keychain.secrets.values()]).toEqual([])
+})
+
+test('a change that fails does not undo a concurrent one', async () => {
+  const { device, savedServer: { id } } = await startDeviceWithTrustedServer()
+  jest.spyOn(device.services.storage, 'setMany').mockRejectedValueOnce(STORAGE_ERROR)
+
+  await Promise.allSettled([{ name: 'Renamed' }, { username: 'bob' }].map((changes) => device.store.runSaga(updateServer, id, changes)))
+
+  expect(device.select(selectServer, id)).toMatchObject({ name: SERVER_FIELDS.name, username: 'bob' })
 })
 
 test('pairs each host with its own password after a kill at any write of an edit', async () => {

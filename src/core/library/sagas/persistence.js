@@ -1,10 +1,8 @@
 // Storage holds one key per item. The store learns of a change only after storage has it.
-import { memoize } from 'es-toolkit'
-import pLimit from 'p-limit'
 import { all, call, put, select } from 'redux-saga/effects'
 import { z } from 'zod'
 
-import { getSagaRunner, getServices } from '#core/effects.js'
+import { createMutex, getServices } from '#core/effects.js'
 import { discardFiles } from '#core/library/content.js'
 import { itemSchema } from '#core/library/item.js'
 import { selectItemsById } from '#core/library/selectors.js'
@@ -16,18 +14,8 @@ const ITEM_KEY_PREFIX = 'item:'
 const SORT_KEY = 'sort'
 const RECEIVED_DIRECTORY_ID_KEY = 'receivedDirectoryId'
 
-const getMutationQueue = memoize(() => pLimit(1), { cache: new WeakMap() })
-
-/**
- * Runs `saga` once every earlier change to the Library has ended, so the tree that it reads stays current.
- * It runs to its end even if the caller is cancelled, because storage and the store would otherwise disagree.
- */
-export function callExclusively (saga, ...parameters) {
-  return call(function * () {
-    const runSaga = yield getSagaRunner()
-    return yield call(getMutationQueue(runSaga), () => runSaga(saga, ...parameters))
-  })
-}
+/** Every change to the Library runs through this, so the tree that it reads stays current. */
+export const callExclusively = createMutex()
 
 export function * saveRows (items) {
   if (items.length === 0) return
