@@ -1,15 +1,17 @@
 // Other apps never see the Library's own content, only copies that carry the display name.
 import { createAction } from '@reduxjs/toolkit'
-import { attemptAsync } from 'es-toolkit'
-import { call, delay, put, select } from 'redux-saga/effects'
+import { intersection } from 'es-toolkit'
+import { call, cancel, delay, put, select, takeEvery } from 'redux-saga/effects'
 
+import { selectIsLocked } from '#core/app-lock/index.js'
 import { assertOperationAllowed } from '#core/authorization/index.js'
 import { getServices } from '#core/effects.js'
-import { callWithItemsInUse, createNameAllocator, getContentPath, selectExportPlan } from '#core/library/index.js'
+import {
+  callWithItemsInUse, createExportNameAllocator, discardFiles, getContentPath, itemsRemoved, selectExportPlan
+} from '#core/library/index.js'
 import { toastShown, ToastTone } from '#core/toasts/index.js'
 import { createId } from '#shared/create-id.js'
-import { AppError } from '#shared/errors.js'
-import { getExportName } from './export-name.js'
+import { AppError, ErrorCode } from '#shared/errors.js'
 
 export const ExchangeErrorCode = Object.freeze({ NO_FILES: 'no-files', NOT_A_FILE: 'not-a-file' })
 
@@ -19,41 +21,51 @@ const COPY_LIFETIME_MS = 60 * 60_000
 const SLOW_COPY_BYTES = 50_000_000
 const SLOW_COPY_FILE_COUNT = 100
 
+/** The payload is `{ directory, itemIds }`. Each copy is in the subdirectory that its item's id names. */
 export const copyingStarted = createAction('exchange/copyingStarted')
 
-/** Copies that cannot be removed now are removed at the next start. */
-function * discardPath (path) {
+function * discardPaths (paths) {
   const { fileSystem } = yield getServices()
-  yield call(attemptAsync, () => fileSystem.removePath(path))
+  yield call(discardFiles, fileSystem, paths)
 }
 
 export function * removeAllCopies () {
   const { fileSystem } = yield getServices()
-  yield call(discardPath, fileSystem.exportDirectory)
+  yield call(discardPaths, [fileSystem.exportDirectory])
 }
 
-export function * removeCopiesLater ({ payload: directory }) {
+/** A copy is removed after COPY_LIFETIME_MS, or earlier together with its item. */
+export function * removeCopiesLater ({ payload: { directory, itemIds } }) {
+  const removalTask = yield takeEvery(itemsRemoved.type, function * ({ payload: removedIds }) {
+    yield call(discardPaths, intersection(itemIds, removedIds).map((itemId) => `${directory}/${itemId}`))
+  })
   yield delay(COPY_LIFETIME_MS)
-  yield call(discardPath, directory)
+  yield cancel(removalTask)
+  yield call(discardPaths, [directory])
 }
 
-function * copyItems (items) {
+/** Copying takes time, in which the policy can change or the lock engage. The system's sheet would open above the lock. */
+function * assertExportStillAllowed (operation) {
+  yield call(assertOperationAllowed, operation)
+  if (yield select(selectIsLocked)) throw new AppError(ErrorCode.CANCELLED, `the lock engaged during operation "${operation}"`)
+}
+
+function * copyItems (operation, items) {
   const { crypto, fileSystem } = yield getServices()
   const directory = `${fileSystem.exportDirectory}/${createId(crypto)}`
-  const allocateName = createNameAllocator([])
+  const allocateName = createExportNameAllocator([])
   const files = []
-  yield put(copyingStarted(directory))
+  yield put(copyingStarted({ directory, itemIds: items.map(({ id }) => id) }))
   try {
-    for (const [itemIndex, item] of items.entries()) {
-      // Two names that differ only past the cut would collide in one directory.
-      const fileDirectory = `${directory}/${itemIndex}`
-      const path = `${fileDirectory}/${getExportName(allocateName(item.name))}`
-      yield call(fileSystem.createDirectory, fileDirectory)
+    for (const item of items) {
+      const path = `${directory}/${item.id}/${allocateName(item.name)}`
+      yield call(fileSystem.createDirectory, `${directory}/${item.id}`)
       yield call(fileSystem.copyFile, getContentPath(fileSystem, item), path)
       files.push({ path, mimeType: item.mimeType })
     }
+    yield call(assertExportStillAllowed, operation)
   } catch (error) {
-    yield call(discardPath, directory)
+    yield call(discardPaths, [directory])
     throw error
   }
   return files
@@ -68,5 +80,5 @@ export function * createExportCopies (operation, itemIds) {
   if (totalBytes >= SLOW_COPY_BYTES || files.length >= SLOW_COPY_FILE_COUNT) {
     yield put(toastShown({ textKey: 'viewer:exchange.preparing', values: { count: files.length }, tone: ToastTone.INFO }))
   }
-  return { files: yield callWithItemsInUse(itemIds, copyItems, files.map(({ item }) => item)), excludedCount }
+  return { files: yield callWithItemsInUse(itemIds, copyItems, operation, files.map(({ item }) => item)), excludedCount }
 }

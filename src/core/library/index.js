@@ -1,11 +1,12 @@
-export { createTemporaryPath, getContentPath } from './content.js'
+export { createTemporaryPath, discardFiles, getContentPath } from './content.js'
+export { createExportNameAllocator } from './export-names.js'
 export { isDirectory, ItemKind, ItemSource, LibraryErrorCode } from './item.js'
 export { createNameAllocator, sanitizeName, splitName, typedNameSchema } from './names.js'
 export { createDirectories, ensureReceivedDirectory } from './sagas/create-directories.js'
 export { importExternalFiles, showImportFailure } from './sagas/import-files.js'
 export { librarySagas } from './sagas/index.js'
 export { loadLibrary, removeOrphanedContent } from './sagas/persistence.js'
-export { callWithItemsInUse, removeItems } from './sagas/remove-items.js'
+export { assertItemsNotInUse, callWithItemsInUse, removeItems, removeMatchingItems } from './sagas/remove-items.js'
 export { storeFiles } from './sagas/store-files.js'
 export {
   selectChildCount,
@@ -28,6 +29,7 @@ export {
   deleteRequested,
   importCancelled,
   importRequested,
+  itemsRemoved,
   itemsSaved,
   libraryReducer,
   moveRequested,

@@ -42,7 +42,7 @@ export function splitName (name, { isDirectory = false } = {}) {
 }
 
 /** Cuts `stem` at a character boundary, so that the name fits MAX_NAME_LENGTH with all of `ending`. */
-function joinName (stem, ending) {
+function fitItemName (stem, ending) {
   if (stem.length + ending.length <= MAX_NAME_LENGTH) return stem + ending
   return [...stem].slice(0, MAX_NAME_LENGTH - [...ending].length).join('').trimEnd() + ending
 }
@@ -50,24 +50,27 @@ function joinName (stem, ending) {
 export function sanitizeName (untrustedName) {
   const name = trimName(untrustedName.replace(FORBIDDEN_CHARACTERS, '_'))
   const { stem, extension } = splitName(name)
-  const shortenedName = joinName(stem, extension)
+  const shortenedName = fitItemName(stem, extension)
   return shortenedName === '' || RESERVED_NAMES.includes(shortenedName) ? i18n.t('library:untitled') : shortenedName
 }
 
-/** Returns `allocateName(name, { isDirectory })`, which adds " (2)", " (3)" and so on to a name that is taken. */
-export function createNameAllocator (existingNames) {
+/**
+ * Returns `allocateName(name, { isDirectory })`, which adds " (2)", " (3)" and so on to a name that is taken.
+ * `fitName(stem, ending)` joins the parts of a name within its length limit.
+ */
+export function createNameAllocator (existingNames, { fitName = fitItemName } = {}) {
   const takenKeys = new Set(Array.from(existingNames, getNameKey))
   // Each name resumes at its last number. Counting from 2 every time would be quadratic for many equal names.
   const lastNumberByKey = new Map()
 
   return function allocateName (name, options) {
-    const key = getNameKey(name)
     const { stem, extension } = splitName(name, options)
-    let uniqueName = name
+    let uniqueName = fitName(stem, extension)
+    const key = getNameKey(uniqueName)
     let number = lastNumberByKey.get(key) ?? 1
     while (takenKeys.has(getNameKey(uniqueName))) {
       number += 1
-      uniqueName = joinName(stem, ` (${number})${extension}`)
+      uniqueName = fitName(stem, ` (${number})${extension}`)
     }
     lastNumberByKey.set(key, number)
     takenKeys.add(getNameKey(uniqueName))

@@ -49,6 +49,11 @@ export function getSubtreeItems (tree, itemIds) {
   return items
 }
 
+/** Returns the items that match `predicate` together with all their descendants. */
+export function findMatchingSubtrees (tree, predicate) {
+  return Object.values(tree.itemsById).filter((item) => predicate(item) && getSubtreeItems(tree, [item.id]).every(predicate))
+}
+
 /** Returns `allocateName({ parentId, name, isDirectory })`. The items of `ignoredIds` give their names up. */
 export function createTreeNameAllocator (tree, ignoredIds = new Set()) {
   const allocatorsByParentId = new Map()

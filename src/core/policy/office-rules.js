@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 
-import { isDirectory, selectItemsById, selectSubtreeItems } from '#core/library/index.js'
+import { isDirectory, selectItemsById } from '#core/library/index.js'
 import { formatServerAddress, selectServers } from '#core/servers/index.js'
 import { getRestrictedKeys } from './policy-file.js'
 import { selectPolicyEntries } from './selectors.js'
@@ -18,7 +18,8 @@ export const selectPolicySources = createSelector([selectPolicyEntries, selectSe
   }).filter(isReportable)
 ))
 
-const selectDownloadedItems = createSelector(
+/** `(state, address)` */
+export const selectDownloadedItems = createSelector(
   [selectItemsById, (state, address) => address],
   (itemsById, address) => Object.values(itemsById).filter(({ serverAddress }) => serverAddress === address)
 )
@@ -28,9 +29,3 @@ export const selectDownloadedFileCount = createSelector(
   [selectDownloadedItems],
   (items) => items.filter((item) => !isDirectory(item)).length
 )
-
-/** The files downloaded from `address`, and those of its directories that hold nothing else. */
-export function selectRemovableItemIds (state, address) {
-  const holdsOnlyDownloads = ({ id }) => selectSubtreeItems(state, [id]).every(({ serverAddress }) => serverAddress === address)
-  return selectDownloadedItems(state, address).filter((item) => !isDirectory(item) || holdsOnlyDownloads(item)).map(({ id }) => id)
-}

@@ -1,15 +1,15 @@
 // Only a valid file replaces cached rules, and a file in the start directory never replaces one from the root.
-import { omit } from 'es-toolkit'
+import { attempt, attemptAsync, omit } from 'es-toolkit'
 import { call, put, select, takeEvery } from 'redux-saga/effects'
 import { z } from 'zod'
 
 import { getServices } from '#core/effects.js'
-import { removeItems } from '#core/library/index.js'
+import { assertItemsNotInUse, removeMatchingItems } from '#core/library/index.js'
 import { formatServerAddress, selectIsAddressSaved } from '#core/servers/index.js'
 import { readRecord, writeRecord } from '#core/storage/index.js'
 import { reportErrors, toastShown } from '#core/toasts/index.js'
 import { PolicyLocation, RemoteErrorCode } from '#protocols/remote-fs.js'
-import { selectRemovableItemIds } from './office-rules.js'
+import { selectDownloadedItems } from './office-rules.js'
 import { getRestrictedKeys, parsePolicyFile, PolicyProblem, rulesSchema } from './policy-file.js'
 import { selectPolicyEntries } from './selectors.js'
 import { policiesChanged, policyRemovalRequested } from './slice.js'
@@ -31,11 +31,6 @@ const entrySchema = z.object({
 
 const EMPTY_ENTRY = { rules: rulesSchema.parse({}), location: null, fetchedAt: null, invalidKeys: [], unknownKeys: [] }
 
-const PROBLEMS_BY_ERROR_CODE = {
-  [PolicyProblem.INVALID_JSON]: PolicyProblem.INVALID_JSON,
-  [RemoteErrorCode.POLICY_TOO_LARGE]: PolicyProblem.TOO_LARGE
-}
-
 export function * loadPolicies () {
   yield put(policiesChanged((yield call(readRecord, { key: POLICIES_KEY, schema: z.record(z.string(), entrySchema) })) ?? {}))
 }
@@ -46,34 +41,39 @@ function * savePolicies (entriesByAddress) {
   yield call(writeRecord, { key: POLICIES_KEY, value: entriesByAddress })
 }
 
-async function fetchEntryChanges ({ remoteFs, cachedEntry, fetchedAt, signal }) {
-  try {
-    const file = await remoteFs.fetchPolicy({ signal })
-    if (!file) return { problem: getRestrictedKeys(cachedEntry.rules).length > 0 ? PolicyProblem.MISSING : null }
-    if (cachedEntry.location === PolicyLocation.ROOT && file.location !== PolicyLocation.ROOT) return { problem: PolicyProblem.MISSING }
-    return { ...parsePolicyFile(file.bytes), location: file.location, fetchedAt, problem: null }
-  } catch (error) {
-    signal?.throwIfAborted()
-    return { problem: PROBLEMS_BY_ERROR_CODE[error.code] ?? PolicyProblem.UNREADABLE }
-  }
+/** Returns the fields of `cachedEntry` that the fetched `file`, which may be null, replaces. */
+function getEntryChanges ({ cachedEntry, file, fetchedAt }) {
+  if (!file) return { problem: getRestrictedKeys(cachedEntry.rules).length > 0 ? PolicyProblem.MISSING : null }
+  if (cachedEntry.location === PolicyLocation.ROOT && file.location !== PolicyLocation.ROOT) return { problem: PolicyProblem.MISSING }
+  const [parseError, policy] = attempt(() => parsePolicyFile(file.bytes))
+  return parseError ? { problem: PolicyProblem.INVALID_JSON } : { ...policy, location: file.location, fetchedAt, problem: null }
+}
+
+function getFetchProblem (error) {
+  return error.code === RemoteErrorCode.POLICY_TOO_LARGE ? PolicyProblem.TOO_LARGE : PolicyProblem.UNREADABLE
 }
 
 /** Reads the policy of `server` through the connected `remoteFs`. When that fails, the cached rules stay. */
 export function * refreshPolicy ({ server, remoteFs, signal }) {
   const { clock } = yield getServices()
+  const [fetchError, file] = yield call(attemptAsync, () => remoteFs.fetchPolicy({ signal }))
+  if (fetchError) signal?.throwIfAborted()
+
+  // Read only now, because another connection to this address may have cached rules during the fetch.
+  const entriesByAddress = yield select(selectPolicyEntries)
   const address = formatServerAddress(server)
-  const cachedEntry = (yield select(selectPolicyEntries))[address] ?? EMPTY_ENTRY
+  const cachedEntry = entriesByAddress[address] ?? EMPTY_ENTRY
   const fetchedAt = new Date(clock.getWallTimeMs()).toISOString()
-  const changes = yield call(fetchEntryChanges, { remoteFs, cachedEntry, fetchedAt, signal })
-  const entry = { ...cachedEntry, ...changes, serverName: server.name }
-  yield call(savePolicies, { ...(yield select(selectPolicyEntries)), [address]: entry })
+  const changes = fetchError ? { problem: getFetchProblem(fetchError) } : getEntryChanges({ cachedEntry, file, fetchedAt })
+  yield call(savePolicies, { ...entriesByAddress, [address]: { ...cachedEntry, ...changes, serverName: server.name } })
 }
 
 /** The files go first, so that a kill leaves none of them without its rules. */
 function * removePolicy ({ payload: address }) {
   const entry = (yield select(selectPolicyEntries))[address]
   if (!entry || (yield select(selectIsAddressSaved, address))) return
-  yield call(removeItems, yield select(selectRemovableItemIds, address))
+  yield call(assertItemsNotInUse, (yield select(selectDownloadedItems, address)).map(({ id }) => id))
+  yield call(removeMatchingItems, ({ serverAddress }) => serverAddress === address)
   yield call(savePolicies, omit(yield select(selectPolicyEntries), [address]))
   yield put(toastShown({ textKey: 'servers:rules.dropped', values: { name: entry.serverName } }))
 }

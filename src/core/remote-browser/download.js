@@ -1,17 +1,9 @@
 // A file gets its row only when it is complete. Complete files are kept even if the download stops.
 import { sumBy } from 'es-toolkit'
-import { call, select } from 'redux-saga/effects'
+import { call } from 'redux-saga/effects'
 
 import { getSagaRunner, getServices } from '#core/effects.js'
-import {
-  createDirectories,
-  createTemporaryPath,
-  isDirectory,
-  ItemSource,
-  removeItems,
-  selectSubtreeItems,
-  storeFiles
-} from '#core/library/index.js'
+import { createDirectories, createTemporaryPath, discardFiles, ItemSource, removeMatchingItems, storeFiles } from '#core/library/index.js'
 import { formatServerAddress } from '#core/servers/index.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { runConcurrently } from './concurrency.js'
@@ -50,7 +42,7 @@ async function downloadTemporaryFile ({ services, remoteFs, ...options }) {
     const { sizeBytes } = await remoteFs.downloadFile({ ...options, localPath: temporaryPath })
     return { temporaryPath, sizeBytes }
   } catch (error) {
-    await services.fileSystem.removePath(temporaryPath)
+    await discardFiles(services.fileSystem, [temporaryPath])
     throw error
   }
 }
@@ -81,11 +73,6 @@ async function assertFreeSpace (fileSystem, totalBytes) {
   if (totalBytes > freeBytes) throw new AppError(ErrorCode.DISK_FULL, `totalBytes ${totalBytes} exceeds freeBytes ${freeBytes}`)
 }
 
-function * removeDirectoriesWithoutFiles (directoryIds) {
-  const state = yield select()
-  yield call(removeItems, directoryIds.filter((directoryId) => selectSubtreeItems(state, [directoryId]).every(isDirectory)))
-}
-
 export function * downloadEntries ({ server, remoteFs, request: { remotePath, entries, parentId }, report, signal }) {
   const services = yield getServices()
   const { progress, skippedCounts } = report
@@ -108,7 +95,8 @@ export function * downloadEntries ({ server, remoteFs, request: { remotePath, en
     if (errors.length > 0 && progress.completedCount === 0) throw errors[0]
     skippedCounts.unreadable = errors.length
   } catch (error) {
-    yield call(removeDirectoriesWithoutFiles, plan.directoryPaths.map(getDirectoryId))
+    const createdDirectoryIds = new Set(plan.directoryPaths.map(getDirectoryId))
+    yield call(removeMatchingItems, ({ id }) => createdDirectoryIds.has(id))
     throw error
   }
 }

@@ -3,7 +3,7 @@ import { memoize, sumBy } from 'es-toolkit'
 import { call, select } from 'redux-saga/effects'
 
 import { getServices } from '#core/effects.js'
-import { createNameAllocator, getContentPath, selectExportPlan } from '#core/library/index.js'
+import { createExportNameAllocator, getContentPath, selectExportPlan } from '#core/library/index.js'
 import { isPolicyFileName } from '#core/policy/index.js'
 import { RemoteErrorCode } from '#protocols/remote-fs.js'
 import { runConcurrently } from './concurrency.js'
@@ -29,7 +29,7 @@ async function createUniqueEntry ({ directory, name, isDirectory = false, create
 /** Returns `ensureDirectory(directoryPath)`, which creates each directory below `remotePath` once. */
 async function createDirectoryResolver ({ remoteFs, remotePath: rootPath, report, signal }) {
   const existingEntries = await remoteFs.listDirectory({ remotePath: rootPath, signal })
-  const rootDirectory = { remotePath: rootPath, allocateName: createNameAllocator(existingEntries.map(({ name }) => name)) }
+  const rootDirectory = { remotePath: rootPath, allocateName: createExportNameAllocator(existingEntries.map(({ name }) => name)) }
   const createEntry = (remotePath) => remoteFs.createDirectory({ remotePath, signal })
 
   const ensureDirectory = memoize(async (directoryPath) => {
@@ -37,7 +37,7 @@ async function createDirectoryResolver ({ remoteFs, remotePath: rootPath, report
     const directory = await ensureDirectory(directoryPath.slice(0, -1))
     const remotePath = await createUniqueEntry({ directory, name: directoryPath.at(-1), isDirectory: true, createEntry })
     report.hasCreatedDirectory = true
-    return { remotePath, allocateName: createNameAllocator([]) }
+    return { remotePath, allocateName: createExportNameAllocator([]) }
   }, { getCacheKey: (directoryPath) => directoryPath.join('/') })
   return ensureDirectory
 }

@@ -1,50 +1,21 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs'
+import { readFileSync } from 'node:fs'
 import { basename } from 'node:path'
 
 import { AuthorizationErrorCode } from '#core/authorization/index.js'
 import { emailRequested, ExchangeErrorCode, openInRequested, shareRequested } from '#core/exchange/index.js'
 import { selectToast } from '#core/toasts/index.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
+import { dispatchUntilRefused, dispatchUntilShared, listCopiedNames, startDeviceWithFile } from '#test/support/exchange.js'
 import { storeItems } from '#test/support/library.js'
-import { applyPolicy } from '#test/support/policy.js'
 import { startDevice } from '#test/support/test-device.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const EXPIRES_AT = '2100-01-01T00:00:00.000Z'
-const HOUR_MS = 3_600_000
 
 const ACTION_CREATORS = {
   Share: (itemId) => shareRequested({ itemIds: [itemId] }),
   'E-mail': (itemId) => emailRequested({ itemId }),
   'Open in': (itemId) => openInRequested({ itemId })
-}
-
-afterEach(() => jest.useRealTimers())
-
-async function startDeviceWithFile ({ name = 'a.txt', policy, ...fields } = {}) {
-  const device = await startDevice()
-  const items = await storeItems(device, { [name]: 'content' }, fields)
-  if (policy) await applyPolicy(device, policy)
-  return { device, itemId: items[name].id }
-}
-
-function dispatchUntilShared (device, action) {
-  device.dispatch(action)
-  return waitUntil(() => device.services.share.requests[0])
-}
-
-/** Resolves to the error code, once it is certain that nothing left the app. */
-async function dispatchUntilRefused (device, action) {
-  device.dispatch(action)
-  const errorCode = await waitUntil(() => device.select(selectToast)?.errorCode)
-  expect(device.services.share.requests).toEqual([])
-  return errorCode
-}
-
-function listCopiedNames (device) {
-  const { exportDirectory } = device.services.fileSystem
-  if (!existsSync(exportDirectory)) return []
-  return readdirSync(exportDirectory, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile()).map(({ name }) => name)
 }
 
 function getNames (files) {
@@ -175,36 +146,5 @@ describe('Share', () => {
     const { files } = await dispatchUntilShared(device, shareRequested({ itemIds: [itemId] }))
 
     expect(getNames(files)).toEqual([expectedName])
-  })
-})
-
-describe('a copy', () => {
-  test('is removed after an hour', async () => {
-    const { device, itemId } = await startDeviceWithFile()
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'performance'] })
-    const { file } = await dispatchUntilShared(device, openInRequested({ itemId }))
-
-    jest.advanceTimersByTime(HOUR_MS)
-
-    await waitUntil(() => !existsSync(file.path))
-  })
-
-  test('is removed at the next start', async () => {
-    const { device, itemId } = await startDeviceWithFile()
-    const { file } = await dispatchUntilShared(device, openInRequested({ itemId }))
-
-    await device.startApp()
-
-    await waitUntil(() => !existsSync(file.path))
-  })
-
-  test('is removed at once when the disk fills at a later file', async () => {
-    const device = await startDevice()
-    const items = await storeItems(device, { Minutes: { 'a.txt': '', 'b.txt': '' } })
-    const { fileSystem } = device.services
-    fileSystem.copyFile = jest.fn().mockImplementationOnce(fileSystem.copyFile).mockRejectedValue(new AppError(ErrorCode.DISK_FULL, 'ENOSPC'))
-
-    expect(await dispatchUntilRefused(device, shareRequested({ itemIds: [items.Minutes.id] }))).toBe(ErrorCode.DISK_FULL)
-    expect(listCopiedNames(device)).toEqual([])
   })
 })

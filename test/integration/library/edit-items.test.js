@@ -56,6 +56,15 @@ describe('move', () => {
     expect(readLibraryTree(device)).toEqual(INITIAL_TREE)
   })
 
+  test('Undo after a rename restores the mimeType together with the name', async () => {
+    const toast = await moveItems(['a.txt'], 'Old')
+    await renameItem('a.txt', 'a.pdf')
+
+    await dispatchChange(device, toast.button.action)
+
+    expect(device.select(selectItem, items['a.txt'].id)).toEqual(items['a.txt'])
+  })
+
   test('refuses an Undo that a later move has turned into a cycle', async () => {
     const toast = await moveItems(['Minutes/2026'], 'Old')
     await moveItems(['Minutes'], 'Minutes/2026')

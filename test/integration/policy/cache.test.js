@@ -1,9 +1,10 @@
-import { selectChildItems } from '#core/library/index.js'
-import { policyRemovalRequested, selectEffectivePolicy, selectPolicySources } from '#core/policy/index.js'
+import { LibraryErrorCode, moveRequested, selectChildItems } from '#core/library/index.js'
+import { policyRemovalRequested, refreshPolicy, selectEffectivePolicy, selectPolicySources } from '#core/policy/index.js'
 import { formatServerAddress, saveServer, serverRemovalRequested } from '#core/servers/index.js'
 import { selectStartupErrorCode } from '#core/startup/index.js'
 import { MAX_POLICY_BYTES, POLICY_FILE_NAME, RemoteErrorCode } from '#protocols/remote-fs.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
+import { holdNextCall } from '#test/support/hold-call.js'
 import { dispatchChange, readLibraryTree, storeItems } from '#test/support/library.js'
 import { applyPolicy } from '#test/support/policy.js'
 import {
@@ -14,7 +15,9 @@ import {
   SERVER_FIELDS,
   startConnectedDevice
 } from '#test/support/servers.js'
+import { openSession } from '#test/support/sessions.js'
 import { startDevice } from '#test/support/test-device.js'
+import { waitUntil } from '#test/support/wait-until.js'
 
 const NO_EMAIL_POLICY = '{ "allowEmail": false }'
 const ADDRESS = formatServerAddress(SERVER_FIELDS)
@@ -89,6 +92,19 @@ test('never replaces a root policy with one from the start directory', async () 
   expect(isEmailAllowed(device)).toBe(false)
 })
 
+test('a slow fetch that finds no file does not undo the rules of a later fetch', async () => {
+  const device = await startDevice()
+  const remoteFs = { fetchPolicy: async () => null }
+  const fetch = holdNextCall(remoteFs, 'fetchPolicy')
+  const slowRefresh = device.store.runSaga(refreshPolicy, { server: SERVER_FIELDS, remoteFs })
+  await applyPolicy(device, { allowEmail: false })
+
+  fetch.releaseCall()
+  await slowRefresh
+
+  expect(isEmailAllowed(device)).toBe(false)
+})
+
 test('combines the strictest rules of all servers', async () => {
   const device = await startDevice()
 
@@ -148,5 +164,27 @@ describe('after the server is removed', () => {
     await dispatchUntilToast(device, policyRemovalRequested(ADDRESS))
 
     expect(readLibraryTree(device)).toEqual({ Docs: { 'notes.txt': 'Mine' } })
+  })
+
+  test('keeps a file that is being moved into a downloaded directory when the rules are dropped', async () => {
+    const device = await startDeviceWithRemovedServer()
+    const [docsDirectory] = device.select(selectChildItems, null)
+    const { 'notes.txt': item } = await storeItems(device, { 'notes.txt': 'Mine' })
+
+    device.dispatch(moveRequested({ itemIds: [item.id], parentId: docsDirectory.id }))
+    device.dispatch(policyRemovalRequested(ADDRESS))
+    await waitUntil(() => isEmailAllowed(device))
+
+    expect(readLibraryTree(device)).toEqual({ Docs: { 'notes.txt': 'Mine' } })
+  })
+
+  test('refuses to drop its rules while its files are being sent', async () => {
+    const device = await startDeviceWithRemovedServer()
+    await openSession(device)
+
+    const toast = await dispatchUntilToast(device, policyRemovalRequested(ADDRESS))
+
+    expect(toast.errorCode).toBe(LibraryErrorCode.ITEM_IN_USE)
+    expect(isEmailAllowed(device)).toBe(false)
   })
 })

@@ -2,12 +2,13 @@ import { range } from 'es-toolkit'
 
 import { AuthorizationErrorCode } from '#core/authorization/index.js'
 import { getServices } from '#core/effects.js'
-import { selectItemsById } from '#core/library/index.js'
+import { selectChildItems, selectItemsById } from '#core/library/index.js'
 import { BrowserErrorCode, disconnectRequested, selectServerTransfer, transferCancelled } from '#core/remote-browser/index.js'
 import { RemoteErrorCode, serverRemovalRequested } from '#core/servers/index.js'
 import { selectToast } from '#core/toasts/index.js'
 import { createMemoryServer } from '#dev/stand-ins/memory-remote-fs.js'
 import { WIFI_OFF } from '#dev/stand-ins/device-state.js'
+import { addAbortListener } from '#shared/abort.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { expectConsistentLibrary, killAtEveryWrite } from '#test/support/kill-harness.js'
 import { readLibraryTree, storeItems } from '#test/support/library.js'
@@ -120,6 +121,19 @@ test('keeps complete files and no empty directory after a failure', async () => 
   await downloadAll(device)
 
   expect(readLibraryTree(device)).toEqual({ 'a.txt': 'A' })
+})
+
+test('keeps what the user put into a directory of a download that fails', async () => {
+  const downloadFile = jest.fn(({ signal }) => new Promise((resolve, reject) => addAbortListener(signal, reject)))
+  const device = await connectWithOverrides(() => ({ downloadFile }))
+  const result = downloadAll(device)
+  await waitUntil(() => downloadFile.mock.calls.length > 0)
+  await storeItems(device, { Mine: {} }, { parentId: device.select(selectChildItems, null)[0].id })
+
+  device.dispatch(transferCancelled())
+  await result
+
+  expect(readLibraryTree(device)).toEqual({ Docs: { Mine: {} } })
 })
 
 test('skips a link cycle', async () => {

@@ -54,6 +54,23 @@ test('adds " (2)" to a name that is taken after the listing', async () => {
   expect([readText(server, 'a.txt'), readText(server, 'a (2).txt')]).toEqual(['Theirs', 'Mine'])
 })
 
+test('cuts a name of 86 CJK characters to 255 bytes', async () => {
+  const { device, server } = await startConnectedDevice()
+
+  await uploadTree(device, { [`${'議'.repeat(86)}.txt`]: '' })
+
+  expect(server.tree.listNames('')).toEqual([`${'議'.repeat(83)}.txt`])
+})
+
+test('keeps a name within 255 bytes when it adds " (2)"', async () => {
+  const name = `${'議'.repeat(83)}.txt`
+  const { device, server } = await startConnectedDevice({ files: { [name]: '' } })
+
+  await uploadTree(device, { [name]: '' })
+
+  expect(server.tree.listNames('')).toEqual([name, `${'議'.repeat(82)} (2).txt`])
+})
+
 test('refuses an expiring file', async () => {
   const { device, server } = await startConnectedDevice()
   const items = await storeItems(device, { 'secret.txt': 'S' }, EXPIRY_FIELDS)

@@ -33,7 +33,9 @@ function * relocateItems (locations) {
   yield call(saveRows, existingLocations.map((location) => {
     const item = tree.itemsById[location.id]
     const name = allocateName({ parentId: location.parentId, name: location.name, isDirectory: isDirectory(item) })
-    return { ...item, ...location, name }
+    // A file keeps its type when the new name has no known extension, so that it can still be viewed.
+    const mimeType = isDirectory(item) || name === item.name ? item.mimeType : getMimeType(name, item.mimeType)
+    return { ...item, parentId: location.parentId, name, mimeType }
   }))
 }
 
@@ -60,9 +62,6 @@ export function * undoMove ({ payload: locations }) {
 export function * renameItem ({ payload: { itemId, name } }) {
   yield callExclusively(function * () {
     const item = yield select(selectItem, itemId)
-    if (!item) return
-    // A file keeps its type when the new name has no known extension, so that it can still be viewed.
-    const mimeType = isDirectory(item) ? item.mimeType : getMimeType(name, item.mimeType)
-    yield call(relocateItems, [{ id: itemId, parentId: item.parentId, name: sanitizeName(name), mimeType }])
+    if (item) yield call(relocateItems, [{ id: itemId, parentId: item.parentId, name: sanitizeName(name) }])
   })
 }

@@ -6,8 +6,9 @@ import { assertOperationAllowed, Operation } from '#core/authorization/index.js'
 import { getServices } from '#core/effects.js'
 import { discardFiles, getContentPath } from '#core/library/content.js'
 import { isDirectory, LibraryErrorCode } from '#core/library/item.js'
-import { selectHasItemsInUse, selectSubtreeItems } from '#core/library/selectors.js'
+import { selectHasItemsInUse, selectSubtreeItems, selectTree } from '#core/library/selectors.js'
 import { usageEnded, usageStarted } from '#core/library/slice.js'
+import { findMatchingSubtrees } from '#core/library/tree.js'
 import { toastShown } from '#core/toasts/index.js'
 import { AppError } from '#shared/errors.js'
 import { callExclusively, removeRows } from './persistence.js'
@@ -26,12 +27,23 @@ export function * removeItems (itemIds) {
   return yield callExclusively(removeSubtrees, itemIds)
 }
 
+/** Like `removeItems`, for the items that match `predicate`. A directory that holds any other item stays. */
+export function * removeMatchingItems (predicate) {
+  yield callExclusively(function * () {
+    yield call(removeSubtrees, findMatchingSubtrees(yield select(selectTree), predicate).map(({ id }) => id))
+  })
+}
+
+export function * assertItemsNotInUse (itemIds) {
+  if (yield select(selectHasItemsInUse, itemIds)) {
+    throw new AppError(LibraryErrorCode.ITEM_IN_USE, `one of ${itemIds.length} itemIds or its descendant is in use`)
+  }
+}
+
 export function * deleteItems ({ payload: { itemIds } }) {
   const items = yield callExclusively(function * () {
     yield call(assertOperationAllowed, Operation.DELETE, itemIds)
-    if (yield select(selectHasItemsInUse, itemIds)) {
-      throw new AppError(LibraryErrorCode.ITEM_IN_USE, `one of ${itemIds.length} itemIds or its descendant is in use`)
-    }
+    yield call(assertItemsNotInUse, itemIds)
     return yield call(removeSubtrees, itemIds)
   })
   if (items.length > 0) yield put(toastShown({ textKey: 'library:deleted', values: { count: items.length, name: items[0].name } }))
