@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit'
+
 import { findExceededLimit, ManifestLimit } from '#protocols/transfer/index.js'
 import { createFile, startSender } from '#test/support/transfer/peers.js'
 
@@ -8,6 +10,7 @@ function createContent ({ fileCount = 1, emptyDirectories = [], ...fields }) {
 
 test.each([
   ['10,000 files', { fileCount: 10_000 }],
+  ['10,000 directories', { emptyDirectories: range(9999).map((index) => ['a', `${index}`]) }],
   ['a file of 2,000 MB', { sizeBytes: 2_000_000_000 }],
   ['32 directory levels', { directoryPath: Array(32).fill('a') }]
 ])('allows %s', (_, options) => {
@@ -17,6 +20,7 @@ test.each([
 test.each([
   ['10,001 files', { fileCount: 10_001 }, ManifestLimit.TOO_MANY_FILES],
   ['10,001 empty directories', { emptyDirectories: Array(10_001).fill(['a']) }, ManifestLimit.TOO_MANY_FILES],
+  ['10,016 nested directories', { emptyDirectories: range(313).map((index) => Array(32).fill(`${index}`)) }, ManifestLimit.TOO_MANY_FILES],
   ['a file over 2,000 MB', { sizeBytes: 2_000_000_001 }, ManifestLimit.FILE_TOO_LARGE],
   ['a file below 33 directory levels', { directoryPath: Array(33).fill('a') }, ManifestLimit.DIRECTORY_TOO_DEEP],
   ['an empty directory at level 33', { emptyDirectories: [Array(33).fill('a')] }, ManifestLimit.DIRECTORY_TOO_DEEP],

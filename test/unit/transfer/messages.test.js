@@ -1,5 +1,5 @@
 import crypto from 'node:crypto'
-import { attempt } from 'es-toolkit'
+import { attempt, range } from 'es-toolkit'
 import fc from 'fast-check'
 
 import { createDecryptor, createEncryptor } from '#protocols/transfer/frame-cipher.js'
@@ -40,6 +40,7 @@ test.each([
   ['a file over 2,000 MB', { files: [{ ...FILE, sizeBytes: 2_000_000_001 }] }],
   ['a negative size', { files: [{ ...FILE, sizeBytes: -1 }] }],
   ['33 directory levels', { files: [{ ...FILE, directoryPath: Array(33).fill('a') }] }],
+  ['paths that name 10,016 directories', { emptyDirectories: range(313).map((index) => Array(32).fill(`${index}`)) }],
   ['an empty directory without a name', { emptyDirectories: [[]] }],
   ['a view limit of zero', { viewLimitSeconds: 0 }]
 ])('rejects a manifest with %s', (_, fields) => {
