@@ -65,6 +65,7 @@ export default {
     'file-not-found': 'The file is no longer there.',
     'file-system-failed': 'The file couldn’t be read or saved.',
     'forbidden-by-policy': 'Your office’s rules don’t allow this.',
+    'item-in-use': 'Files that are being sent or uploaded can’t be deleted until that ends.',
     'no-mail-app': 'No mail app is set up on this device.',
     'no-target-app': 'No app on this device can open this kind of file.',
     offline: 'This device is offline.',

@@ -96,7 +96,6 @@ export default {
 
   errors: {
     'directory-not-found': 'That folder is no longer there.',
-    'item-in-use': 'Files that are being sent or uploaded can’t be deleted until that ends.',
     'move-into-itself': 'A folder can’t be moved into itself.',
     'name-empty': 'Enter a name.',
     'name-forbidden-character': 'A name can’t contain “/” or invisible characters.',
