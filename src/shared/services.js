@@ -45,7 +45,8 @@ export const SystemSettingsPage = Object.freeze({ APP: 'app', WIFI: 'wifi', BLUE
  * @property {{ showNotification: (content: { title: string, body: string }) => Promise<void> }} notifications
  * @property {Permissions} permissions
  * @property {{ subscribe: Subscribe<NetworkState> }} network Reports the current state first.
- * @property {{ getState: () => string, subscribe: Subscribe<string> }} appState Values of AppState.
+ * @property {{ getState: () => string, subscribe: Subscribe<string>, reportsDialogAsBackground: boolean }} appState
+ *   Values of AppState. `reportsDialogAsBackground`: the system's picker or permission dialog causes BACKGROUND.
  * @property {{ subscribe: Subscribe<string> }} links `handout://join` URLs, including the one that launched the app.
  * @property {{ subscribe: (handler: () => boolean) => () => void }} backButton Android Back. The newest handler is asked first, and returns true to consume it.
  * @property {{ getWallTimeMs: () => number, getMonotonicTimeMs: () => number }} clock
@@ -72,7 +73,7 @@ export const SystemSettingsPage = Object.freeze({ APP: 'app', WIFI: 'wifi', BLUE
  * @typedef {object} KeyValueStorage Each write is atomic.
  * @property {() => Promise<string[]>} getAllKeys
  * @property {(keys: string[]) => Promise<Record<string, string | null>>} getMany
- * @property {(entries: Record<string, string>) => Promise<void>} setMany
+ * @property {(entries: Record<string, string>) => Promise<void>} setMany Up to Android 11, a kill can leave part of more than 900 entries.
  * @property {(keys: string[]) => Promise<void>} removeMany A long list is removed in several writes, in its order.
  */
 

@@ -1,13 +1,17 @@
+import { range } from 'es-toolkit'
+
 import { ErrorCode } from '#shared/errors.js'
 import { describeKeychainContract } from '#test/contracts/keychain-contract.js'
 import { describeStorageContract } from '#test/contracts/storage-contract.js'
 import { createNativeError, PLATFORMS, resetNativeModules } from '#test/support/native-modules/install-native-modules.js'
 
-describe('storage', () => {
+const MANY_ENTRIES = Object.fromEntries(range(1000).map((index) => [`item:${index}`, 'new']))
+
+describe('storage on Android 11', () => {
   let native, storage
 
   beforeEach(() => {
-    native = resetNativeModules({ platform: 'android' })
+    native = resetNativeModules({ platform: 'android', apiLevel: 30 })
     storage = require('#platform/storage.js').createStorage('handout')
   })
 
@@ -20,6 +24,36 @@ describe('storage', () => {
     jest.spyOn(native.modules.RNAsyncStorage, 'setValues').mockRejectedValue(createNativeError('AsyncStorageError', message))
     await expect(storage.setMany({ key: 'value' })).rejects.toMatchObject({ code })
   })
+
+  test('reverts a long write whose second batch fails', async () => {
+    const { RNAsyncStorage } = native.modules
+    const { setValues } = RNAsyncStorage
+    await storage.setMany({ 'item:0': 'old' })
+    jest.spyOn(RNAsyncStorage, 'setValues').mockImplementationOnce(setValues).mockRejectedValueOnce(new Error('disk is full'))
+
+    await expect(storage.setMany(MANY_ENTRIES)).rejects.toMatchObject({ code: ErrorCode.DISK_FULL })
+
+    expect(await storage.getMany(await storage.getAllKeys())).toEqual({ 'item:0': 'old' })
+  })
+
+  test('keeps the later of two concurrent writes when the earlier one is slower', async () => {
+    const { RNAsyncStorage } = native.modules
+    const { setValues } = RNAsyncStorage
+    jest.spyOn(RNAsyncStorage, 'setValues').mockImplementationOnce(async (...parameters) => {
+      await new Promise((resolve) => setImmediate(resolve))
+      return setValues(...parameters)
+    })
+
+    await Promise.all([storage.setMany({ key: 'earlier' }), storage.setMany({ key: 'later' })])
+
+    expect(await storage.getMany(['key'])).toEqual({ key: 'later' })
+  })
+})
+
+test.each([{ platform: 'ios' }, { platform: 'android', apiLevel: 31 }])('a long write is one transaction with %j', async (options) => {
+  const setValues = jest.spyOn(resetNativeModules(options).modules.RNAsyncStorage, 'setValues').mockResolvedValue([])
+  await require('#platform/storage.js').createStorage('handout').setMany(MANY_ENTRIES)
+  expect(setValues).toHaveBeenCalledTimes(1)
 })
 
 describe.each(PLATFORMS)('the keychain on %s', (platform) => {

@@ -1,5 +1,6 @@
 import { memoize } from 'es-toolkit'
 
+// The limit up to Android 11.
 const SQLITE_MAX_VARIABLES = 999
 
 function assertVariableCount (keys) {
@@ -17,6 +18,8 @@ export function createFakeAsyncStorage () {
       return keys.filter((key) => database.has(key)).map((key) => ({ key, value: database.get(key) }))
     },
     async setValues (databaseName, entries) {
+      // The library reads the entries back in the same transaction.
+      assertVariableCount(entries)
       entries.forEach(({ key, value }) => getDatabase(databaseName).set(key, value))
       return entries
     },
