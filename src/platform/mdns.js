@@ -1,4 +1,5 @@
-import { once } from 'es-toolkit'
+import { noop, once } from 'es-toolkit'
+import { Platform } from 'react-native'
 import Zeroconf from 'react-native-zeroconf'
 
 import { AppError, ErrorCode } from '#shared/errors.js'
@@ -28,13 +29,25 @@ function browseServices ({ type, onResolved, onRemoved, onError }) {
   })
 }
 
+/**
+ * Up to Android 13, a phone may drop the receivers' queries unless an app holds a MulticastLock.
+ * The library holds one only during a scan. Returns the function that releases the lock.
+ */
+function acquireMulticastLock (type) {
+  return Platform.OS === 'android' ? browseServices({ type, onResolved: noop, onRemoved: noop, onError: noop }) : noop
+}
+
 export function createMdns () {
   const publisher = new Zeroconf()
 
   async function publishService ({ type, name, port, txt }) {
     // The system renames a service whose name is taken.
     const { name: publishedName } = await publisher.publishService({ type, protocol: 'tcp', name, port, txt })
-    return once(() => { publisher.unpublishService(publishedName) })
+    const releaseMulticastLock = acquireMulticastLock(type)
+    return once(() => {
+      publisher.unpublishService(publishedName)
+      releaseMulticastLock()
+    })
   }
 
   return { browseServices, ...translateErrors({ publishService }, getErrorCode) }

@@ -68,3 +68,22 @@ describe.each([['ios', -65570], ['android', 7]])('mDNS on %s', (platform, denied
     expect(native.modules.RNZeroconf.stop.mock.calls.map(([stoppedId]) => stoppedId)).toEqual([scanId])
   })
 })
+
+describe('the scan that holds the multicast lock on Android', () => {
+  async function publishService () {
+    const { RNZeroconf } = resetNativeModules({ platform: 'android' }).modules
+    return { ...RNZeroconf, unpublishService: await require('#platform/mdns.js').createMdns().publishService(SERVICE) }
+  }
+
+  test('runs while a service is published', async () => {
+    const { scan, stop } = await publishService()
+    expect(scan).toHaveBeenCalledTimes(1)
+    expect(stop).not.toHaveBeenCalled()
+  })
+
+  test('stops when the service is unpublished', async () => {
+    const { scan, stop, unpublishService } = await publishService()
+    unpublishService()
+    expect(stop).toHaveBeenCalledWith(scan.mock.lastCall[0], 'NSD')
+  })
+})
