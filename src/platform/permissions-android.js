@@ -38,6 +38,7 @@ async function openSettings (page) {
 export function createAndroidPermissions () {
   // Only the result of a request tells that Android no longer prompts for a permission.
   const blockedPermissions = new Set()
+  let pendingPrompt = null
 
   async function getStatus (permission) {
     const results = await checkResults(permission)
@@ -45,9 +46,16 @@ export function createAndroidPermissions () {
     return blockedPermissions.has(permission) ? PermissionStatus.DENIED : PermissionStatus.UNDETERMINED
   }
 
-  async function requestPermission (permission) {
+  async function showPrompt (permission) {
     const results = await requestResults(permission)
     if (results.includes(RESULTS.BLOCKED)) blockedPermissions.add(permission)
+  }
+
+  // Android cancels a request while a prompt is open, and React Native then never settles it.
+  // So a second caller waits for the open prompt and shows none of its own.
+  async function requestPermission (permission) {
+    pendingPrompt ??= showPrompt(permission).finally(() => { pendingPrompt = null })
+    await pendingPrompt
     return getStatus(permission)
   }
 

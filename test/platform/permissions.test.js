@@ -1,5 +1,5 @@
 import { Permission, PermissionStatus, SystemSettingsPage } from '#shared/services.js'
-import { resetNativeModules } from '#test/support/native-modules/install-native-modules.js'
+import { createNativeError, resetNativeModules } from '#test/support/native-modules/install-native-modules.js'
 
 describe('iOS', () => {
   function loadPermissions () {
@@ -79,6 +79,19 @@ describe('Android', () => {
     RNPermissions.request.mockResolvedValue(result)
     await permissions.requestPermission(Permission.NOTIFICATIONS)
     expect(await permissions.getStatus(Permission.NOTIFICATIONS)).toBe(expectedStatus)
+  })
+
+  test('makes no second request while a prompt is open', async () => {
+    const { permissions, RNPermissions } = loadPermissions(37)
+    await Promise.all([permissions.requestPermission(Permission.BLUETOOTH), permissions.requestPermission(Permission.LOCAL_NETWORK)])
+    expect(RNPermissions.requestMultiple).toHaveBeenCalledTimes(1)
+  })
+
+  test('makes another request after one has failed', async () => {
+    const { permissions, RNPermissions } = loadPermissions(37)
+    RNPermissions.requestMultiple.mockRejectedValueOnce(createNativeError('E_INVALID_ACTIVITY'))
+    await expect(permissions.requestPermission(Permission.BLUETOOTH)).rejects.toThrow()
+    expect(await permissions.requestPermission(Permission.BLUETOOTH)).toBe(PermissionStatus.GRANTED)
   })
 
   test('opens the Bluetooth settings', async () => {
