@@ -1,5 +1,6 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs'
 
+import { ErrorCode } from '#shared/errors.js'
 import { createNativeError, resetNativeModules } from '#test/support/native-modules/install-native-modules.js'
 
 const CONTENT_URI = 'content://com.example.mail/attachments/1'
@@ -125,6 +126,18 @@ describe('the picker', () => {
     const { picker, modules } = loadAdapters({ platform: 'android' })
     modules.RNDocumentPicker.pick.mockResolvedValue([{ uri: CONTENT_URI, name: null, type: null }])
     expect(await picker.pickFiles()).toEqual([{ uri: CONTENT_URI, name: '' }])
+  })
+
+  test('offers only flat files on iOS', async () => {
+    const { picker, modules } = loadAdapters({ platform: 'ios' })
+    await picker.pickFiles()
+    expect(modules.RNDocumentPicker.pick).toHaveBeenCalledWith(expect.objectContaining({ type: ['public.data'] }))
+  })
+
+  test('rejects a file URI on Android', async () => {
+    const { picker, modules, rootDirectory } = loadAdapters({ platform: 'android' })
+    modules.RNDocumentPicker.pick.mockResolvedValue([{ uri: `file://${rootDirectory}/a.pdf`, name: 'a.pdf', type: null }])
+    await expect(picker.pickFiles()).rejects.toMatchObject({ code: ErrorCode.FILE_SYSTEM_FAILED })
   })
 
   test('returns no files when the user cancels', async () => {
