@@ -1,10 +1,13 @@
 // Behaviour of the shared components that matters only to native views, and that the preview cannot show.
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native'
 import { noop } from 'es-toolkit'
+import { I18nextProvider } from 'react-i18next'
 import { DeviceEventEmitter, Platform } from 'react-native'
 
+import { i18n } from '#locales/index.js'
 import { TextField } from '#views/components/form/text-field.jsx'
 import { FileName } from '#views/components/list/file-name.jsx'
+import { CompactStatusPanel } from '#views/components/status/compact-status-panel.jsx'
 import { useIsKeyboardVisible } from '#views/hooks/use-is-keyboard-visible.js'
 
 afterEach(() => { Platform.OS = 'ios' })
@@ -35,6 +38,12 @@ test('on Android, a long file name takes no screen reader focus from its row', (
   render(<FileName name={name} />)
 
   expect(screen.getByLabelText(name)).toHaveProp('accessible', false)
+})
+
+test('a compact status panel gives a screen reader its percentage as the value of its button', () => {
+  render(<I18nextProvider i18n={i18n}><CompactStatusPanel text='Sending' fraction={0.4} onPress={noop} /></I18nextProvider>)
+
+  expect(screen.getByRole('button', { name: 'Sending' })).toHaveAccessibilityValue({ text: '40%' })
 })
 
 test.each([

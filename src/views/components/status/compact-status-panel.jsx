@@ -16,9 +16,11 @@ export function CompactStatusPanel ({ text, fraction, onPress, onCancel }) {
   const { t } = useTranslation()
   const hasProgress = typeof fraction === 'number'
   const Container = onPress ? Touchable : View
+  // VoiceOver does not reach a progress bar inside a button.
+  const accessibilityValue = hasProgress ? { text: formatPercent(fraction) } : undefined
   return (
     <StatusPanel style={styles.panel}>
-      <Container {...(onPress && { onPress, 'aria-label': text })} style={styles.content}>
+      <Container {...(onPress && { onPress, 'aria-label': text, accessibilityValue })} style={styles.content}>
         <View style={styles.summary}>
           <StatusLabel text={text} color='text' numberOfLines={1} />
           {hasProgress && <Text variant='secondary'>{formatPercent(fraction)}</Text>}
