@@ -99,6 +99,13 @@ test('stops a transfer after a confirmation', async () => {
   await waitForReceiverState(devices.receiver, ReceiverState.FAILED)
 })
 
+test('gives a screen reader the percentage of a peer as the value of its row', async () => {
+  const { app, ...devices } = await renderSender()
+  await startHeldTransfer(devices, { afterBytes: 4000 })
+
+  expect(await app.findByLabelText('Front desk: Sending')).toHaveAccessibilityValue({ text: /^\d+%$/ })
+})
+
 test('reopens a minimized session from its compact panel', async () => {
   const { app, ...devices } = await renderSender()
   await startHeldTransfer(devices, { afterBytes: 4000 })

@@ -67,6 +67,8 @@ function PeerRowContent ({ peer, session: { hasStarted, fileCount, totalBytes, p
       <Touchable
         aria-label={label}
         accessibilityHint={t('moreActions', { name })}
+        // VoiceOver does not reach a progress bar inside a button.
+        accessibilityValue={isSending ? { text: formatPercent(fraction) } : undefined}
         onPress={() => setIsMenuOpen(true)}
         style={[styles.content, !hasStarted && styles.inset]}
       >
