@@ -32,7 +32,8 @@ export async function readSummary (connection) {
   const { readBytes } = createByteReader(connection)
   const length = decodeUint16(await readBytes(SUMMARY_LENGTH_BYTES))
   if (length > MAX_SUMMARY_BYTES) {
-    throw new AppError(BluetoothErrorCode.INVALID_HANDSHAKE, `summary length ${length} exceeds MAX_SUMMARY_BYTES ${MAX_SUMMARY_BYTES}`)
+    const message = `summary length ${length} exceeds MAX_SUMMARY_BYTES ${MAX_SUMMARY_BYTES}`
+    throw new AppError(BluetoothErrorCode.INVALID_HANDSHAKE, message)
   }
   const bytes = await readBytes(length)
   try {

@@ -26,7 +26,8 @@ export async function joinListedSession ({ sessionList, sessionId, signal }) {
   const controller = new AbortController()
   const removeAbortListener = addAbortListener(signal, (reason) => controller.abort(reason))
   const timer = setTimeout(() => {
-    controller.abort(new AppError(ErrorCode.UNREACHABLE, `join of sessionId ${sessionId} exceeded JOIN_TIMEOUT_MS ${JOIN_TIMEOUT_MS}`))
+    const message = `join of sessionId ${sessionId} exceeded JOIN_TIMEOUT_MS ${JOIN_TIMEOUT_MS}`
+    controller.abort(new AppError(ErrorCode.UNREACHABLE, message))
   }, JOIN_TIMEOUT_MS)
   try {
     return await joinOnNextLink({ sessionList, sessionId, signal: controller.signal })

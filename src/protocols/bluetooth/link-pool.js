@@ -5,7 +5,7 @@ const MAX_LINK_COUNT = 7
 // Long enough for the summary to arrive and a queued JOIN to return, also with retransmissions.
 const MIN_LINK_AGE_MS = 2000
 
-/** The sender's links, oldest first. A central holds few, so those that have not joined take turns. */
+/** The sender's links, oldest first. A central supports few links, so an idle (not joined) link is closed for a new one. */
 export function createLinkPool ({ clock }) {
   const entries = new Map()
 
@@ -20,13 +20,14 @@ export function createLinkPool ({ clock }) {
       existingEntry.deviceIds.add(deviceId)
       return false
     }
-    entries.set(link.receiverId, { link, deviceIds: new Set([deviceId]), openedAtMs: clock.getMonotonicTimeMs(), isJoined: false })
+    const openedAtMs = clock.getMonotonicTimeMs()
+    entries.set(link.receiverId, { link, deviceIds: new Set([deviceId]), openedAtMs, isJoined: false })
     link.disconnected.then(() => entries.delete(link.receiverId))
     return true
   }
 
   /** Resolves to whether another link may open, after dropping the oldest idle one if that is needed. */
-  async function freeCapacity () {
+  async function ensureCapacity () {
     if (entries.size < ROTATION_LINK_COUNT) return true
     const idleEntry = findOldestIdleEntry()
     if (!idleEntry) return entries.size < MAX_LINK_COUNT
@@ -38,7 +39,7 @@ export function createLinkPool ({ clock }) {
 
   return {
     addLink,
-    freeCapacity,
+    ensureCapacity,
     hasDevice: (deviceId) => [...entries.values()].some((entry) => entry.deviceIds.has(deviceId)),
     markJoined: (link) => { entries.get(link.receiverId).isJoined = true }
   }

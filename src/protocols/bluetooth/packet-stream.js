@@ -10,9 +10,16 @@ const MAX_SILENT_INTERVAL_COUNT = 6
 const ACKNOWLEDGEMENT_TYPES = [PacketType.ACK, PacketType.NAK, PacketType.PAUSE]
 
 /**
+ * @typedef {object} PacketStream
+ * @property {import('#shared/services.js').Connection} connection
+ * @property {(packet: import('./packets.js').Packet) => void} handlePacket
+ * @property {(closeReason: number) => void} end
+ * @property {Promise<number>} ended Resolves to the first CloseReason.
+ */
+
+/**
  * Turns the packets of one link into a Connection. Both ends run the same code.
- * @returns {{ connection: import('#shared/services.js').Connection, handlePacket: Function, end: Function, ended: Promise<number> }}
- *   `end` takes a CloseReason, and `ended` resolves to the first one.
+ * @returns {PacketStream}
  */
 export function createPacketStream ({ mtu, sendPacket }) {
   const sendWindow = createSendWindow({ maxPayloadBytes: getMaxPayloadBytes(mtu), sendPacket })
@@ -24,7 +31,7 @@ export function createPacketStream ({ mtu, sendPacket }) {
   const ended = new Promise((resolve) => { resolveEnded = resolve })
 
   // Counts intervals instead of reading a clock, so that a blocked JavaScript thread does not look like a silent peer.
-  // The keepalive is an acknowledgement, so it also repairs a lost end of a pause.
+  // The keepalive is an acknowledgement, so it also resumes a paused peer that missed the ACK after PAUSE.
   function handleKeepaliveInterval () {
     silentIntervalCount += 1
     if (silentIntervalCount > MAX_SILENT_INTERVAL_COUNT) end(CloseReason.LINK_LOST)

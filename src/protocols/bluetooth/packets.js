@@ -29,28 +29,36 @@ const SEQUENCE_NUMBER_MASK = 0xffff
  * @property {number} [closeReason] Of CLOSE.
  */
 
-const EMPTY_PAYLOAD_CODEC = { encode: () => [], decode: (payload) => payload.length === 0 && {} }
+const EMPTY_PAYLOAD_CODEC = {
+  encode: () => [],
+  isValid: (payload) => payload.length === 0,
+  decode: () => ({})
+}
 
-// `decode` returns the packet's fields, or false for an invalid payload.
+/** `encode` maps a packet's fields to its payload, and `decode` maps a valid payload back. */
 const PAYLOAD_CODECS = {
   [PacketType.OPEN]: {
     encode: ({ mtu }) => encodeUint16(mtu),
-    decode: (payload) => payload.length === MTU_BYTES && decodeUint16(payload) >= MIN_MTU && { mtu: decodeUint16(payload) }
+    isValid: (payload) => payload.length === MTU_BYTES && decodeUint16(payload) >= MIN_MTU,
+    decode: (payload) => ({ mtu: decodeUint16(payload) })
   },
   [PacketType.OPEN_ACK]: {
     encode: ({ receiverId }) => fromHex(receiverId),
-    decode: (payload) => payload.length === RECEIVER_ID_BYTES && { receiverId: toHex(payload) }
+    isValid: (payload) => payload.length === RECEIVER_ID_BYTES,
+    decode: (payload) => ({ receiverId: toHex(payload) })
   },
   [PacketType.DATA]: {
     encode: ({ payload }) => payload,
-    decode: (payload) => payload.length > 0 && { payload }
+    isValid: (payload) => payload.length > 0,
+    decode: (payload) => ({ payload })
   },
   [PacketType.ACK]: EMPTY_PAYLOAD_CODEC,
   [PacketType.NAK]: EMPTY_PAYLOAD_CODEC,
   [PacketType.PAUSE]: EMPTY_PAYLOAD_CODEC,
   [PacketType.CLOSE]: {
     encode: ({ closeReason }) => [closeReason],
-    decode: (payload) => payload.length === 1 && Object.values(CloseReason).includes(payload[0]) && { closeReason: payload[0] }
+    isValid: (payload) => payload.length === 1 && Object.values(CloseReason).includes(payload[0]),
+    decode: (payload) => ({ closeReason: payload[0] })
   }
 }
 
@@ -79,13 +87,14 @@ export function encodePacket (packet) {
 export function decodePacket (bytes) {
   if (bytes.length < HEADER_BYTES) return null
   const type = bytes[TYPE_OFFSET]
-  const fields = PAYLOAD_CODECS[type]?.decode(bytes.subarray(HEADER_BYTES))
-  if (!fields) return null
+  const payload = bytes.subarray(HEADER_BYTES)
+  const codec = PAYLOAD_CODECS[type]
+  if (!codec?.isValid(payload)) return null
   const connectionId = toHex(bytes.subarray(0, CONNECTION_ID_BYTES))
-  return { connectionId, type, sequenceNumber: decodeUint16(bytes, SEQUENCE_NUMBER_OFFSET), ...fields }
+  return { connectionId, type, sequenceNumber: decodeUint16(bytes, SEQUENCE_NUMBER_OFFSET), ...codec.decode(payload) }
 }
 
-/** Never rejects: a packet that the radio refuses is repaired like any other lost packet. */
+/** Never rejects: a packet that the radio refuses is retransmitted like any other lost packet. */
 export function transmitPacket (sendBytes, packet) {
   return sendBytes(encodePacket(packet)).catch(noop)
 }

@@ -36,7 +36,8 @@ export function createReceiveWindow ({ sendPacket }) {
     sendAcknowledgement()
   }
 
-  // One NAK for each pass of the peer over its window. The gap grows during a pass, so one that does not starts the next.
+  // Sends one NAK for each transmission of the peer's window. `gapLength` increases within one transmission,
+  // so a `gapLength` that does not increase means that the peer has retransmitted and the packet was lost again.
   function handleGap (gapLength) {
     if (gapLength <= previousGapLength) sendAcknowledgement(PacketType.NAK)
     previousGapLength = gapLength

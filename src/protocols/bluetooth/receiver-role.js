@@ -5,7 +5,7 @@ import { readSummary } from './handshake.js'
 import { createPacketStream } from './packet-stream.js'
 import { CloseReason, decodePacket, PacketType, RECEIVER_ID_BYTES, transmitPacket } from './packets.js'
 
-// Bounds the memory and timers that a central can claim by inventing connection ids.
+// Bounds the memory and timers that a central can allocate by sending OPEN with new connection ids.
 const MAX_STREAM_COUNT = 16
 
 /** Advertises, accepts a stream from each sender and adds its session to `sessionList`, until `signal` aborts. */

@@ -42,7 +42,8 @@ export function createSendWindow ({ maxPayloadBytes, sendPacket }) {
       await sendPacket({ type: PacketType.DATA, sequenceNumber, payload })
     }
     isSending = false
-    if (unacknowledgedPayloads.length > 0 && !isPaused) retransmissionTimer = setTimeout(retransmitWindow, RETRANSMISSION_TIMEOUT_MS)
+    const isAwaitingAcknowledgement = unacknowledgedPayloads.length > 0 && !isPaused
+    if (isAwaitingAcknowledgement) retransmissionTimer = setTimeout(retransmitWindow, RETRANSMISSION_TIMEOUT_MS)
   }
 
   function retransmitWindow () {

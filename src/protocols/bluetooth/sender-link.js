@@ -24,7 +24,7 @@ async function repeatPacketUntil ({ sendPacket, packet, response }) {
 async function connectChannel ({ services: { bluetoothCentral, crypto }, deviceId }) {
   const connectionId = toHex(crypto.randomBytes(CONNECTION_ID_BYTES))
   const emitter = createNanoEvents()
-  const subscribe = (listener) => emitter.on('packet', listener)
+  const subscribeToPackets = (listener) => emitter.on('packet', listener)
   const { mtu, writePacket, disconnect } = await bluetoothCentral.connectDevice({
     deviceId,
     onDisconnect: () => emitter.emit('packet', { type: PacketType.CLOSE, closeReason: CloseReason.LINK_LOST }),
@@ -33,13 +33,20 @@ async function connectChannel ({ services: { bluetoothCentral, crypto }, deviceI
       if (packet?.connectionId === connectionId) emitter.emit('packet', packet)
     }
   })
-  return {
-    mtu,
-    disconnect,
-    subscribe,
-    sendPacket: (packet) => transmitPacket(writePacket, { connectionId, ...packet }),
-    waitForPacket: (type) => new Promise((resolve) => subscribe((packet) => packet.type === type && resolve(packet)))
+
+  function sendPacket (packet) {
+    return transmitPacket(writePacket, { connectionId, ...packet })
   }
+
+  function waitForPacket (type) {
+    return new Promise((resolve) => {
+      subscribeToPackets((packet) => {
+        if (packet.type === type) resolve(packet)
+      })
+    })
+  }
+
+  return { mtu, disconnect, subscribeToPackets, sendPacket, waitForPacket }
 }
 
 /**
@@ -47,9 +54,9 @@ async function connectChannel ({ services: { bluetoothCentral, crypto }, deviceI
  * @returns {Promise<{ receiverId: string, stream: object, disconnected: Promise<void> }>} Rejects with UNREACHABLE.
  */
 export async function openSenderLink ({ services, deviceId, signal }) {
-  const { mtu, sendPacket, subscribe, waitForPacket, disconnect } = await connectChannel({ services, deviceId })
+  const { mtu, sendPacket, subscribeToPackets, waitForPacket, disconnect } = await connectChannel({ services, deviceId })
   const stream = createPacketStream({ mtu, sendPacket })
-  subscribe(stream.handlePacket)
+  subscribeToPackets(stream.handlePacket)
   const peerClosed = waitForPacket(PacketType.CLOSE)
   const removeAbortListener = addAbortListener(signal, () => stream.end(CloseReason.SESSION_ENDED))
 
@@ -64,11 +71,12 @@ export async function openSenderLink ({ services, deviceId, signal }) {
     disconnect()
   })
 
-  const acknowledgement = !signal.aborted && await repeatPacketUntil({
-    sendPacket,
-    packet: { type: PacketType.OPEN, mtu },
-    response: Promise.race([waitForPacket(PacketType.OPEN_ACK), stream.ended.then(() => null)])
-  })
+  function requestOpen () {
+    const response = Promise.race([waitForPacket(PacketType.OPEN_ACK), stream.ended.then(() => null)])
+    return repeatPacketUntil({ sendPacket, packet: { type: PacketType.OPEN, mtu }, response })
+  }
+
+  const acknowledgement = signal.aborted ? null : await requestOpen()
   if (!acknowledgement) throw new AppError(ErrorCode.UNREACHABLE, `link to deviceId ${deviceId} ended before OPEN_ACK`)
   return { receiverId: acknowledgement.receiverId, stream, disconnected }
 }

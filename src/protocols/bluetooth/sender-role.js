@@ -2,11 +2,11 @@ import { acceptJoin, waitForJoin, writeSummary } from './handshake.js'
 import { createLinkPool } from './link-pool.js'
 import { openSenderLink } from './sender-link.js'
 
-// Connecting to a device that has left blocks the queue until the connect timeout.
+// Connecting to a device that is out of range blocks the queue until the connect timeout.
 const MAX_ADVERTISEMENT_AGE_MS = 3000
 const RETRY_DELAY_MS = 500
 
-/** Scans for receivers and offers `summary` to each in turn, until `signal` aborts. Advertisements drive every retry. */
+/** Scans for receivers and offers `summary` to each in turn, until `signal` aborts. Only an advertisement starts a retry. */
 export function startSenderRole ({ services, summary, onConnection, onError, signal }) {
   const { bluetoothCentral, clock } = services
   const linkPool = createLinkPool({ clock })
@@ -56,7 +56,7 @@ export function startSenderRole ({ services, summary, onConnection, onError, sig
   async function connectQueuedDevices () {
     isConnecting = true
     let deviceId = findNextDeviceId()
-    while (deviceId && await linkPool.freeCapacity()) {
+    while (deviceId && await linkPool.ensureCapacity()) {
       await connectReceiver(deviceId)
       deviceId = findNextDeviceId()
     }

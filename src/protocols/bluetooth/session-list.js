@@ -5,7 +5,7 @@ import pTimeout from 'p-timeout'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { CloseReason } from './packets.js'
 
-// How long a session stays listed without a link, where its sender is expected to reconnect.
+// How long a session stays listed without a link, for each CloseReason after which its sender reconnects.
 const RETENTION_MS_BY_CLOSE_REASON = {
   [CloseReason.CONNECTION_CLOSED]: 8000,
   [CloseReason.LINK_ROTATED]: 45_000

@@ -5,19 +5,21 @@ const MAX_ADDRESS_COUNT = 8
 const UNUSABLE_RANGES = ['unspecified', 'broadcast', 'multicast']
 
 /** An office LAN is nearly always private IPv4. A link-local address often belongs to another interface. */
-function getRank (address) {
+const AddressRank = Object.freeze({ PRIVATE_IPV4: 0, OTHER_IPV4: 1, IPV6: 2, LINK_LOCAL: 3 })
+
+function getAddressRank (address) {
   const parsedAddress = ipaddr.process(address)
-  if (parsedAddress.range() === 'private') return 0
-  if (parsedAddress.range() === 'linkLocal') return 3
-  return parsedAddress.kind() === 'ipv4' ? 1 : 2
+  if (parsedAddress.range() === 'private') return AddressRank.PRIVATE_IPV4
+  if (parsedAddress.range() === 'linkLocal') return AddressRank.LINK_LOCAL
+  return parsedAddress.kind() === 'ipv4' ? AddressRank.OTHER_IPV4 : AddressRank.IPV6
 }
 
-function isUsable (address) {
+function isUsableAddress (address) {
   return ipaddr.isValid(address) && !UNUSABLE_RANGES.includes(ipaddr.process(address).range())
 }
 
 /** Returns the IP literals among `addresses`, the most likely to be reachable first. */
 export function orderAddresses (addresses) {
-  const candidates = uniq(addresses).filter(isUsable).map((address) => ({ address, rank: getRank(address) }))
-  return sortBy(candidates, ['rank']).slice(0, MAX_ADDRESS_COUNT).map(({ address }) => address)
+  const candidates = uniq(addresses).filter(isUsableAddress)
+  return sortBy(candidates, [getAddressRank]).slice(0, MAX_ADDRESS_COUNT)
 }

@@ -3,7 +3,7 @@ import { delay, noop, partition } from 'es-toolkit'
 import { addAbortListener } from '#shared/abort.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { orderAddresses } from './addresses.js'
-import { encodeTxt, parseService } from './service-record.js'
+import { encodeTxtRecord, parseService } from './service-record.js'
 
 const SERVICE_TYPE = 'handout'
 // Long enough for one lost SYN, and for a phone whose radio is saving power.
@@ -14,7 +14,7 @@ const PUBLISH_RETRY_DELAY_MS = 5000
 export function createWifiTransport ({ tcp, mdns }) {
   let lastReachedAddress = null
 
-  /** Receivers reconnect to the port that they know, but another app may have taken it. */
+  /** Receivers reconnect to `preferredPort`. If another app has bound it, any free port is used. */
   async function startServer ({ preferredPort, onConnection }) {
     if (!preferredPort) return tcp.startServer({ onConnection })
     return tcp.startServer({ port: preferredPort, onConnection }).catch(() => tcp.startServer({ onConnection }))
@@ -38,7 +38,8 @@ export function createWifiTransport ({ tcp, mdns }) {
     const server = await startServer({ preferredPort, onConnection })
     addAbortListener(signal, () => server.close())
     signal.throwIfAborted()
-    const service = { type: SERVICE_TYPE, name: `handout-${summary.sessionId}`, port: server.port, txt: encodeTxt(summary) }
+    const name = `handout-${summary.sessionId}`
+    const service = { type: SERVICE_TYPE, name, port: server.port, txt: encodeTxtRecord(summary) }
     publishWithRetry({ service, onError, signal })
     return { port: server.port }
   }
@@ -51,7 +52,8 @@ export function createWifiTransport ({ tcp, mdns }) {
       if (session) sessionsByServiceName.set(serviceName, session)
       else sessionsByServiceName.delete(serviceName)
       // mDNS renames a service whose earlier record is still cached. The latest record of a session wins.
-      const sessionsById = new Map([...sessionsByServiceName.values()].map((listed) => [listed.sessionId, listed]))
+      const sessionsById = new Map()
+      for (const knownSession of sessionsByServiceName.values()) sessionsById.set(knownSession.sessionId, knownSession)
       onSessions([...sessionsById.values()])
     }
 
@@ -66,9 +68,9 @@ export function createWifiTransport ({ tcp, mdns }) {
 
   /** Tries one address at a time, because on Android two threads serve every connect, listen and close. */
   async function joinSession ({ endpoint: { addresses, port }, signal }) {
-    const hosts = partition(orderAddresses(addresses), (address) => address === lastReachedAddress).flat()
+    const [reachedHosts, otherHosts] = partition(orderAddresses(addresses), (address) => address === lastReachedAddress)
     let lastError
-    for (const host of hosts) {
+    for (const host of [...reachedHosts, ...otherHosts]) {
       try {
         const connection = await tcp.openConnection({ host, port, timeoutMs: CONNECT_TIMEOUT_MS, signal })
         lastReachedAddress = host

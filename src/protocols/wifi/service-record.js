@@ -21,7 +21,7 @@ const serviceSchema = z.object({
   })
 })
 
-export function encodeTxt ({ sessionId, senderName, fileCount, totalBytes, passwordRequired }) {
+export function encodeTxtRecord ({ sessionId, senderName, fileCount, totalBytes, passwordRequired }) {
   return {
     id: sessionId,
     name: senderName,

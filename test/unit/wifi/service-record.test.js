@@ -1,10 +1,10 @@
 import { orderAddresses } from '#protocols/wifi/addresses.js'
-import { encodeTxt, parseService } from '#protocols/wifi/service-record.js'
+import { encodeTxtRecord, parseService } from '#protocols/wifi/service-record.js'
 
 const SUMMARY = { sessionId: 'a1'.repeat(16), senderName: 'Aiko', fileCount: 3, totalBytes: 100, passwordRequired: false }
 
 function createService ({ txt, ...fields }) {
-  return { name: 'handout', addresses: ['192.168.1.2'], port: 50000, txt: { ...encodeTxt(SUMMARY), ...txt }, ...fields }
+  return { name: 'handout', addresses: ['192.168.1.2'], port: 50000, txt: { ...encodeTxtRecord(SUMMARY), ...txt }, ...fields }
 }
 
 test('parses the summary that it encoded', () => {
@@ -19,7 +19,7 @@ test.each([
   ['an unknown password flag', { txt: { password: 'maybe' } }],
   ['port 0', { port: 0 }],
   ['no IP address', { addresses: ['printer.local'] }]
-])('ignores a record with %s', (_, fields) => {
+])('ignores a record with %s', (_description, fields) => {
   expect(parseService(createService(fields))).toBeNull()
 })
 
