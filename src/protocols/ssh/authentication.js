@@ -14,7 +14,7 @@ function createUnsupportedError (message, methods) {
   return new AppError(RemoteErrorCode.UNSUPPORTED_AUTHENTICATION, `${message}; methods: ${methods}`, { details: { methods } })
 }
 
-/** §5. */
+/** §5: the fields that every authentication request starts with. */
 function createRequest (username, method, ...fields) {
   return createMessage(MessageType.USERAUTH_REQUEST, ...[username, 'ssh-connection', method].map(encodeText), ...fields)
 }
@@ -33,7 +33,7 @@ async function sendRequest (transport, message) {
   }
 }
 
-/** §4: a server at its attempt limit refuses by disconnecting. Reported as a lost connection, that would invite a retry. */
+/** §4: a server at its attempt limit refuses by disconnecting. Reported as a lost connection, that would cause a retry. */
 async function sendPassword (transport, message) {
   try {
     return await sendRequest(transport, message)
@@ -43,7 +43,7 @@ async function sendPassword (transport, message) {
   }
 }
 
-/** §5.1. */
+/** §5.1: a failure lists the methods that can continue. */
 function readFailure (reply) {
   assertMessageType(reply, MessageType.USERAUTH_FAILURE)
   return { methods: reply.reader.readNameList(), isPartialSuccess: reply.reader.readBoolean() }
@@ -56,9 +56,11 @@ function assertPasswordAccepted (reply) {
   throw createRefusedError('server refused the username or password')
 }
 
-/** §8. */
+/** §8: the "password" method. */
 async function authenticateWithPassword ({ transport, username, password }) {
-  const reply = await sendPassword(transport, createRequest(username, Method.PASSWORD, encodeBoolean(false), encodeText(password)))
+  const isPasswordChange = false
+  const request = createRequest(username, Method.PASSWORD, encodeBoolean(isPasswordChange), encodeText(password))
+  const reply = await sendPassword(transport, request)
   if (reply.type === MessageType.USERAUTH_PASSWD_CHANGEREQ) throw createRefusedError('password has expired')
   assertPasswordAccepted(reply)
 }
@@ -73,7 +75,8 @@ function readPasswordPrompt ({ reader }) {
   const prompt = reader.readText()
   const isEchoed = reader.readBoolean()
   if (promptCount === 1 && !isEchoed) return prompt
-  throw createUnsupportedError(`promptCount ${promptCount} with echo ${isEchoed} is no password prompt`, [Method.KEYBOARD_INTERACTIVE])
+  const message = `request with promptCount ${promptCount} and isEchoed ${isEchoed} is not a password prompt`
+  throw createUnsupportedError(message, [Method.KEYBOARD_INTERACTIVE])
 }
 
 /** RFC 4256 §3.1 to §3.4, with no language tag and no submethods. */

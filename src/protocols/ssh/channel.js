@@ -20,7 +20,7 @@ const LOCAL_MAX_PACKET_BYTES = 128 * 1024
 /** Resolves to the next channel message, with its reader positioned after the recipient. */
 async function receiveChannelMessage (transport) {
   let message = await transport.receiveMessage()
-  // §4.
+  // §4: a global request can arrive at any time.
   while (message.type === MessageType.GLOBAL_REQUEST) {
     await refuseRequest({ transport, request: message, failure: createMessage(MessageType.REQUEST_FAILURE) })
     message = await transport.receiveMessage()
@@ -37,7 +37,7 @@ async function refuseRequest ({ transport, request, failure }) {
   if (isReplyRequired) await transport.sendMessages(failure)
 }
 
-/** §5.1 and §6.1. */
+/** §5.1 and §6.1: opens the channel, and learns the limits of the server. */
 async function openSession (transport) {
   const localParameters = [LOCAL_CHANNEL_ID, LOCAL_WINDOW_BYTES, LOCAL_MAX_PACKET_BYTES].map(encodeUint32)
   await transport.sendMessages(createMessage(MessageType.CHANNEL_OPEN, encodeText('session'), ...localParameters))
@@ -82,16 +82,15 @@ async function receiveSessionMessage (session) {
   }
 }
 
-/** §5.2. */
+/** §5.2: extends the local window once half of it is consumed. */
 async function consumeWindow (session, byteCount) {
   session.consumedWindowBytes += byteCount
   if (session.consumedWindowBytes < LOCAL_WINDOW_BYTES / 2) return
-  const adjustment = createMessage(MessageType.CHANNEL_WINDOW_ADJUST, session.recipient, encodeUint32(session.consumedWindowBytes))
+  const bytesToAdd = encodeUint32(session.consumedWindowBytes)
   session.consumedWindowBytes = 0
-  await session.transport.sendMessages(adjustment)
+  await session.transport.sendMessages(createMessage(MessageType.CHANNEL_WINDOW_ADJUST, session.recipient, bytesToAdd))
 }
 
-/** §5.2. */
 async function readData (session) {
   const message = await receiveSessionMessage(session)
   assertMessageType(message, MessageType.CHANNEL_DATA)
@@ -101,7 +100,7 @@ async function readData (session) {
 }
 
 /**
- * §6.5.
+ * §6.5: opens a session and starts `subsystemName` in it.
  * @returns {Promise<Channel>}
  */
 export async function openSubsystemChannel ({ transport, subsystemName }) {

@@ -38,32 +38,35 @@ async function verifyRsa ({ crypto, hash, keyReader, signature, exchangeHash }) 
   }
   const jsonWebKey = { kty: 'RSA', e: toBase64url(exponent), n: toBase64url(modulus) }
   const key = await crypto.subtle.importKey('jwk', jsonWebKey, { name: RSA_SCHEME, hash }, true, ['verify'])
-  return crypto.subtle.verify({ name: RSA_SCHEME }, key, numberToBytesBE(bytesToNumberBE(signature), modulus.length), exchangeHash)
+  const paddedSignature = numberToBytesBE(bytesToNumberBE(signature), modulus.length)
+  return crypto.subtle.verify({ name: RSA_SCHEME }, key, paddedSignature, exchangeHash)
 }
 
 /** In order of preference. */
 export const HOST_KEY_ALGORITHMS = Object.freeze({
-  'ssh-ed25519': { keyType: 'ssh-ed25519', verify: verifyEd25519 },
-  'ecdsa-sha2-nistp256': { keyType: 'ecdsa-sha2-nistp256', verify: verifyEcdsa, curve: p256, curveName: 'nistp256' },
-  'ecdsa-sha2-nistp384': { keyType: 'ecdsa-sha2-nistp384', verify: verifyEcdsa, curve: p384, curveName: 'nistp384' },
-  'ecdsa-sha2-nistp521': { keyType: 'ecdsa-sha2-nistp521', verify: verifyEcdsa, curve: p521, curveName: 'nistp521' },
-  'rsa-sha2-512': { keyType: 'ssh-rsa', verify: verifyRsa, hash: 'SHA-512' },
-  'rsa-sha2-256': { keyType: 'ssh-rsa', verify: verifyRsa, hash: 'SHA-256' }
+  'ssh-ed25519': { keyType: 'ssh-ed25519', verifySignature: verifyEd25519 },
+  'ecdsa-sha2-nistp256': { keyType: 'ecdsa-sha2-nistp256', verifySignature: verifyEcdsa, curve: p256, curveName: 'nistp256' },
+  'ecdsa-sha2-nistp384': { keyType: 'ecdsa-sha2-nistp384', verifySignature: verifyEcdsa, curve: p384, curveName: 'nistp384' },
+  'ecdsa-sha2-nistp521': { keyType: 'ecdsa-sha2-nistp521', verifySignature: verifyEcdsa, curve: p521, curveName: 'nistp521' },
+  'rsa-sha2-512': { keyType: 'ssh-rsa', verifySignature: verifyRsa, hash: 'SHA-512' },
+  'rsa-sha2-256': { keyType: 'ssh-rsa', verifySignature: verifyRsa, hash: 'SHA-256' }
 })
 
 /** The peer is not trusted yet, and Hermes blocks for quadratic time while it converts a long integer to a BigInt. */
 function createBlobReader (blob) {
-  if (blob.length > MAX_BLOB_BYTES) throw createProtocolError(`blob length ${blob.length} exceeds MAX_BLOB_BYTES ${MAX_BLOB_BYTES}`)
+  if (blob.length > MAX_BLOB_BYTES) {
+    throw createProtocolError(`blob length ${blob.length} exceeds MAX_BLOB_BYTES ${MAX_BLOB_BYTES}`)
+  }
   return createWireReader(blob)
 }
 
 /** RFC 4253 §6.6: each blob starts with its format name, which must be the negotiated one. */
 async function isSignatureValid ({ crypto, algorithmName, keyBlob, signatureBlob, exchangeHash }) {
-  const { keyType, verify, ...parameters } = HOST_KEY_ALGORITHMS[algorithmName]
+  const { keyType, verifySignature, ...parameters } = HOST_KEY_ALGORITHMS[algorithmName]
   const keyReader = createBlobReader(keyBlob)
   const signatureReader = createBlobReader(signatureBlob)
   if (keyReader.readText() !== keyType || signatureReader.readText() !== algorithmName) return false
-  return verify({ ...parameters, crypto, keyReader, signature: signatureReader.readString(), exchangeHash })
+  return verifySignature({ ...parameters, crypto, keyReader, signature: signatureReader.readString(), exchangeHash })
 }
 
 /**
@@ -72,7 +75,8 @@ async function isSignatureValid ({ crypto, algorithmName, keyBlob, signatureBlob
  */
 export async function verifyHostSignature ({ crypto, algorithmName, keyBlob, signatureBlob, exchangeHash }) {
   const isValid = await isSignatureValid({ crypto, algorithmName, keyBlob, signatureBlob, exchangeHash }).catch((error) => {
-    throw error instanceof AppError ? error : createProtocolError(`${algorithmName} key or signature is malformed`, { cause: error })
+    if (error instanceof AppError) throw error
+    throw createProtocolError(`${algorithmName} key or signature is malformed`, { cause: error })
   })
   if (!isValid) throw createProtocolError(`${algorithmName} signature of the exchange hash is invalid`)
 
@@ -80,10 +84,11 @@ export async function verifyHostSignature ({ crypto, algorithmName, keyBlob, sig
   return { algorithm: HOST_KEY_ALGORITHMS[algorithmName].keyType, fingerprint: `SHA256:${toBase64(digest, { padding: false })}` }
 }
 
-/** RFC 4251 §4.1. The fingerprint covers the key type, so it is all there is to compare. */
+/** RFC 4251 §4.1. The fingerprint covers the key type, so only fingerprints are compared. */
 export function assertHostKeyTrusted (hostKey, trustedHostKey) {
   if (!trustedHostKey) {
-    throw new AppError(RemoteErrorCode.HOST_KEY_UNKNOWN, `host key ${hostKey.fingerprint} is not trusted yet`, { details: hostKey })
+    const message = `host key ${hostKey.fingerprint} is not trusted yet`
+    throw new AppError(RemoteErrorCode.HOST_KEY_UNKNOWN, message, { details: hostKey })
   }
   if (hostKey.fingerprint !== trustedHostKey.fingerprint) {
     const message = `host key ${hostKey.fingerprint} differs from the trusted ${trustedHostKey.fingerprint}`

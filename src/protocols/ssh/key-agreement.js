@@ -1,7 +1,5 @@
 // Ephemeral Diffie-Hellman. Secret keys come from the crypto service, because Hermes has no global `crypto`.
-import { x25519 } from '@noble/curves/ed25519.js'
-import { p256 } from '@noble/curves/nist.js'
-
+import { p256, x25519 } from './curves.js'
 import { createProtocolError } from './errors.js'
 
 /** RFC 8731 §3. x25519 throws for a key of the wrong length and for an all-zero secret, as that section requires. */

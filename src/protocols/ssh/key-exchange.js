@@ -26,11 +26,12 @@ export async function exchangeSecret ({ crypto, algorithms, transcript, trustedH
   const signatureBlob = reader.readString()
 
   const sharedSecret = agreement.computeSharedSecret(serverPublicKey)
-  const strings = [...transcript, keyBlob, agreement.publicKey, serverPublicKey]
+  const hashedStrings = [...transcript, keyBlob, agreement.publicKey, serverPublicKey]
   // RFC 8731 §3.1: the bytes of an X25519 secret count as big-endian too.
-  const exchangeHash = hashFields(crypto, [...strings.map(encodeString), encodeMpint(sharedSecret)])
+  const exchangeHash = hashFields(crypto, [...hashedStrings.map(encodeString), encodeMpint(sharedSecret)])
 
-  const hostKey = await verifyHostSignature({ crypto, algorithmName: algorithms.hostKeyName, keyBlob, signatureBlob, exchangeHash })
+  const algorithmName = algorithms.hostKeyName
+  const hostKey = await verifyHostSignature({ crypto, algorithmName, keyBlob, signatureBlob, exchangeHash })
   assertHostKeyTrusted(hostKey, trustedHostKey)
   return { sharedSecret, exchangeHash }
 }

@@ -15,7 +15,7 @@ const STRICT_CLIENT_MARKER = 'kex-strict-c-v00@openssh.com'
 const STRICT_SERVER_MARKER = 'kex-strict-s-v00@openssh.com'
 
 /** The name-lists of KEXINIT, in wire order. "Outgoing" is from the client to the server. */
-const CATEGORIES = [
+const NAME_LIST_CATEGORIES = [
   'keyExchange', 'hostKey', 'outgoingCipher', 'incomingCipher', 'outgoingMac', 'incomingMac',
   'outgoingCompression', 'incomingCompression', 'outgoingLanguage', 'incomingLanguage'
 ]
@@ -23,9 +23,10 @@ const CATEGORIES = [
 /** The trusted key's type comes first, so that a server that has gained a key type still presents the trusted key. */
 export function createOffer (trustedHostKey) {
   const isTrustedType = (name) => HOST_KEY_ALGORITHMS[name].keyType === trustedHostKey?.algorithm
+  const [trustedTypeNames, otherNames] = partition(Object.keys(HOST_KEY_ALGORITHMS), isTrustedType)
   return {
     keyExchange: Object.keys(KEY_EXCHANGE_METHODS),
-    hostKey: partition(Object.keys(HOST_KEY_ALGORITHMS), isTrustedType).flat(),
+    hostKey: [...trustedTypeNames, ...otherNames],
     outgoingCipher: Object.keys(CIPHERS),
     incomingCipher: Object.keys(CIPHERS),
     outgoingMac: Object.keys(MACS),
@@ -38,12 +39,12 @@ export function createOffer (trustedHostKey) {
 }
 
 /** OpenSSH PROTOCOL "strict key exchange extension": the marker is valid in the initial KEXINIT only. */
-export function encodeKexInit ({ crypto, offer, isInitial }) {
-  const nameLists = isInitial ? { ...offer, keyExchange: [...offer.keyExchange, STRICT_CLIENT_MARKER] } : offer
+export function encodeKexInit ({ crypto, offer, isInitialExchange }) {
+  const nameLists = isInitialExchange ? { ...offer, keyExchange: [...offer.keyExchange, STRICT_CLIENT_MARKER] } : offer
   return concatBytes(
     encodeByte(MessageType.KEXINIT),
     crypto.randomBytes(COOKIE_BYTES),
-    ...CATEGORIES.map((category) => encodeNameList(nameLists[category])),
+    ...NAME_LIST_CATEGORIES.map((category) => encodeNameList(nameLists[category])),
     encodeBoolean(false), // first_kex_packet_follows
     encodeUint32(0) // reserved
   )
@@ -53,7 +54,7 @@ export function encodeKexInit ({ crypto, offer, isInitial }) {
 export function negotiateAlgorithms (offer, serverKexInit) {
   const reader = createWireReader(serverKexInit)
   reader.skipBytes(1 + COOKIE_BYTES)
-  const serverOffer = Object.fromEntries(CATEGORIES.map((category) => [category, reader.readNameList()]))
+  const serverOffer = Object.fromEntries(NAME_LIST_CATEGORIES.map((category) => [category, reader.readNameList()]))
   const hasGuessedPacket = reader.readBoolean()
 
   function selectName (category) {
@@ -69,12 +70,14 @@ export function negotiateAlgorithms (offer, serverKexInit) {
     return { cipherName, macName: CIPHERS[cipherName].isAead ? null : selectName(`${direction}Mac`) }
   }
 
+  // §7: a guess is right only if both sides prefer the same key exchange and host key algorithms.
+  const isGuessRight = ['keyExchange', 'hostKey'].every((category) => serverOffer[category][0] === offer[category][0])
   return {
     keyExchangeName: selectName('keyExchange'),
     hostKeyName: selectName('hostKey'),
     outgoing: selectProtection('outgoing'),
     incoming: selectProtection('incoming'),
     hasStrictMarker: serverOffer.keyExchange.includes(STRICT_SERVER_MARKER),
-    hasWrongGuess: hasGuessedPacket && ['keyExchange', 'hostKey'].some((category) => serverOffer[category][0] !== offer[category][0])
+    hasWrongGuess: hasGuessedPacket && !isGuessRight
   }
 }

@@ -14,7 +14,7 @@ import { countBytes, encodeUint32 } from './wire.js'
 const REKEY_AFTER_BYTES = 2 ** 30
 const KNOWN_MESSAGE_TYPES = new Set(Object.values(MessageType))
 
-/** Reads the next message that RFC 4253 §11 does not dispose of. A strict initial exchange skips nothing. */
+/** Handles the generic messages of RFC 4253 §11 and resolves to the next other one. A strict initial exchange skips none. */
 async function readMessage (state) {
   while (true) {
     const message = await state.packetReader.readMessage()
@@ -23,7 +23,7 @@ async function readMessage (state) {
       const details = { disconnectReason: reader.readUint32() }
       throw new AppError(ErrorCode.CONNECTION_LOST, `server sent DISCONNECT with reason ${details.disconnectReason}`, { details })
     }
-    if (state.isStrict && state.isInitial) return message
+    if (state.isStrict && state.isInitialExchange) return message
     if (type === MessageType.IGNORE || type === MessageType.DEBUG) continue
     if (KNOWN_MESSAGE_TYPES.has(type)) return message
     await state.packetWriter.writeMessages(createMessage(MessageType.UNIMPLEMENTED, encodeUint32(sequenceNumber)))
@@ -48,7 +48,7 @@ async function exchangeKeys (state, serverKexInit) {
   const { crypto, identifications, trustedHostKey, packetReader, packetWriter } = state
   await sendKexInit(state)
   const algorithms = negotiateAlgorithms(state.offer, serverKexInit.payload)
-  if (state.isInitial && algorithms.hasStrictMarker) {
+  if (state.isInitialExchange && algorithms.hasStrictMarker) {
     if (serverKexInit.sequenceNumber !== 0) throw createProtocolError('KEXINIT is not the first packet of a strict key exchange')
     state.isStrict = true
   }
@@ -75,7 +75,7 @@ async function activateCiphers (state, ciphers) {
   await expectMessage(state, MessageType.NEWKEYS)
   state.packetReader.setCipher(ciphers.incoming, { resetSequenceNumber: state.isStrict })
 
-  state.isInitial = false
+  state.isInitialExchange = false
   state.clientKexInit = null
   state.bytesSinceExchange = 0
   if (state.deferredMessages.length > 0) await sendMessages(state, state.deferredMessages.splice(0))
@@ -104,7 +104,8 @@ async function receiveMessage (state) {
 /**
  * @typedef {object} TransportLayer
  * @property {(...messages: import('./messages.js').OutgoingMessage[]) => Promise<void>} sendMessages
- * @property {() => Promise<import('./messages.js').IncomingMessage>} receiveMessage One call at a time. Re-exchanges run inside it.
+ * @property {() => Promise<import('./messages.js').IncomingMessage>} receiveMessage
+ *   One call at a time. Re-exchanges run inside it.
  */
 
 /** @returns {Promise<TransportLayer>} */
@@ -118,7 +119,7 @@ export async function openTransportLayer ({ connection, crypto, trustedHostKey, 
     identifications: await exchangeIdentifications({ connection, byteReader }),
     packetReader: createPacketReader(byteReader),
     packetWriter: createPacketWriter({ connection, crypto }),
-    isInitial: true,
+    isInitialExchange: true,
     isStrict: false,
     sessionId: null,
     // Set while a key exchange is in progress.

@@ -18,7 +18,7 @@ export function countBytes (chunks) {
   return sumBy(chunks, (chunk) => chunk.length)
 }
 
-/** Copies only if it must. The server decides how many chunks there are, so they are never spread into arguments. */
+/** Returns a single chunk without a copy. Unlike `concatBytes(...chunks)`, it cannot overflow the stack with many chunks. */
 export function joinChunks (chunks) {
   if (chunks.length === 1) return chunks[0]
   const bytes = new Uint8Array(countBytes(chunks))

@@ -40,7 +40,7 @@ export async function createScriptedServer ({ connection, isStrict }) {
   /** `guessedMessage` follows KEXINIT as a guess. `clientKexInit` is for a caller that has already read that message. */
   async function exchangeKeys ({ signingKey, offerOverrides, guessedMessage, clientKexInit }) {
     const offer = { ...defaultOffer, ...offerOverrides }
-    const serverKexInit = encodeKexInit({ crypto, offer, isInitial: false })
+    const serverKexInit = encodeKexInit({ crypto, offer, isInitialExchange: false })
     serverKexInit[serverKexInit.length - GUESS_FLAG_OFFSET_FROM_END] = guessedMessage ? 1 : 0
     await packetWriter.writeMessages([serverKexInit])
     if (guessedMessage) await packetWriter.writeMessages(guessedMessage)

@@ -51,7 +51,7 @@ test('encrypted packets raise only coded errors', () => {
 
 test('KEXINIT raises only coded errors', () => {
   const offer = createOffer(null)
-  const kexInit = encodeKexInit({ crypto: { randomBytes: createBytes }, offer, isInitial: true })
+  const kexInit = encodeKexInit({ crypto: { randomBytes: createBytes }, offer, isInitialExchange: true })
   return assertOnlyCodedErrors(createMutationArbitrary(kexInit), (bytes) => negotiateAlgorithms(offer, bytes))
 })
 
