@@ -10,24 +10,36 @@ const NATIVE_LIBRARIES = [
   '@sayem314/',
   'react-native-(?!svg|safe-area-context)'
 ]
+const NATIVE_LIBRARY_PATTERN = `^(${NATIVE_LIBRARIES.join('|')})`
 
-const PHONE_ONLY_IMPORTS = [
-  { name: 'react-native', importNames: ['Modal', 'Alert'], message: 'These open a native window above the lock. Use Sheet or Dialog.' },
+const RESTRICTED_IMPORTS = [
+  {
+    name: 'react-native',
+    importNames: ['Modal', 'Alert'],
+    message: 'These open a native window above the lock. Use Sheet or Dialog.'
+  },
   { name: 'date-fns', message: 'Import each function by path, so that Metro bundles only the functions in use.' },
   { name: 'lucide-react-native', message: 'Import each icon by path, so that Metro bundles only the icons in use.' }
 ]
 
-/** Imports run one way: views -> core -> protocols -> shared. */
+const URL_GLOBALS = ['URL', 'URLSearchParams']
+const BROWSER_AND_NODE_GLOBALS = ['window', 'document', 'navigator', 'Buffer', 'process']
+
+function restrictGlobals (names, message) {
+  return names.map((name) => ({ name, message }))
+}
+
+/** Imports run one way: views -> core -> protocols -> shared. `layers` are those that `files` may not import. */
 function restrictImports ({ files, layers, allowNativeLibraries = false, allowReact = false, allowRedux = false }) {
   const directories = [...layers, 'dev', 'test'].join('|')
   const patterns = [
     { regex: `^(#|(\\.\\./)+)(${directories})/`, message: 'This import crosses a layer boundary. See docs/architecture.md.' },
     { regex: '^node:', message: 'Hermes has no Node modules.' },
-    !allowNativeLibraries && { regex: `^(${NATIVE_LIBRARIES.join('|')})`, message: 'Only src/platform imports native libraries.' },
+    !allowNativeLibraries && { regex: NATIVE_LIBRARY_PATTERN, message: 'Only src/platform imports native libraries.' },
     !allowReact && { regex: '^react(-native|-redux|-i18next)?$', message: 'This layer runs without React.' },
     !allowRedux && { regex: '^(@reduxjs/|redux)', message: 'This layer runs without Redux.' }
   ].filter(Boolean)
-  return { files, rules: { 'no-restricted-imports': ['error', { paths: PHONE_ONLY_IMPORTS, patterns }] } }
+  return { files, rules: { 'no-restricted-imports': ['error', { paths: RESTRICTED_IMPORTS, patterns }] } }
 }
 
 export default [
@@ -45,8 +57,8 @@ export default [
     rules: {
       'no-restricted-globals': [
         'error',
-        ...['URL', 'URLSearchParams'].map((name) => ({ name, message: "React Native's version misreads hosts. Import it from whatwg-url-minimum." })),
-        ...['window', 'document', 'navigator', 'Buffer', 'process'].map((name) => ({ name, message: 'The app runs on Hermes, not in a browser or Node.' }))
+        ...restrictGlobals(URL_GLOBALS, "React Native's version misreads hosts. Import it from whatwg-url-minimum."),
+        ...restrictGlobals(BROWSER_AND_NODE_GLOBALS, 'The app runs on Hermes, not in a browser or Node.')
       ]
     }
   },
@@ -66,7 +78,12 @@ export default [
   restrictImports({ files: ['src/core/**'], layers: ['platform', 'views', 'styles'], allowRedux: true }),
   restrictImports({ files: ['src/protocols/**'], layers: ['platform', 'views', 'styles', 'locales', 'core'] }),
   restrictImports({ files: ['src/shared/**'], layers: ['platform', 'views', 'styles', 'locales', 'core', 'protocols'] }),
-  restrictImports({ files: ['src/platform/**'], layers: ['views', 'core', 'protocols'], allowNativeLibraries: true, allowReact: true }),
+  restrictImports({
+    files: ['src/platform/**'],
+    layers: ['views', 'core', 'protocols'],
+    allowNativeLibraries: true,
+    allowReact: true
+  }),
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
   { files: ['dev/preview/**', 'dev/screenshots/**', 'viewer/**', 'test/e2e/**'], languageOptions: { globals: globals.browser } }
 ]

@@ -5,15 +5,26 @@ function readJson (path) {
   return JSON.parse(readFileSync(new URL(path, import.meta.url), 'utf8'))
 }
 
+function hasOnlyEsModules ({ type, exports = {} }) {
+  return type === 'module' && !JSON.stringify(exports).includes('"require"')
+}
+
 // Jest loads CommonJS, so every installed package that ships only ES modules goes through Babel.
 const esModulePackages = Object.keys(readJson('package-lock.json').packages)
   .filter((directory) => directory && existsSync(new URL(directory, import.meta.url)))
   .map((directory) => readJson(`${directory}/package.json`))
-  .filter((manifest) => manifest.type === 'module' && !JSON.stringify(manifest.exports ?? {}).includes('"require"'))
+  .filter(hasOnlyEsModules)
   .map((manifest) => escapeRegExp(manifest.name))
 
 // These resolve to untranspiled source or ES modules under the "react-native" condition.
-const reactNativePackages = ['[^/]*react-native[^/]*', '@[^/]+/react-native[^/]*', '@shopify/flash-list', 'immer', 'react-redux', 'react-router-native']
+const reactNativePackages = [
+  '[^/]*react-native[^/]*',
+  '@[^/]+/react-native[^/]*',
+  '@shopify/flash-list',
+  'immer',
+  'react-redux',
+  'react-router-native'
+]
 
 const commonOptions = {
   transform: { '\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest' },

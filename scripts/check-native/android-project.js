@@ -2,8 +2,9 @@ import { posix } from 'node:path'
 import { partition } from 'es-toolkit'
 import { XMLParser } from 'fast-xml-parser'
 
+import { reportMissingValues } from './problems.js'
 import { filterPaths, findMatches } from './project-files.js'
-import { getRequirements, reportMissing } from './requirements.js'
+import { getRequirements } from './requirements.js'
 
 const MAIN_DIRECTORY = 'android/app/src/main'
 const MANIFEST_PATH = `${MAIN_DIRECTORY}/AndroidManifest.xml`
@@ -32,14 +33,20 @@ function getNames (elements = []) {
   return elements.map((element) => element['android:name'])
 }
 
+function getLibraryPermissions (files) {
+  return filterPaths(files, /^node_modules\//).flatMap((path) => getNames(parseManifest(files[path])['uses-permission']))
+}
+
 function checkPermissions ({ files, manifest, requirements }) {
-  const [removed, declared] = partition(manifest['uses-permission'], (element) => element['tools:node'] === 'remove').map(getNames)
-  const used = [...requirements.androidPermissions, ...INSTALL_TIME_PERMISSIONS]
-  const merged = filterPaths(files, /^node_modules\//).flatMap((path) => getNames(parseManifest(files[path])['uses-permission']))
+  const isRemoval = (element) => element['tools:node'] === 'remove'
+  const [removedNames, declaredNames] = partition(manifest['uses-permission'], isRemoval).map(getNames)
+  const usedNames = [...requirements.androidPermissions, ...INSTALL_TIME_PERMISSIONS]
+  const handledNames = [...usedNames, ...removedNames]
+  const libraryNames = getLibraryPermissions(files)
   return [
-    ...reportMissing({ required: used, declared, location: MANIFEST_PATH }),
-    ...reportMissing({ required: declared, declared: used, location: 'the permissions that the app uses' }),
-    ...reportMissing({ required: merged, declared: [...used, ...removed], location: `the removals in ${MANIFEST_PATH}` })
+    ...reportMissingValues({ required: usedNames, declared: declaredNames, location: MANIFEST_PATH }),
+    ...reportMissingValues({ required: declaredNames, declared: usedNames, location: 'the permissions that the app uses' }),
+    ...reportMissingValues({ required: libraryNames, declared: handledNames, location: `the removals in ${MANIFEST_PATH}` })
   ]
 }
 
@@ -51,7 +58,7 @@ function checkIntents ({ manifest, requirements }) {
     ...getNames(manifest.queries?.[0].package)
   ]
   const required = [...INTENT_ACTIONS, ...requirements.urlSchemes, ...requirements.androidPackages]
-  return reportMissing({ required, declared, location: MANIFEST_PATH })
+  return reportMissingValues({ required, declared, location: MANIFEST_PATH })
 }
 
 function checkApplicationFlags ({ manifest }) {
@@ -68,11 +75,16 @@ function checkClasses ({ files, manifest }) {
     return [...files[path].matchAll(/^class (\w+)/gm)].map(([, className]) => `${packageName}.${className}`)
   })
   const required = getNames([application, ...application.activity]).map((name) => namespace + name)
-  return reportMissing({ required, declared, location: `${MAIN_DIRECTORY}/java` })
+  return reportMissingValues({ required, declared, location: `${MAIN_DIRECTORY}/java` })
+}
+
+/** Maps ".../res/drawable-hdpi/icon.png" to "drawable/icon". */
+function getResourceName (path) {
+  return path.replace(/.*\/res\/([a-z]+)[^/]*\/(\w+)\..*/, '$1/$2')
 }
 
 function checkResources ({ files, requirements }) {
-  const fileResources = filterPaths(files, /main\/res\//).map((path) => path.replace(/.*\/res\/([a-z]+)[^/]*\/(\w+)\..*/, '$1/$2'))
+  const fileResources = filterPaths(files, /main\/res\//).map(getResourceName)
   const valueResources = ['color', 'string', 'style'].flatMap((type) => {
     return findMatches(files, /main\/res\/values\//, new RegExp(`<${type} name="(\\w+)"`, 'g')).map((name) => `${type}/${name}`)
   })
@@ -80,7 +92,7 @@ function checkResources ({ files, requirements }) {
     ...findMatches(files, /^android\/.*\.xml$/, /[">]@([a-z]+\/\w+)/g),
     ...requirements.androidDrawables.map((name) => `drawable/${name}`)
   ]
-  return reportMissing({ required, declared: [...fileResources, ...valueResources], location: `${MAIN_DIRECTORY}/res` })
+  return reportMissingValues({ required, declared: [...fileResources, ...valueResources], location: `${MAIN_DIRECTORY}/res` })
 }
 
 function checkAssets ({ files, requirements }) {
@@ -88,7 +100,7 @@ function checkAssets ({ files, requirements }) {
     .map((directory) => posix.join('android/app', directory))
     .flatMap((directory) => Object.keys(files).map((path) => posix.relative(directory, path)))
   const required = [...requirements.fontFamilies.map((family) => `fonts/${family}.otf`), ...requirements.bundledPages]
-  return reportMissing({ required, declared, location: 'the Android assets' })
+  return reportMissingValues({ required, declared, location: 'the Android assets' })
 }
 
 export function checkAndroidProject (files) {

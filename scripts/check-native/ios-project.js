@@ -2,8 +2,9 @@ import { posix } from 'node:path'
 import { pascalCase } from 'es-toolkit'
 import { parse as parsePlist } from 'plist'
 
+import { reportMissingValues } from './problems.js'
 import { filterPaths, findMatches } from './project-files.js'
-import { getRequirements, reportMissing } from './requirements.js'
+import { getRequirements } from './requirements.js'
 import { readXcodeProject, XCODE_PROJECT_PATH } from './xcode-project.js'
 
 const INFO_PLIST_PATH = 'ios/Handout/Info.plist'
@@ -23,8 +24,8 @@ function listFilesAt (files, rootPath) {
 }
 
 function checkInfoPlist ({ files, requirements }) {
-  const info = parsePlist(files[INFO_PLIST_PATH])
-  const { NSBonjourServices = [], CFBundleURLTypes = [], UIAppFonts = [] } = info
+  const infoPlist = parsePlist(files[INFO_PLIST_PATH])
+  const { NSBonjourServices = [], CFBundleURLTypes = [], UIAppFonts = [] } = infoPlist
   const required = [
     'CFBundleDocumentTypes',
     ...['LOCAL_NETWORK', ...requirements.iosPermissions].flatMap(getUsageDescriptionKeys),
@@ -33,18 +34,18 @@ function checkInfoPlist ({ files, requirements }) {
     ...requirements.fontFamilies.map((family) => `${family}.otf`)
   ]
   const declared = [
-    ...Object.keys(info).filter((key) => info[key]),
+    ...Object.keys(infoPlist).filter((key) => infoPlist[key]),
     ...NSBonjourServices,
     ...CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes),
     ...UIAppFonts
   ]
-  return reportMissing({ required, declared, location: INFO_PLIST_PATH })
+  return reportMissingValues({ required, declared, location: INFO_PLIST_PATH })
 }
 
 function checkPermissionHandlers ({ files, requirements }) {
   const [handlerList = ''] = findMatches(files, /^ios\/Podfile$/, /^setup_permissions\(([^)]*)\)/gm)
   const required = requirements.iosPermissions.map(pascalCase)
-  return reportMissing({ required, declared: handlerList.split(/\W+/), location: 'setup_permissions in ios/Podfile' })
+  return reportMissingValues({ required, declared: handlerList.split(/\W+/), location: 'setup_permissions in ios/Podfile' })
 }
 
 function checkProjectReferences ({ files, xcodeProject: { objectIds, sourcePaths, resourcePaths } }) {
@@ -53,8 +54,8 @@ function checkProjectReferences ({ files, xcodeProject: { objectIds, sourcePaths
   const inputPaths = [...sourcePaths, ...resourcePaths]
   const existingPaths = inputPaths.filter((path) => listFilesAt(files, path).length > 0)
   return [
-    ...reportMissing({ required, declared: [...objectIds, ...inputPaths], location: XCODE_PROJECT_PATH }),
-    ...reportMissing({ required: inputPaths, declared: existingPaths, location: 'the working tree' })
+    ...reportMissingValues({ required, declared: [...objectIds, ...inputPaths], location: XCODE_PROJECT_PATH }),
+    ...reportMissingValues({ required: inputPaths, declared: existingPaths, location: 'the working tree' })
   ]
 }
 
@@ -63,7 +64,7 @@ function checkBundleResources ({ files, requirements, xcodeProject }) {
     return listFilesAt(files, resourcePath).map((path) => posix.relative(posix.dirname(resourcePath), path))
   })
   const required = [...requirements.fontFamilies.map((family) => `${family}.otf`), ...requirements.bundledPages]
-  return reportMissing({ required, declared, location: 'the iOS bundle resources' })
+  return reportMissingValues({ required, declared, location: 'the iOS bundle resources' })
 }
 
 function checkAssetCatalog ({ files }) {
@@ -77,7 +78,7 @@ function checkAssetCatalog ({ files }) {
     ...findMatches(files, /\.pbxproj$/, /APPICON_NAME = (\w+)/g),
     ...findMatches(files, /\.(storyboard|swift)$/, /(?: image=|Color" name=|\(named: )"(\w+)"/g)
   ]
-  return reportMissing({ required, declared: [...assetNames, ...Object.keys(files)], location: 'the asset catalog' })
+  return reportMissingValues({ required, declared: [...assetNames, ...Object.keys(files)], location: 'the asset catalog' })
 }
 
 export function checkIosProject (files) {

@@ -1,4 +1,4 @@
-// The static checks read only the object that `readProjectFiles` returns, so a test can hand them an altered copy.
+// The static checks read only the object that `readProjectFiles` returns, so a test can pass them an altered copy.
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs'
 
 const SOURCE_PATHS = ['android', 'ios', 'src', 'assets', 'app.json', 'viewer/dist/viewer/index.html']

@@ -28,8 +28,3 @@ export function getRequirements (files) {
   }
   return requirements
 }
-
-/** Returns one problem for each of `required` that `declared` lacks. */
-export function reportMissing ({ required, declared, location }) {
-  return difference(required, declared).map((value) => `${value} is missing from ${location}`)
-}

@@ -4,30 +4,31 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync } from 'node:f
 import { relative } from 'node:path'
 import { promisify } from 'node:util'
 
+import { reportMissingValues } from './problems.js'
 import { getDependencyNames } from './project-files.js'
-import { reportMissing } from './requirements.js'
 
 const OUTPUT_DIRECTORY = 'build/native'
 const CLI_PATH = 'node_modules/react-native/cli.js'
 const CODEGEN_PATH = 'node_modules/react-native/scripts/generate-codegen-artifacts.js'
 const HERMESC_PATHS = { linux: 'linux64-bin/hermesc', darwin: 'osx-bin/hermesc', win32: 'win64-bin/hermesc.exe' }
 
-async function runCommand (command, parameters) {
-  const { stdout } = await promisify(execFile)(command, parameters, { maxBuffer: Infinity })
+async function runCommand (command, commandArguments) {
+  const { stdout } = await promisify(execFile)(command, commandArguments, { maxBuffer: Infinity })
   return stdout
 }
 
-function hasNativeCode (packageName) {
-  return packageName !== 'react-native' && readdirSync(`node_modules/${packageName}`).some((name) => /^android$|\.podspec$/.test(name))
+function isNativeLibrary (packageName) {
+  if (packageName === 'react-native') return false
+  return readdirSync(`node_modules/${packageName}`).some((name) => name === 'android' || name.endsWith('.podspec'))
 }
 
 export async function checkAutolinking () {
   const { project, dependencies } = JSON.parse(await runCommand(process.execPath, [CLI_PATH, 'config']))
-  const required = getDependencyNames().filter(hasNativeCode)
+  const required = getDependencyNames().filter(isNativeLibrary)
   return ['ios', 'android'].flatMap((platform) => {
     if (!project[platform]) return [`the React Native CLI finds no ${platform} project`]
     const declared = Object.keys(dependencies).filter((name) => dependencies[name].platforms[platform])
-    return reportMissing({ required, declared, location: `the libraries linked on ${platform}` })
+    return reportMissingValues({ required, declared, location: `the libraries linked on ${platform}` })
   })
 }
 

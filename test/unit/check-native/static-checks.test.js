@@ -39,7 +39,6 @@ test.each([
 
 test.each([
   ['an undeclared permission', 'permissions-android.js', 'BLUETOOTH_SCAN', 'CAMERA', 'android.permission.CAMERA'],
-  ['an unused permission', 'AndroidManifest.xml', 'VIBRATE" tools:node="remove"', 'VIBRATE"', 'VIBRATE is missing from the permissions'],
   ["a library's permission", 'AndroidManifest.xml', /.*SCHEDULE_EXACT_ALARM.*/, '', 'SCHEDULE_EXACT_ALARM'],
   ['an undeclared URL scheme', 'platform/links.js', 'handout://', 'other://', 'other is missing'],
   ['a missing intent action', 'AndroidManifest.xml', /.*SEND_MULTIPLE.*/, '', 'SEND_MULTIPLE'],
@@ -49,8 +48,13 @@ test.each([
   ['an undefined color', 'values/styles.xml', 'handout_accent', 'other', 'color/other'],
   ['an unknown font', 'typography.js', '700Regular', 'Italic', 'CommitMono-Italic.otf'],
   ['an unpackaged viewer page', 'app/build.gradle', /.*viewer\/dist.*/, '', 'viewer/index.html']
-])('reports %s on Android', (description, pathSuffix, pattern, replacement, expectedText) => {
+])('reports %s on Android', (_description, pathSuffix, pattern, replacement, expectedText) => {
   expectProblem(checkAndroidProject(replaceInFile(pathSuffix, pattern, replacement)), expectedText)
+})
+
+test('reports an unused permission on Android', () => {
+  const alteredFiles = replaceInFile('AndroidManifest.xml', 'VIBRATE" tools:node="remove"', 'VIBRATE"')
+  expectProblem(checkAndroidProject(alteredFiles), 'VIBRATE is missing from the permissions')
 })
 
 test.each([
@@ -64,7 +68,7 @@ test.each([
   ['an uncompiled source file', 'project.pbxproj', /.*SceneDelegate.swift in Sources \*\/,/, '', 'SceneDelegate.swift'],
   ['a dangling object id', 'project.pbxproj', /productReference = \w+/, `productReference = ${'F'.repeat(24)}`, 'FFFF'],
   ['an unknown image name', 'LaunchScreen.storyboard', 'image="LaunchMark"', 'image="Other"', 'Other']
-])('reports %s on iOS', (description, pathSuffix, pattern, replacement, expectedText) => {
+])('reports %s on iOS', (_description, pathSuffix, pattern, replacement, expectedText) => {
   expectProblem(checkIosProject(replaceInFile(pathSuffix, pattern, replacement)), expectedText)
 })
 
@@ -73,7 +77,7 @@ test.each([
   ['another component name on iOS', 'SceneDelegate.swift', '"Handout"', '"Other"', 'startReactNative'],
   ['a template name', 'strings.xml', 'Handout', 'HelloWorld', 'strings.xml'],
   ['a font with another PostScript name', 'DepartureMono-Regular.otf', /DepartureMono/g, 'Other', 'PostScript name']
-])('reports %s', (description, pathSuffix, pattern, replacement, expectedText) => {
+])('reports %s', (_description, pathSuffix, pattern, replacement, expectedText) => {
   expectProblem(checkNames(replaceInFile(pathSuffix, pattern, replacement)), expectedText)
 })
 
