@@ -21,7 +21,8 @@ export function createNetworkFunctions ({ trustedCertificate, getDevice }) {
     closeResource: (resourceId) => resources.get(resourceId).close(),
 
     async startServer (serverId, options) {
-      const server = await tcp.startServer({ ...options, onConnection: (connection) => getDevice().emitEvent(serverId, addResource(connection)) })
+      const onConnection = (connection) => getDevice().emitEvent(serverId, addResource(connection))
+      const server = await tcp.startServer({ ...options, onConnection })
       addResource(server, serverId)
       return server.port
     },
@@ -29,9 +30,10 @@ export function createNetworkFunctions ({ trustedCertificate, getDevice }) {
     callHttp (requestId, method, request) {
       const controller = new AbortController()
       addResource({ close: () => controller.abort() }, requestId)
-      return http[method]({ ...request, signal: controller.signal, onProgress: (transferredBytes) => getDevice().emitEvent(requestId, transferredBytes) })
+      const onProgress = (transferredBytes) => getDevice().emitEvent(requestId, transferredBytes)
+      return http[method]({ ...request, signal: controller.signal, onProgress })
     }
   }
 
-  return { functions, closeAll: () => resources.forEach((resource) => resource.close()) }
+  return { functions, closeResources: () => resources.forEach((resource) => resource.close()) }
 }

@@ -19,7 +19,7 @@ export function attachRelay ({ httpServer, dataDirectory, office }) {
       ...network.functions,
       getSamples: () => office.samples
     })
-    webSocket.on('close', network.closeAll)
+    webSocket.on('close', network.closeResources)
   }
 
   httpServer.on('upgrade', (request, socket, head) => {

@@ -4,8 +4,8 @@ import { resolve, sep } from 'node:path'
 import { createNodeFileSystem } from '#dev/node/node-file-system.js'
 import { createMemoryKeychain, createMemoryStorage } from '#dev/stand-ins/memory-storage.js'
 
-/** Runs one call of an in-memory service against a Map that is kept in the JSON file `path`. */
-function persistService ({ path, createService }) {
+/** Returns a function that calls a method of an in-memory service, and then saves its Map to the JSON file `path`. */
+function createPersistentCaller ({ path, createService }) {
   const entries = new Map(existsSync(path) ? JSON.parse(readFileSync(path, 'utf8')) : [])
   const service = createService(entries)
   return async (method, parameters) => {
@@ -14,6 +14,11 @@ function persistService ({ path, createService }) {
     renameSync(`${path}.new`, path)
     return result
   }
+}
+
+/** A FileSystem method takes each path either as a string or as the `path` of an options object. */
+function getPathParameters (parameters) {
+  return parameters.map((parameter) => parameter.path ?? parameter).filter((value) => typeof value === 'string')
 }
 
 /** One preview device's storage, keychain and files, all below `deviceDirectory`. */
@@ -26,11 +31,11 @@ export function createStorageFunctions (deviceDirectory) {
   }
 
   return {
-    callStorage: persistService({ path: `${deviceDirectory}/storage.json`, createService: createMemoryStorage }),
-    callKeychain: persistService({ path: `${deviceDirectory}/keychain.json`, createService: createMemoryKeychain }),
+    callStorage: createPersistentCaller({ path: `${deviceDirectory}/storage.json`, createService: createMemoryStorage }),
+    callKeychain: createPersistentCaller({ path: `${deviceDirectory}/keychain.json`, createService: createMemoryKeychain }),
     getDirectories: () => ({ contentDirectory, temporaryDirectory, exportDirectory }),
     callFileSystem (method, parameters) {
-      parameters.map((parameter) => parameter.path ?? parameter).filter((path) => typeof path === 'string').forEach(assertInsideDevice)
+      for (const path of getPathParameters(parameters)) assertInsideDevice(path)
       return fileOperations[method](...parameters)
     },
     eraseDevice: () => rmSync(deviceDirectory, { recursive: true, force: true })

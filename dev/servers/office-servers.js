@@ -8,7 +8,9 @@ import { generateCertificate, startWebDavServer } from './webdav-server.js'
 
 const TEST_LOGIN = Object.freeze({ username: 'demo', password: 'handout-demo' })
 
-async function createOffice (rootDirectory) {
+/** The first start also writes the sample files. */
+async function loadOrCreateIdentity ({ identityPath, rootDirectory }) {
+  if (existsSync(identityPath)) return JSON.parse(await readFile(identityPath, 'utf8'))
   await writeOfficeSamples(rootDirectory)
   return { hostKey: generateHostKey(), ...await generateCertificate(), sftpPort: 0, webDavPort: 0 }
 }
@@ -17,11 +19,12 @@ async function createOffice (rootDirectory) {
 export async function startOfficeServers (dataDirectory) {
   const rootDirectory = `${dataDirectory}/office`
   const identityPath = `${dataDirectory}/office.json`
-  const identity = existsSync(identityPath) ? JSON.parse(await readFile(identityPath, 'utf8')) : await createOffice(rootDirectory)
+  const identity = await loadOrCreateIdentity({ identityPath, rootDirectory })
   const { hostKey, certificate, privateKey } = identity
 
-  const sftpServer = await startSftpServer({ rootDirectory, ...TEST_LOGIN, hostKey, port: identity.sftpPort })
-  const webDavServer = await startWebDavServer({ rootDirectory, ...TEST_LOGIN, certificate, privateKey, port: identity.webDavPort })
+  const commonOptions = { rootDirectory, ...TEST_LOGIN }
+  const sftpServer = await startSftpServer({ ...commonOptions, hostKey, port: identity.sftpPort })
+  const webDavServer = await startWebDavServer({ ...commonOptions, certificate, privateKey, port: identity.webDavPort })
   await writeFile(identityPath, JSON.stringify({ ...identity, sftpPort: sftpServer.port, webDavPort: webDavServer.port }))
 
   return {

@@ -1,6 +1,6 @@
 // SFTP requests on node:fs, confined to one directory. The calls are synchronous, so requests complete in order.
 import fs from 'node:fs'
-import { dirname, join, posix, sep } from 'node:path'
+import { dirname, join, posix, relative, sep } from 'node:path'
 import ssh2 from 'ssh2'
 
 const { flagsToString, STATUS_CODE } = ssh2.utils.sftp
@@ -23,22 +23,26 @@ function getAttributes ({ mode, size, atime, mtime }) {
 function createPathResolver ({ rootDirectory, homeDirectory }) {
   const realRoot = fs.realpathSync(rootDirectory)
 
-  function toLocalPath (remotePath) {
+  function getLocalPath (remotePath) {
     const localPath = join(realRoot, posix.resolve(homeDirectory, remotePath))
-    const exists = fs.lstatSync(localPath, { throwIfNoEntry: false })
-    const realPath = fs.realpathSync(exists ? localPath : dirname(localPath))
+    const stats = fs.lstatSync(localPath, { throwIfNoEntry: false })
+    const realPath = fs.realpathSync(stats ? localPath : dirname(localPath))
     if (!`${realPath}${sep}`.startsWith(`${realRoot}${sep}`)) {
       throw Object.assign(new Error(`remotePath ${remotePath} resolves outside rootDirectory`), { code: 'EACCES' })
     }
     return localPath
   }
 
-  const toCanonicalPath = (remotePath) => fs.realpathSync(toLocalPath(remotePath)).slice(realRoot.length).replaceAll(sep, '/') || '/'
-  return { toLocalPath, toCanonicalPath }
+  function getCanonicalPath (remotePath) {
+    const realPath = fs.realpathSync(getLocalPath(remotePath))
+    return posix.join('/', ...relative(realRoot, realPath).split(sep))
+  }
+
+  return { getLocalPath, getCanonicalPath }
 }
 
 /** Each handler returns `{ type, value }`, where `type` names ssh2's response method, or nothing for success. */
-function createHandlers ({ toLocalPath, toCanonicalPath }, resources) {
+function createHandlers ({ getLocalPath, getCanonicalPath }, resources) {
   let handleCount = 0
   const getResource = (handle) => resources.get(handle.toString())
 
@@ -49,14 +53,14 @@ function createHandlers ({ toLocalPath, toCanonicalPath }, resources) {
   }
 
   return {
-    REALPATH: (path) => ({ type: 'name', value: [{ filename: toCanonicalPath(path) }] }),
-    STAT: (path) => ({ type: 'attrs', value: getAttributes(fs.statSync(toLocalPath(path))) }),
-    LSTAT: (path) => ({ type: 'attrs', value: getAttributes(fs.lstatSync(toLocalPath(path))) }),
+    REALPATH: (path) => ({ type: 'name', value: [{ filename: getCanonicalPath(path) }] }),
+    STAT: (path) => ({ type: 'attrs', value: getAttributes(fs.statSync(getLocalPath(path))) }),
+    LSTAT: (path) => ({ type: 'attrs', value: getAttributes(fs.lstatSync(getLocalPath(path))) }),
     FSTAT: (handle) => ({ type: 'attrs', value: getAttributes(fs.fstatSync(getResource(handle).descriptor)) }),
-    OPEN: (path, flags) => createHandle({ descriptor: fs.openSync(toLocalPath(path), flagsToString(flags)) }),
-    OPENDIR: (path) => createHandle({ directory: toLocalPath(path), names: fs.readdirSync(toLocalPath(path)) }),
-    MKDIR: (path) => { fs.mkdirSync(toLocalPath(path)) },
-    REMOVE: (path) => { fs.unlinkSync(toLocalPath(path)) },
+    OPEN: (path, flags) => createHandle({ descriptor: fs.openSync(getLocalPath(path), flagsToString(flags)) }),
+    OPENDIR: (path) => createHandle({ directory: getLocalPath(path), names: fs.readdirSync(getLocalPath(path)) }),
+    MKDIR: (path) => { fs.mkdirSync(getLocalPath(path)) },
+    REMOVE: (path) => { fs.unlinkSync(getLocalPath(path)) },
     WRITE: (handle, offset, bytes) => { fs.writeSync(getResource(handle).descriptor, bytes, 0, bytes.length, offset) },
     READ (handle, offset, length) {
       const bytes = Buffer.alloc(length)
@@ -71,8 +75,8 @@ function createHandlers ({ toLocalPath, toCanonicalPath }, resources) {
     },
     // Like OpenSSH, this links and unlinks, because a rename in SFTP version 3 must not overwrite.
     RENAME (sourcePath, destinationPath) {
-      fs.linkSync(toLocalPath(sourcePath), toLocalPath(destinationPath))
-      fs.unlinkSync(toLocalPath(sourcePath))
+      fs.linkSync(getLocalPath(sourcePath), getLocalPath(destinationPath))
+      fs.unlinkSync(getLocalPath(sourcePath))
     },
     CLOSE (handle) {
       const { descriptor } = getResource(handle)

@@ -1,38 +1,13 @@
-// An office file server in memory, which can be slow, unreachable or refusing.
-import { utf8fromString } from '@exodus/bytes/utf8.js'
+// An office file server in memory, with adjustable latency and failures.
 import { delay, trim } from 'es-toolkit'
 
 import { MAX_POLICY_BYTES, POLICY_FILE_NAME, PolicyLocation, RemoteErrorCode } from '#protocols/remote-fs.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
+import { createMemoryTree, encodeContent, getParentPath } from './memory-tree.js'
 
-const DIRECTORY = Symbol('directory')
 const MODIFIED_AT = '2027-01-04T09:00:00.000Z'
 const PROGRESS_STEP_BYTES = 256_000
 const STALL_POLL_INTERVAL_MS = 5
-
-const toBytes = (content) => typeof content === 'string' ? utf8fromString(content) : content
-const getParentPath = (path) => path.split('/').slice(0, -1).join('/')
-
-/** Paths are relative to the start directory, which is "". Writing creates the parent directories. */
-function createMemoryTree () {
-  const nodes = new Map([['', DIRECTORY]])
-
-  function setNode (path, node) {
-    if (!nodes.has(getParentPath(path))) setNode(getParentPath(path), DIRECTORY)
-    nodes.set(path, node)
-  }
-
-  return {
-    hasPath: (path) => nodes.has(path),
-    isDirectory: (path) => nodes.get(path) === DIRECTORY,
-    createDirectory: (path) => setNode(path, DIRECTORY),
-    writeFile: (path, content) => setNode(path, toBytes(content)),
-    readFile: (path) => nodes.get(path),
-    listNames: (directoryPath) => [...nodes.keys()]
-      .filter((path) => path !== '' && getParentPath(path) === directoryPath)
-      .map((path) => path.split('/').at(-1))
-  }
-}
 
 function createMemoryRemoteFs (server, { fileSystem }) {
   const { tree } = server
@@ -40,10 +15,10 @@ function createMemoryRemoteFs (server, { fileSystem }) {
 
   async function simulateRoundTrip (callerSignal) {
     const signal = AbortSignal.any([connectionController.signal, callerSignal].filter(Boolean))
-    const wait = (durationMs) => delay(durationMs, { signal }).catch(() => signal.throwIfAborted())
+    const waitForDuration = (durationMs) => delay(durationMs, { signal }).catch(() => signal.throwIfAborted())
     signal.throwIfAborted()
-    if (server.latencyMs > 0) await wait(server.latencyMs)
-    while (server.isStalled) await wait(STALL_POLL_INTERVAL_MS)
+    if (server.latencyMs > 0) await waitForDuration(server.latencyMs)
+    while (server.isStalled) await waitForDuration(STALL_POLL_INTERVAL_MS)
     if (server.errorCode) throw new AppError(server.errorCode, `server.errorCode is ${server.errorCode}`)
   }
 
@@ -81,7 +56,7 @@ function createMemoryRemoteFs (server, { fileSystem }) {
 
   async function fetchPolicy ({ signal } = {}) {
     await simulateRoundTrip(signal)
-    const bytes = toBytes(server.rootPolicy) ?? tree.readFile(POLICY_FILE_NAME)
+    const bytes = encodeContent(server.rootPolicy) ?? tree.readFile(POLICY_FILE_NAME)
     if (!bytes) return null
     if (bytes.length > MAX_POLICY_BYTES) {
       throw new AppError(RemoteErrorCode.POLICY_TOO_LARGE, `policy size ${bytes.length} exceeds MAX_POLICY_BYTES`)

@@ -1,9 +1,11 @@
 import { createNanoEvents } from 'nanoevents'
 
 /**
- * The medium that simulated mDNS and Bluetooth travel on. Every subscriber of a topic gets every
- * message on it, its own too, asynchronously and in order. Messages must survive structured cloning.
- * @typedef {{ publish: (topic: string, message: object) => void, subscribe: (topic: string, listener: Function) => () => void }} MessageBus
+ * Carries the messages of simulated mDNS and Bluetooth. Every subscriber of a topic, the publisher included, gets every
+ * message on it, asynchronously and in order. Messages must support structured cloning.
+ * @typedef {object} MessageBus
+ * @property {(topic: string, message: object) => void} publish
+ * @property {(topic: string, listener: Function) => () => void} subscribe
  */
 
 /** @returns {MessageBus} A bus for devices in one process. */

@@ -1,26 +1,30 @@
 const TOPIC = 'mdns'
 
+/** The terms of RFC 6762. A goodbye withdraws a service. */
+const MessageKind = Object.freeze({ QUERY: 'query', ANNOUNCEMENT: 'announcement', GOODBYE: 'goodbye' })
+
 /** The Mdns service over a MessageBus. Every service resolves to `addresses`. */
 export function createSimulatedMdns ({ bus, addresses = ['127.0.0.1'] }) {
   async function publishService ({ type, name, port, txt }) {
-    const announceService = () => bus.publish(TOPIC, { kind: 'announcement', type, service: { name, addresses, port, txt } })
+    const service = { name, addresses, port, txt }
+    const announceService = () => bus.publish(TOPIC, { kind: MessageKind.ANNOUNCEMENT, type, service })
     const unsubscribe = bus.subscribe(TOPIC, (message) => {
-      if (message.kind === 'query' && message.type === type) announceService()
+      if (message.kind === MessageKind.QUERY && message.type === type) announceService()
     })
     announceService()
     return () => {
       unsubscribe()
-      bus.publish(TOPIC, { kind: 'goodbye', type, name })
+      bus.publish(TOPIC, { kind: MessageKind.GOODBYE, type, name })
     }
   }
 
   function browseServices ({ type, onResolved, onRemoved }) {
     const unsubscribe = bus.subscribe(TOPIC, (message) => {
       if (message.type !== type) return
-      if (message.kind === 'announcement') onResolved(message.service)
-      if (message.kind === 'goodbye') onRemoved(message.name)
+      if (message.kind === MessageKind.ANNOUNCEMENT) onResolved(message.service)
+      if (message.kind === MessageKind.GOODBYE) onRemoved(message.name)
     })
-    bus.publish(TOPIC, { kind: 'query', type })
+    bus.publish(TOPIC, { kind: MessageKind.QUERY, type })
     return unsubscribe
   }
 

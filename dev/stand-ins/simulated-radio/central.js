@@ -30,13 +30,15 @@ export function createSimulatedCentral ({ bus, mtu: localMtu, transmitter, isRad
     requestAdvertisements()
   }
 
-  function findAdvertisement (deviceId) {
+  function waitForAdvertisement (deviceId) {
     let unsubscribe
-    const found = new Promise((resolve) => {
-      unsubscribe = bus.subscribe(Topic.ADVERTISEMENT, (message) => message.deviceId === deviceId && resolve(message))
+    const pendingAdvertisement = new Promise((resolve) => {
+      unsubscribe = bus.subscribe(Topic.ADVERTISEMENT, (message) => {
+        if (message.deviceId === deviceId) resolve(message)
+      })
     })
     requestAdvertisements()
-    return pTimeout(found, { milliseconds: CONNECT_TIMEOUT_MS, message: false }).finally(unsubscribe)
+    return pTimeout(pendingAdvertisement, { milliseconds: CONNECT_TIMEOUT_MS, message: false }).finally(unsubscribe)
   }
 
   function createLink ({ advertisement: { radioId, deviceId, mtu: remoteMtu }, onPacket, onDisconnect }) {
@@ -44,7 +46,9 @@ export function createSimulatedCentral ({ bus, mtu: localMtu, transmitter, isRad
     const unsubscribeFunctions = [
       // A notification meant for a central with a larger MTU arrives truncated.
       bus.subscribe(getNotificationTopic(radioId), ({ packet }) => onPacket(packet.slice(0, getMaxPacketBytes(mtu)))),
-      bus.subscribe(Topic.LINK_LOSS, (message) => message.radioId === radioId && dropLink())
+      bus.subscribe(Topic.LINK_LOSS, (message) => {
+        if (message.radioId === radioId) dropLink()
+      })
     ]
     let isOpen = true
 
@@ -60,12 +64,16 @@ export function createSimulatedCentral ({ bus, mtu: localMtu, transmitter, isRad
       onDisconnect()
     }
 
+    function writePacket (packet) {
+      return transmitter.transmitPacket({ topic: getWriteTopic(radioId), packet, mtu, isOpen })
+    }
+
     links.set(deviceId, { dropLink })
-    return { mtu, disconnect, writePacket: (packet) => transmitter.transmit({ topic: getWriteTopic(radioId), packet, mtu, isOpen }) }
+    return { mtu, disconnect, writePacket }
   }
 
   async function connectDevice ({ deviceId, onPacket, onDisconnect }) {
-    const advertisement = await findAdvertisement(deviceId)
+    const advertisement = await waitForAdvertisement(deviceId)
     if (!advertisement || !isRadioOn()) throw new AppError(ErrorCode.UNREACHABLE, `deviceId ${deviceId} did not respond`)
     if (links.has(deviceId)) throw new AppError(ErrorCode.UNREACHABLE, `deviceId ${deviceId} is already linked`)
     if (links.size === MAX_LINK_COUNT) throw new AppError(ErrorCode.UNREACHABLE, `MAX_LINK_COUNT ${MAX_LINK_COUNT} is reached`)

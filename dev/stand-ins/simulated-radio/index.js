@@ -23,7 +23,7 @@ export function createSimulatedRadio ({ bus, mtu = MAX_MTU, bytesPerSecond = Inf
     return emitter.on('state', listener)
   }
 
-  /** Cuts every link of this radio, as a moment out of range does. Only the central of each link is told. */
+  /** Drops every link of this radio, as a brief loss of signal does. Only the central of each link is notified. */
   function dropLinks () {
     central.dropLinks()
     peripheral.dropLinks()

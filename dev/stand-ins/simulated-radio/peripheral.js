@@ -26,7 +26,8 @@ export function createSimulatedPeripheral ({ bus, mtu, transmitter, isRadioOn })
     }
 
     function notifySubscribers (packet) {
-      return transmitter.transmit({ topic: getNotificationTopic(radioId), packet, mtu, isOpen: stopFunctions.has(stopServer) })
+      const isOpen = stopFunctions.has(stopServer)
+      return transmitter.transmitPacket({ topic: getNotificationTopic(radioId), packet, mtu, isOpen })
     }
 
     stopFunctions.add(stopServer)

@@ -18,7 +18,7 @@ function createSeededRandom (seed) {
 
 /** Everything that one radio sends, in either role, shares this transmitter's rate and loss. */
 export function createTransmitter ({ bus, bytesPerSecond, latencyMs, lossRate, seed }) {
-  const getRandom = createSeededRandom(seed)
+  const getRandomNumber = createSeededRandom(seed)
   const runExclusively = pLimit(1)
   let busyUntilMs = 0
   let sentBytes = 0
@@ -29,17 +29,17 @@ export function createTransmitter ({ bus, bytesPerSecond, latencyMs, lossRate, s
     if (busyUntilMs - nowMs >= MIN_DELAY_MS) await delay(busyUntilMs - nowMs)
   }
 
-  async function transmit ({ topic, packet, mtu, isOpen }) {
+  async function transmitPacket ({ topic, packet, mtu, isOpen }) {
     if (!isOpen) throw new AppError(BluetoothErrorCode.PACKET_NOT_SENT, `topic ${topic} has no open link`)
     if (packet.length > getMaxPacketBytes(mtu)) {
       throw new AppError(BluetoothErrorCode.PACKET_NOT_SENT, `packet length ${packet.length} does not fit mtu ${mtu}`)
     }
     if (bytesPerSecond < Infinity) await runExclusively(waitForAirtime, packet.length)
     sentBytes += packet.length
-    if (getRandom() < lossRate) return
+    if (getRandomNumber() < lossRate) return
     if (latencyMs > 0) setTimeout(() => bus.publish(topic, { packet }), latencyMs)
     else bus.publish(topic, { packet })
   }
 
-  return { transmit, getSentBytes: () => sentBytes }
+  return { transmitPacket, getSentBytes: () => sentBytes }
 }
