@@ -3,7 +3,6 @@
 import { ed25519, x25519 } from '@noble/curves/ed25519.js'
 import { p256, p384, p521 } from '@noble/curves/nist.js'
 
-// x25519 derives its public key on the base point of ed25519.
 for (const curve of [ed25519, p256, p384, p521]) curve.Point.BASE.precompute(1)
 
 export { ed25519, p256, p384, p521, x25519 }

@@ -1,10 +1,9 @@
 import { toBase64, toBase64url } from '@exodus/bytes/base64.js'
-import { ed25519 } from '@noble/curves/ed25519.js'
-import { p256, p384, p521 } from '@noble/curves/nist.js'
 import { bitLen, bytesToNumberBE, numberToBytesBE } from '@noble/curves/utils.js'
 
 import { RemoteErrorCode } from '#protocols/remote-fs.js'
 import { AppError } from '#shared/errors.js'
+import { ed25519, p256, p384, p521 } from './curves.js'
 import { createProtocolError } from './errors.js'
 import { createWireReader } from './wire.js'
 

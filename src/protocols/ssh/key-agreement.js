@@ -5,7 +5,8 @@ import { createProtocolError } from './errors.js'
 /** RFC 8731 §3. x25519 throws for a key of the wrong length and for an all-zero secret, as that section requires. */
 const CURVE25519 = {
   curve: x25519,
-  getPublicKey: (secretKey) => x25519.getPublicKey(secretKey),
+  // RFC 7748 §6.1. Without the table that curves.js disables, `x25519.getPublicKey` is three times slower than this.
+  getPublicKey: (secretKey) => x25519.scalarMult(secretKey, x25519.GuBytes),
   getSharedSecret: (secretKey, publicKey) => x25519.getSharedSecret(secretKey, publicKey)
 }
 
