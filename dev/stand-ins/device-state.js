@@ -3,7 +3,12 @@ import { createNanoEvents } from 'nanoevents'
 
 import { AppState, PermissionStatus } from '#shared/services.js'
 
-export const WIFI_CONNECTED = Object.freeze({ isOnline: true, isWifiConnected: true, isWifiEnabled: true, ipAddress: '127.0.0.1' })
+export const WIFI_CONNECTED = Object.freeze({
+  isOnline: true,
+  isWifiConnected: true,
+  isWifiEnabled: true,
+  ipAddress: '127.0.0.1'
+})
 export const WIFI_DISCONNECTED = Object.freeze({ isOnline: false, isWifiConnected: false, isWifiEnabled: true, ipAddress: null })
 export const WIFI_OFF = Object.freeze({ ...WIFI_DISCONNECTED, isWifiEnabled: false })
 
@@ -21,7 +26,7 @@ function createObservableState (initialState) {
 }
 
 export function createFakeAppState () {
-  return createObservableState(AppState.ACTIVE)
+  return { ...createObservableState(AppState.ACTIVE), reportsDialogAsBackground: true }
 }
 
 export function createFakeNetwork () {
@@ -73,7 +78,7 @@ export function createLaunchEventSource () {
   }
 }
 
-/** Follows real time. `advanceTime` lets time pass; `shiftWallTime` is a user who changes the date. */
+/** Follows real time. `advanceTime` moves both clocks; `shiftWallTime` simulates a change of the system date. */
 export function createAdjustableClock () {
   let wallOffsetMs = 0
   let monotonicOffsetMs = 0
@@ -90,7 +95,7 @@ export function createAdjustableClock () {
   }
 }
 
-/** `press` asks the newest handler first, as Android does, and returns whether one of them handled it. */
+/** `press` calls the newest handler first, as Android does, and returns whether a handler consumed the event. */
 export function createFakeBackButton () {
   const handlers = new Set()
   return {

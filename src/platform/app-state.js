@@ -1,4 +1,4 @@
-import { AppState as NativeAppState } from 'react-native'
+import { AppState as NativeAppState, Platform } from 'react-native'
 
 import { AppState } from '#shared/services.js'
 
@@ -9,6 +9,8 @@ function normalizeState (state) {
 
 export function createAppState () {
   return {
+    // Android's picker and permission dialog are other activities. iOS presents them within the app.
+    reportsDialogAsBackground: Platform.OS === 'android',
     getState: () => normalizeState(NativeAppState.currentState),
     subscribe (listener) {
       const subscription = NativeAppState.addEventListener('change', (state) => listener(normalizeState(state)))

@@ -30,3 +30,8 @@ test('reports the app state "unknown" as inactive', () => {
   resetNativeModules({ platform: 'ios' }).AppState.currentState = 'unknown'
   expect(require('#platform/app-state.js').createAppState().getState()).toBe(AppState.INACTIVE)
 })
+
+test.each([['android', true], ['ios', false]])('reportsDialogAsBackground on %s is %s', (platform, expectedValue) => {
+  resetNativeModules({ platform })
+  expect(require('#platform/app-state.js').createAppState().reportsDialogAsBackground).toBe(expectedValue)
+})

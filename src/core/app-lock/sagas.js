@@ -1,7 +1,7 @@
-import { call, fork, put, select, take, takeEvery } from 'redux-saga/effects'
+import { call, fork, put, take, takeEvery } from 'redux-saga/effects'
 
 import { getServices, waitForState } from '#core/effects.js'
-import { appBackgrounded, appForegrounded, selectIsSystemDialogOpen } from '#core/lifecycle/index.js'
+import { appBackgrounded, appForegrounded } from '#core/lifecycle/index.js'
 import { watchPasswordRequests } from './password-sagas.js'
 import { readLockRecord } from './record.js'
 import { lockEngaged, lockRecordChanged, selectIsLocked } from './slice.js'
@@ -27,9 +27,8 @@ function * measureTimeInBackground () {
   return Math.max(Math.abs(clock.getWallTimeMs() - startWallTimeMs), clock.getMonotonicTimeMs() - startMonotonicTimeMs)
 }
 
-function * lockInBackground () {
-  const isSystemDialogOpen = yield select(selectIsSystemDialogOpen)
-  if (isSystemDialogOpen && (yield call(measureTimeInBackground)) <= SYSTEM_DIALOG_TIMEOUT_MS) return
+function * lockInBackground ({ payload: { isForSystemDialog } }) {
+  if (isForSystemDialog && (yield call(measureTimeInBackground)) <= SYSTEM_DIALOG_TIMEOUT_MS) return
   yield put(lockEngaged())
 }
 

@@ -1,7 +1,7 @@
 import { all, call, fork, put, select, take, takeEvery, takeLatest } from 'redux-saga/effects'
 
 import { consumeSubscription, getServices, waitForState } from '#core/effects.js'
-import { appBackgrounded, appForegrounded, callWithSystemDialog, selectIsSystemDialogOpen } from '#core/lifecycle/index.js'
+import { appBackgrounded, appForegrounded, callWithSystemDialog } from '#core/lifecycle/index.js'
 import { reportErrors } from '#core/toasts/index.js'
 import { TransportKind } from '#protocols/transport.js'
 import { Permission, PermissionStatus } from '#shared/services.js'
@@ -63,8 +63,8 @@ function * watchBluetoothState () {
 }
 
 /** Android reports the app's own picker or permission dialog as background, but keeps its connections open. */
-function * suspendTransports () {
-  if (!(yield select(selectIsSystemDialogOpen))) yield put(suspensionChanged(true))
+function * suspendTransports ({ payload: { isForSystemDialog } }) {
+  if (!isForSystemDialog) yield put(suspensionChanged(true))
 }
 
 function * resumeTransports () {

@@ -1,2 +1,2 @@
 export { callWithSystemDialog, lifecycleSagas } from './sagas.js'
-export { appBackgrounded, appForegrounded, lifecycleReducer, selectAppState, selectIsSystemDialogOpen } from './slice.js'
+export { appBackgrounded, appForegrounded, lifecycleReducer, selectIsSystemDialogOpen } from './slice.js'

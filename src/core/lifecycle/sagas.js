@@ -1,8 +1,8 @@
-import { call, fork, put } from 'redux-saga/effects'
+import { call, fork, put, select } from 'redux-saga/effects'
 
 import { consumeSubscription, getServices } from '#core/effects.js'
 import { AppState } from '#shared/services.js'
-import { appBackgrounded, appForegrounded, appStateChanged, systemDialogClosed, systemDialogOpened } from './slice.js'
+import { appBackgrounded, appForegrounded, selectIsSystemDialogOpen, systemDialogClosed, systemDialogOpened } from './slice.js'
 
 /** Calls a service that opens the system's picker or permission dialog, which Android reports as background. */
 export function callWithSystemDialog (operation, ...parameters) {
@@ -23,13 +23,12 @@ function * watchAppState () {
   function * handleAppState (state) {
     if (state === AppState.BACKGROUND && !isInBackground) {
       isInBackground = true
-      yield put(appBackgrounded())
+      const isForSystemDialog = appState.reportsDialogAsBackground && (yield select(selectIsSystemDialogOpen))
+      yield put(appBackgrounded({ isForSystemDialog }))
     } else if (state === AppState.ACTIVE && isInBackground) {
       isInBackground = false
       yield put(appForegrounded())
     }
-    // This comes last, so that the lock has engaged before anything renders as active.
-    yield put(appStateChanged(state))
   }
 
   yield call(handleAppState, appState.getState())

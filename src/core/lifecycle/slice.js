@@ -1,18 +1,14 @@
 import { createAction, createSlice } from '@reduxjs/toolkit'
 
-import { AppState } from '#shared/services.js'
-
-/** iOS `inactive`, as under Control Center or a permission prompt, raises neither of these. */
+// iOS `inactive`, as under Control Center or a permission prompt, raises neither of these.
+/** The payload is `{ isForSystemDialog }`, which is true when only the app's own picker or permission dialog covers it. */
 export const appBackgrounded = createAction('lifecycle/appBackgrounded')
 export const appForegrounded = createAction('lifecycle/appForegrounded')
 
 const slice = createSlice({
   name: 'lifecycle',
-  initialState: { appState: AppState.ACTIVE, systemDialogCount: 0 },
+  initialState: { systemDialogCount: 0 },
   reducers: {
-    appStateChanged (state, { payload: appState }) {
-      state.appState = appState
-    },
     systemDialogOpened (state) {
       state.systemDialogCount += 1
     },
@@ -21,11 +17,10 @@ const slice = createSlice({
     }
   },
   selectors: {
-    selectAppState: (state) => state.appState,
     selectIsSystemDialogOpen: (state) => state.systemDialogCount > 0
   }
 })
 
 export const lifecycleReducer = slice.reducer
-export const { appStateChanged, systemDialogOpened, systemDialogClosed } = slice.actions
-export const { selectAppState, selectIsSystemDialogOpen } = slice.selectors
+export const { systemDialogOpened, systemDialogClosed } = slice.actions
+export const { selectIsSystemDialogOpen } = slice.selectors

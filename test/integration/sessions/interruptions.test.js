@@ -22,6 +22,11 @@ import { waitUntil } from '#test/support/wait-until.js'
 const TOTAL_BYTES = 100_000
 const TREE = { 'a.txt': 'text', 'b.txt': randomBytes(TOTAL_BYTES / 2 - 2).toString('hex') }
 
+function enterBackgroundWithDialog (device) {
+  device.store.runSaga(function * () { yield callWithSystemDialog(() => new Promise(() => {})) })
+  device.services.appState.setState(AppState.BACKGROUND)
+}
+
 async function retryFailedPeer (sender) {
   sender.dispatch(peerRetryRequested((await waitForPeer(sender, PeerStatus.FAILED)).peerId))
 }
@@ -85,10 +90,7 @@ describe.each(Object.values(TransportKind))('over %s', (transport) => {
 
 test.each([
   ['iOS inactive', (device) => device.services.appState.setState(AppState.INACTIVE)],
-  ['a system dialog that the app opened', (device) => {
-    device.store.runSaga(function * () { yield callWithSystemDialog(() => new Promise(() => {})) })
-    device.services.appState.setState(AppState.BACKGROUND)
-  }]
+  ['a system dialog that the app opened', enterBackgroundWithDialog]
 ])('a transfer continues through %s', async (description, leaveApp) => {
   const devices = await startDevicePair(TREE)
   const { releaseReads } = await startHeldTransfer(devices, { afterBytes: TOTAL_BYTES / 2 })
@@ -98,6 +100,16 @@ test.each([
   releaseReads()
 
   await waitForCompletion(devices)
+})
+
+test('a sender that leaves the app from the iOS picker fails its peers', async () => {
+  const { sender, receiver } = await startDevicePair(TREE)
+  sender.services.appState.reportsDialogAsBackground = false
+  await startHeldTransfer({ sender, receiver }, { afterBytes: TOTAL_BYTES / 2 })
+
+  enterBackgroundWithDialog(sender)
+
+  expect((await waitForPeer(sender, PeerStatus.FAILED)).error).toBe(TransferReason.APP_IN_BACKGROUND)
 })
 
 describe('a receiver that is killed after its first file', () => {
