@@ -20,7 +20,7 @@ function * signIn ({ server, remoteFs, signal }) {
   const { keychain } = yield getServices()
   const { host, port, basePath, username, credentialRef, hostKeyAlgorithm, hostKeyFingerprint } = server
   const password = yield call(keychain.getSecret, credentialRef)
-  // A backup restores the saved servers, but not the keychain.
+  // A removal that was cut short leaves the server without its password.
   if (password === null) throw new AppError(ServerErrorCode.PASSWORD_MISSING, `the keychain lacks credentialRef ${credentialRef}`)
 
   // A server on the internet needs no such permission, so a denial only explains a failure.
@@ -57,9 +57,14 @@ export function createConnection ({ server, runSaga, signal }) {
   let pendingRemoteFs = null
   let authenticationError = null
 
+  function recordAuthenticationError (error) {
+    if (error.code === RemoteErrorCode.AUTHENTICATION_FAILED) authenticationError = error
+    throw error
+  }
+
   async function openConnection () {
     remoteFs = null
-    pendingRemoteFs ??= runSaga(openRemoteFs, { server, signal }).finally(() => { pendingRemoteFs = null })
+    pendingRemoteFs ??= runSaga(openRemoteFs, { server, signal }).catch(recordAuthenticationError).finally(() => { pendingRemoteFs = null })
     remoteFs = await pendingRemoteFs
     return remoteFs
   }
@@ -77,12 +82,7 @@ export function createConnection ({ server, runSaga, signal }) {
   /** Calls `operation(remoteFs)`. A refused password is not sent again, because a few more refusals can lock the account. */
   async function callServer (operation, options) {
     if (authenticationError) throw authenticationError
-    try {
-      return await callWithReconnect(operation, options)
-    } catch (error) {
-      if (error.code === RemoteErrorCode.AUTHENTICATION_FAILED) authenticationError = error
-      throw error
-    }
+    return callWithReconnect(operation, options).catch(recordAuthenticationError)
   }
 
   return { server, openConnection, callServer }

@@ -1,11 +1,12 @@
 import { AuthorizationErrorCode } from '#core/authorization/index.js'
-import { disconnectRequested, hostKeyAccepted } from '#core/remote-browser/index.js'
+import { disconnectRequested, hostKeyAccepted, transferCancelled } from '#core/remote-browser/index.js'
 import { RemoteErrorCode, selectServer, ServerProtocol } from '#core/servers/index.js'
 import { LOOPBACK_ADDRESS } from '#dev/node/loopback.js'
 import { createMemoryServer } from '#dev/stand-ins/memory-remote-fs.js'
 import { POLICY_FILE_NAME } from '#protocols/remote-fs.js'
 import { ErrorCode } from '#shared/errors.js'
 import { createDiskTree } from '#test/support/disk-tree.js'
+import { holdNextCall } from '#test/support/hold-call.js'
 import { getTestCertificate } from '#test/support/https-server.js'
 import { expectConsistentLibrary } from '#test/support/kill-harness.js'
 import { readLibraryTree, storeItems } from '#test/support/library.js'
@@ -112,6 +113,23 @@ test('sends no further request once the password is refused during a session', a
   server.errorCode = null
 
   expect((await listDirectory(device, [])).failure.code).toBe(RemoteErrorCode.AUTHENTICATION_FAILED)
+})
+
+test('does not send a password again that was refused after its transfer was cancelled', async () => {
+  const { device, server } = await startConnectedDevice({ files: { 'a.txt': 'A' } })
+  const login = holdNextCall(device.services.keychain, 'getSecret')
+  server.errorCode = ErrorCode.CONNECTION_LOST
+  const download = downloadAll(device)
+  await login.waitForCall()
+  device.dispatch(transferCancelled())
+  await download
+  Object.assign(server, { errorCode: null, password: 'changed', loginAttemptCount: 0 })
+  login.releaseCall()
+  await waitUntil(() => server.loginAttemptCount === 1)
+
+  await listDirectory(device, [])
+
+  expect(server.loginAttemptCount).toBe(1)
 })
 
 test('a dispatched acceptance does not replace a saved host key', async () => {
