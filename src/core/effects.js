@@ -6,9 +6,6 @@ import { call, getContext, select, take } from 'redux-saga/effects'
 
 import { AppError, ErrorCode } from '#shared/errors.js'
 
-/** Progress reaches the store at most once in this interval. */
-export const PROGRESS_INTERVAL_MS = 100
-
 export const getServices = () => getContext('services')
 export const getProtocols = () => getContext('protocols')
 

@@ -9,9 +9,13 @@ export async function submitLockRequest (device, action) {
   await waitUntil(() => device.select(selectLockRequest).status !== LockRequestStatus.PENDING)
 }
 
+export function enterPassword (device, currentPassword = LOCK_PASSWORD) {
+  return submitLockRequest(device, unlockRequested({ currentPassword }))
+}
+
 export async function enterWrongPasswords (device, attemptCount) {
   for (let attemptIndex = 0; attemptIndex < attemptCount; attemptIndex += 1) {
-    await submitLockRequest(device, unlockRequested({ currentPassword: 'wrong' }))
+    await enterPassword(device, 'wrong')
   }
 }
 

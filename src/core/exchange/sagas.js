@@ -1,6 +1,5 @@
 import { call, fork, join, put, select, takeEvery, takeLatest } from 'redux-saga/effects'
 
-import { waitUntilUnlocked } from '#core/app-lock/index.js'
 import { Operation, selectIsOperationAllowed } from '#core/authorization/index.js'
 import { consumeSubscription, getServices } from '#core/effects.js'
 import { importExternalFiles, isDirectory, selectItem, showImportFailure } from '#core/library/index.js'
@@ -62,7 +61,6 @@ function * watchExportRequests () {
 }
 
 function * importIncomingFiles (files) {
-  yield call(waitUntilUnlocked)
   try {
     const items = yield call(importExternalFiles, { files, parentId: null })
     const values = { count: items.length, name: items[0].name }

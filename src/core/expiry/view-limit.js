@@ -1,9 +1,7 @@
 import { secondsInDay, secondsInHour, secondsInMinute } from 'date-fns/constants'
 
 import { selectEffectivePolicy } from '#core/policy/selectors.js'
-
-export const MIN_VIEW_LIMIT_SECONDS = secondsInMinute
-const MAX_VIEW_LIMIT_SECONDS = 7 * secondsInDay
+import { MAX_VIEW_LIMIT_SECONDS } from '#shared/limits.js'
 
 export const VIEW_LIMIT_PRESETS_SECONDS = [10 * secondsInMinute, 30 * secondsInMinute, secondsInHour, secondsInDay]
 

@@ -5,6 +5,7 @@ import { z } from 'zod'
 
 import { POLICY_FILE_NAME } from '#protocols/remote-fs.js'
 import { AppError } from '#shared/errors.js'
+import { MIN_VIEW_LIMIT_SECONDS } from '#shared/limits.js'
 
 export const PolicyProblem = Object.freeze({
   INVALID_JSON: 'invalid-json',
@@ -13,18 +14,15 @@ export const PolicyProblem = Object.freeze({
   UNREADABLE: 'unreadable'
 })
 
-export const POLICY_FLAGS = ['allowSend', 'allowReceive', 'allowEmail', 'allowOpenIn', 'allowDelete', 'allowUpload', 'allowDownload']
-
-// The shortest viewing limit that a sender can set.
-const STRICTEST_VIEW_LIMIT_SECONDS = 60
+const POLICY_FLAGS = ['allowSend', 'allowReceive', 'allowEmail', 'allowOpenIn', 'allowDelete', 'allowUpload', 'allowDownload']
 
 const quotedIntegerSchema = z.string().regex(/^\d+$/).transform(Number)
 
 const RULE_DEFINITIONS = {
   ...Object.fromEntries(POLICY_FLAGS.map((flag) => [flag, { schema: z.boolean().default(true), strictestValue: false }])),
   maxViewLimitSeconds: {
-    schema: z.number().or(quotedIntegerSchema).pipe(z.int().min(STRICTEST_VIEW_LIMIT_SECONDS)).nullable().default(null),
-    strictestValue: STRICTEST_VIEW_LIMIT_SECONDS
+    schema: z.number().or(quotedIntegerSchema).pipe(z.int().min(MIN_VIEW_LIMIT_SECONDS)).nullable().default(null),
+    strictestValue: MIN_VIEW_LIMIT_SECONDS
   }
 }
 

@@ -1,4 +1,4 @@
-export { createJoinLink, formatAddress, parseAddress } from './join-address.js'
+export { createJoinLink, parseAddress } from './join-address.js'
 export { receiveSessionSagas } from './sagas.js'
 export {
   selectAddressPrompt,
@@ -22,3 +22,4 @@ export {
   receiveSessionReducer
 } from './slice.js'
 export { ReceiverState, TransferReason } from '#protocols/transfer/index.js'
+export { formatAddress } from '#shared/address.js'

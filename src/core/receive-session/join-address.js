@@ -2,10 +2,11 @@
 import ipaddr from 'ipaddr.js'
 import { URL, URLSearchParams } from 'whatwg-url-minimum'
 
+import { MAX_PORT } from '#shared/address.js'
+
 const JOIN_LINK_PATTERN = /^handout:\/\/join\/?\?/
 const ADDRESS_PATTERN = /^(?:\[([^\]]+)\]|([^:]+)):(\d+)$/
 const PORT_PATTERN = /^[1-9]\d{0,4}$/
-const MAX_PORT = 65_535
 const MAX_INPUT_LENGTH = 256
 
 /** @typedef {{ host: string, port: number }} JoinAddress */
@@ -15,10 +16,6 @@ function createAddress (host, portText) {
   const isPort = PORT_PATTERN.test(portText) && Number(portText) <= MAX_PORT
   // The parser accepts forms that the system would take for a host name, so only the canonical form is passed on.
   return isIpLiteral && isPort ? { host: ipaddr.parse(host).toString(), port: Number(portText) } : null
-}
-
-export function formatAddress ({ host, port }) {
-  return host.includes(':') ? `[${host}]:${port}` : `${host}:${port}`
 }
 
 export function createJoinLink ({ host, port }) {

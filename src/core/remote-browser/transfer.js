@@ -2,10 +2,11 @@
 import { call, cancel, delay, fork, put, race, select, take } from 'redux-saga/effects'
 
 import { assertOperationAllowed, Operation, selectDenialCode } from '#core/authorization/index.js'
-import { getSagaRunner, PROGRESS_INTERVAL_MS, waitForState } from '#core/effects.js'
+import { getSagaRunner, waitForState } from '#core/effects.js'
 import { callWithItemsInUse } from '#core/library/index.js'
 import { formatServerAddress, selectIsAddressSaved } from '#core/servers/index.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
+import { PROGRESS_INTERVAL_MS } from '#shared/limits.js'
 import { downloadEntries } from './download.js'
 import { BrowserErrorCode } from './errors.js'
 import { createTransferReport, hasTransferBegun, showTransferFailure, showTransferResult } from './report.js'

@@ -2,6 +2,7 @@ import ipaddr from 'ipaddr.js'
 import { URL } from 'whatwg-url-minimum'
 
 import { ServerProtocol } from '#protocols/remote-fs.js'
+import { formatAddress } from '#shared/address.js'
 import { AppError } from '#shared/errors.js'
 
 export const DEFAULT_PORTS = Object.freeze({ [ServerProtocol.SSH]: 22, [ServerProtocol.WEBDAV]: 443 })
@@ -25,9 +26,7 @@ const SCHEME_AUTHORITY_PATH = /^(?:([a-z]+):\/\/)?([^/]*)(.*)$/is
 const LITERAL_PERCENT_SIGNS = /%(?![0-9a-f]{2})/gi
 
 /** "host:port", which keys a server's policy and marks the files downloaded from it. */
-export function formatServerAddress ({ host, port }) {
-  return `${host.includes(':') ? `[${host}]` : host}:${port}`
-}
+export const formatServerAddress = formatAddress
 
 /** A saved password and host key belong to one endpoint. */
 export function isSameEndpoint (left, right) {

@@ -2,6 +2,7 @@ import { attempt } from 'es-toolkit'
 import { z } from 'zod'
 
 import { ServerProtocol } from '#protocols/remote-fs.js'
+import { MAX_PORT } from '#shared/address.js'
 import { DEFAULT_PORTS, isSameEndpoint, parseHostField } from './address.js'
 
 export const ServerErrorCode = Object.freeze({
@@ -12,7 +13,7 @@ export const ServerErrorCode = Object.freeze({
   USERNAME_EMPTY: 'username-empty'
 })
 
-const portSchema = z.int().min(1).max(65_535)
+const portSchema = z.int().min(1).max(MAX_PORT)
 
 /** @typedef {z.infer<typeof serverSchema>} ServerConnection */
 export const serverSchema = z.object({

@@ -11,7 +11,6 @@ export const MAX_WRONG_PROOFS_PER_SESSION = 30
 /** A device that poses as the sender can test one password against each proof that it leaves unanswered. */
 export const MAX_UNANSWERED_PROOFS = 5
 
-export const PROGRESS_INTERVAL_MS = 100
 export const AUTHENTICATION_TIMEOUT_MS = 60_000
 export const HEARTBEAT_INTERVAL_MS = 3_000
 export const INACTIVITY_TIMEOUT_MS = 15_000

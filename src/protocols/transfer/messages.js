@@ -1,13 +1,12 @@
 import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js'
 import { z } from 'zod'
 
+import { MAX_VIEW_LIMIT_SECONDS } from '#shared/limits.js'
 import { hasTooManyDirectories } from './directory-count.js'
 import { createHexSchema, idSchema, sanitizeDeviceName } from './fields.js'
 import { FrameType } from './frames.js'
 import { MAX_DIRECTORY_DEPTH, MAX_FILE_BYTES, MAX_FILE_COUNT, MAX_WRONG_PROOFS_PER_PEER, PROTOCOL_VERSION } from './limits.js'
 import { createProtocolError, TransferReason } from './reasons.js'
-
-const MAX_VIEW_LIMIT_SECONDS = 7 * 24 * 60 * 60
 
 /** Checks the length first, because zod would otherwise report an issue for each of a million bad elements. */
 function createArraySchema (elementSchema, maxLength) {

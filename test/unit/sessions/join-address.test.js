@@ -2,7 +2,8 @@ import { isIP } from 'node:net'
 import fc from 'fast-check'
 import ipaddr from 'ipaddr.js'
 
-import { createJoinLink, formatAddress, parseAddress, parseJoinLink } from '#core/receive-session/join-address.js'
+import { createJoinLink, parseAddress, parseJoinLink } from '#core/receive-session/join-address.js'
+import { formatAddress } from '#shared/address.js'
 import { getPropertyOptions } from '#test/support/property-options.js'
 
 const ADDRESS = { host: '192.0.2.24', port: 47120 }

@@ -2,7 +2,8 @@
 import { nanoid } from '@reduxjs/toolkit'
 import { call, delay, put, race, select, take } from 'redux-saga/effects'
 
-import { callWithSignal, getServices, PROGRESS_INTERVAL_MS } from '#core/effects.js'
+import { waitUntilUnlocked } from '#core/app-lock/index.js'
+import { callWithSignal, getServices } from '#core/effects.js'
 import { createTemporaryPath, discardFiles } from '#core/library/content.js'
 import { ItemSource } from '#core/library/item.js'
 import { sanitizeName } from '#core/library/names.js'
@@ -10,6 +11,7 @@ import { importCancelled, importEnded, importProgressed } from '#core/library/sl
 import { callWithSystemDialog, selectIsSystemDialogOpen } from '#core/lifecycle/index.js'
 import { showErrorToast, toastShown, ToastTone } from '#core/toasts/index.js'
 import { AppError, ErrorCode, getErrorCode } from '#shared/errors.js'
+import { PROGRESS_INTERVAL_MS } from '#shared/limits.js'
 import { storeFiles } from './store-files.js'
 
 /** A native copy cannot be interrupted, so after `signal` aborts this still waits for it and then removes the copies. */
@@ -40,6 +42,7 @@ function * reportProgress (progress) {
 
 /** Stores all of the ExternalFiles `files` or none, and returns their Items. An error names its file in `details.name`. */
 export function * importExternalFiles ({ files, parentId }) {
+  yield call(waitUntilUnlocked)
   const services = yield getServices()
   const progress = { importId: nanoid(), copiedCount: 0, fileCount: files.length }
   const onFileCopied = () => { progress.copiedCount += 1 }

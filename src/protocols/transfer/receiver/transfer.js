@@ -1,9 +1,9 @@
 import { throttle } from 'es-toolkit'
 
 import { FrameType } from '#protocols/transfer/frames.js'
-import { PROGRESS_INTERVAL_MS } from '#protocols/transfer/limits.js'
 import { createProtocolError } from '#protocols/transfer/reasons.js'
 import { ReceiverState } from '#protocols/transfer/states.js'
+import { PROGRESS_INTERVAL_MS } from '#shared/limits.js'
 import { createAuthenticator } from './authenticator.js'
 import { createIncomingFiles } from './incoming-files.js'
 
