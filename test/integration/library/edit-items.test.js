@@ -1,6 +1,9 @@
 import { race, take } from 'redux-saga/effects'
 
-import { callWithItemsInUse, deleteRequested, LibraryErrorCode, moveRequested, renameRequested, selectItem } from '#core/library/index.js'
+import {
+  callWithItemsInUse, deleteRequested, LibraryErrorCode, moveRequested, newDirectoryRequested, renameRequested, selectItem
+} from '#core/library/index.js'
+import { WIFI_OFF } from '#dev/stand-ins/device-state.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { expectConsistentLibrary } from '#test/support/kill-harness.js'
 import { dispatchChange, readLibraryTree, storeItems } from '#test/support/library.js'
@@ -26,6 +29,12 @@ async function renameItem (path, name) {
 beforeEach(async () => {
   device = await startDevice()
   items = await storeItems(device, INITIAL_TREE)
+})
+
+test('a new directory gets a suffix when its name is taken', async () => {
+  await dispatchChange(device, newDirectoryRequested({ parentId: null, name: 'old' }))
+
+  expect(readLibraryTree(device)).toEqual({ ...INITIAL_TREE, 'old (2)': {} })
 })
 
 describe('move', () => {
@@ -114,6 +123,30 @@ describe('delete', () => {
 
     expect(readLibraryTree(device)).toEqual({ Old: {}, 'a.txt': 'top' })
     await expectConsistentLibrary(device)
+  })
+
+  test('removes the rows of children before their parents', async () => {
+    const removeMany = jest.spyOn(device.services.storage, 'removeMany')
+
+    await deleteItems(['Minutes'])
+
+    expect(removeMany).toHaveBeenCalledWith(getIds(['Minutes/2026/a.txt', 'Minutes/2026', 'Minutes']).map((id) => `item:${id}`))
+  })
+
+  test('keeps the content when its row cannot be removed', async () => {
+    jest.spyOn(device.services.storage, 'removeMany').mockRejectedValue(new AppError(ErrorCode.STORAGE_FAILED, 'removeMany failed'))
+
+    await deleteItems(['Minutes'])
+
+    expect(readLibraryTree(device)).toEqual(INITIAL_TREE)
+  })
+
+  test('works offline', async () => {
+    device.services.network.setState(WIFI_OFF)
+
+    await deleteItems(['Minutes', 'Old'])
+
+    expect(readLibraryTree(device)).toEqual({ 'a.txt': 'top' })
   })
 
   test.each([

@@ -1,3 +1,4 @@
+import { renameSync } from 'node:fs'
 import { call, cancel, fork } from 'redux-saga/effects'
 
 import { createDirectories, ensureReceivedDirectory, removeItems, renameRequested, selectItem, storeFiles } from '#core/library/index.js'
@@ -149,6 +150,18 @@ describe('start-up', () => {
 
     expect(device.select(selectStartupErrorCode)).toBe(ErrorCode.STORAGE_UNREADABLE)
     expect(await fileSystem.listDirectory(fileSystem.contentDirectory)).toEqual([item.id])
+  })
+
+  test('finds the content after the system has moved contentDirectory', async () => {
+    const { fileSystem } = device.services
+    await storeItems(device, { 'a.txt': 'first' })
+    const movedDirectory = `${fileSystem.contentDirectory}-moved`
+    renameSync(fileSystem.contentDirectory, movedDirectory)
+    fileSystem.contentDirectory = movedDirectory
+
+    await device.startApp()
+
+    expect(readLibraryTree(device)).toEqual({ 'a.txt': 'first' })
   })
 
   test('lists an item at the top level when the row of its parent is missing', async () => {

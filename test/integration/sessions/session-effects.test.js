@@ -1,8 +1,10 @@
+import { range } from 'es-toolkit'
+
 import { TransportKind } from '#core/connectivity/index.js'
 import { selectHasItemsInUse } from '#core/library/index.js'
 import { discoveryRequested, receiveSessionClosed, selectDiscoveryErrorCode, selectNearbySessions } from '#core/receive-session/index.js'
 import { transferProgressed } from '#core/remote-browser/slice.js'
-import { selectSendDraft, sendSessionEnded } from '#core/send-session/index.js'
+import { PeerStatus, selectPeerCount, selectSendDraft, sendSessionEnded } from '#core/send-session/index.js'
 import { BluetoothErrorCode } from '#shared/bluetooth-services.js'
 import { Permission, PermissionStatus } from '#shared/services.js'
 import { completeTransfer, discoverSession, joinAndAccept, openSession, startDevicePair } from '#test/support/sessions.js'
@@ -119,4 +121,14 @@ test('starts Bluetooth discovery once the Bluetooth session of the same device h
   sender.dispatch(sendSessionEnded())
 
   await waitUntil(() => sender.select(selectDiscoveryErrorCode) === null)
+})
+
+test('holds the sixth Wi-Fi peer for admission', async () => {
+  const { bus, sender } = await startDevicePair()
+  await openSession(sender)
+
+  await Promise.all(range(6).map(async () => joinAndAccept({ sender, receiver: await startDevice({ bus }) })))
+  await waitUntil(() => sender.select(selectPeerCount, [PeerStatus.READY]) >= 5)
+
+  expect(sender.select(selectPeerCount, [PeerStatus.AWAITING_ADMISSION])).toBe(1)
 })
