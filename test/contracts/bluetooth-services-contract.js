@@ -3,39 +3,11 @@ import { createSimulatedRadio } from '#dev/stand-ins/simulated-radio/index.js'
 import { BluetoothErrorCode } from '#shared/bluetooth-services.js'
 import { ErrorCode } from '#shared/errors.js'
 import { BluetoothState } from '#shared/services.js'
-import { registerCleanup } from '#test/support/cleanup.js'
+import { connectCentral, startPeripheral } from '#test/support/bluetooth-gatt.js'
+import { createScopedController, registerCleanup } from '#test/support/cleanup.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const PACKET_NOT_SENT = { code: BluetoothErrorCode.PACKET_NOT_SENT }
-
-/** Resolves to the GattServer, with the `packets` that it has received as arrays. */
-export async function startPeripheral (peripheral) {
-  const controller = new AbortController()
-  const stop = () => controller.abort()
-  registerCleanup(stop)
-  const packets = []
-  const server = await peripheral.startAdvertising({ onPacket: (packet) => packets.push([...packet]), signal: controller.signal })
-  return { ...server, packets, stop }
-}
-
-export async function scanDeviceIds (central) {
-  const controller = new AbortController()
-  const deviceIds = new Set()
-  central.startScan({ onDevice: (deviceId) => deviceIds.add(deviceId), onError: jest.fn(), signal: controller.signal })
-  await waitUntil(() => deviceIds.size > 0)
-  controller.abort()
-  return [...deviceIds]
-}
-
-/** Resolves to the GattLink to `knownDeviceId` or to the first device found, with the `packets` that it has received. */
-export async function connectCentral (central, knownDeviceId) {
-  const deviceId = knownDeviceId ?? (await scanDeviceIds(central))[0]
-  const packets = []
-  const onDisconnect = jest.fn()
-  const link = await central.connectDevice({ deviceId, onPacket: (packet) => packets.push([...packet]), onDisconnect })
-  registerCleanup(link.disconnect)
-  return { ...link, deviceId, packets, onDisconnect }
-}
 
 /**
  * Declares the tests that every BluetoothCentral and BluetoothPeripheral pass.
@@ -73,11 +45,10 @@ export function describeBluetoothServicesContract (createServices) {
 
     test('reports a device again while it advertises', async () => {
       await startPeripheral(services.peripheral)
-      const controller = new AbortController()
-      registerCleanup(() => controller.abort())
+      const { signal } = createScopedController()
       const deviceIds = []
 
-      services.central.startScan({ onDevice: (deviceId) => deviceIds.push(deviceId), onError: jest.fn(), signal: controller.signal })
+      services.central.startScan({ onDevice: (deviceId) => deviceIds.push(deviceId), onError: jest.fn(), signal })
 
       expect(await waitUntil(() => deviceIds[1])).toBe(deviceIds[0])
     })
@@ -126,10 +97,16 @@ export function describeBluetoothServicesContract (createServices) {
       await expect(server.notifySubscribers(Uint8Array.of(1))).rejects.toMatchObject(PACKET_NOT_SENT)
     })
 
-    test('refuses a second link to a device and keeps the first', async () => {
-      const { server, link } = await connectServices()
+    test('refuses a second link to a device', async () => {
+      const { link } = await connectServices()
 
       await expect(connectCentral(services.central, link.deviceId)).rejects.toMatchObject({ code: ErrorCode.UNREACHABLE })
+    })
+
+    test('keeps the first link after it refused a second', async () => {
+      const { server, link } = await connectServices()
+
+      await Promise.allSettled([connectCentral(services.central, link.deviceId)])
       await link.writePacket(Uint8Array.of(1))
 
       expect(server.packets).toEqual([[1]])
@@ -144,7 +121,7 @@ export function describeBluetoothServicesContract (createServices) {
       expect(link.onDisconnect).toHaveBeenCalledTimes(1)
     })
 
-    test('connects again after a local disconnect, which it does not report', async () => {
+    test('does not report a local disconnect, even after it reconnects', async () => {
       const { link } = await connectServices()
 
       link.disconnect()

@@ -2,9 +2,10 @@
 import { ctr, gcm } from '@noble/ciphers/aes.js'
 import { hmac } from '@noble/hashes/hmac.js'
 import { sha256, sha512 } from '@noble/hashes/sha2.js'
+import { range } from 'es-toolkit'
 
 // Each input is a view into a larger buffer, as the protocols' inputs are.
-const BYTES = Uint8Array.from({ length: 200 }, (value, index) => index)
+const BYTES = Uint8Array.from(range(200))
 const KEY = BYTES.subarray(1, 33)
 const NONCE = BYTES.subarray(40, 52)
 const COUNTER = BYTES.subarray(60, 76)

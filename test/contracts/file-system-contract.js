@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url'
 import { ErrorCode } from '#shared/errors.js'
 
 const CONTENT = Uint8Array.of(0, 1, 127, 128, 255)
+const READING_METHOD_NAMES = ['getFileSize', 'hashFile', 'listDirectory', 'copyFile', 'moveFile']
 
 export function describeFileSystemContract (createFileSystem) {
   let fileSystem, directory, path
@@ -71,7 +72,7 @@ export function describeFileSystemContract (createFileSystem) {
     await expect(fileSystem.removePath(`${directory}/missing`)).resolves.toBeUndefined()
   })
 
-  test.each(['getFileSize', 'hashFile', 'listDirectory', 'copyFile', 'moveFile'])('%s rejects a missing path', async (methodName) => {
+  test.each(READING_METHOD_NAMES)('%s rejects a missing path', async (methodName) => {
     const result = fileSystem[methodName](`${directory}/missing`, `${directory}/destination`)
     await expect(result).rejects.toMatchObject({ code: ErrorCode.FILE_NOT_FOUND })
   })

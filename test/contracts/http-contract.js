@@ -10,6 +10,14 @@ import { findFreePort } from '#test/support/server-process.js'
 
 const CONTENT = randomBytes(300_000)
 
+function sendEmptyResponse (_request, response) {
+  response.end()
+}
+
+function sendChallenge (_request, response) {
+  response.writeHead(401, { 'WWW-Authenticate': 'Basic' }).end()
+}
+
 /** @param {(options: { trustedCertificate: string }) => import('#shared/services.js').Http} createHttp Runs in each test. */
 export function describeHttpContract (implementationName, createHttp) {
   async function callHttp (functionName, options) {
@@ -28,14 +36,19 @@ export function describeHttpContract (implementationName, createHttp) {
 
 function defineCommonTests (sendRequest) {
   test('sends the given headers', async () => {
-    const { url, requests } = await startHttpsServer((_request, response) => response.end())
+    const { url, requests } = await startHttpsServer(sendEmptyResponse)
     await sendRequest({ url, headers: { Authorization: 'Basic YTpi' } })
     expect(requests[0].headers.authorization).toBe('Basic YTpi')
   })
 
-  test('resolves for an error status, with lowercase header names', async () => {
-    const { url } = await startHttpsServer((_request, response) => response.writeHead(401, { 'WWW-Authenticate': 'Basic' }).end())
-    expect(await sendRequest({ url })).toMatchObject({ status: 401, headers: { 'www-authenticate': 'Basic' } })
+  test('resolves for an error status', async () => {
+    const { url } = await startHttpsServer(sendChallenge)
+    expect(await sendRequest({ url })).toMatchObject({ status: 401 })
+  })
+
+  test('reports header names in lowercase', async () => {
+    const { url } = await startHttpsServer(sendChallenge)
+    expect(await sendRequest({ url })).toMatchObject({ headers: { 'www-authenticate': 'Basic' } })
   })
 
   test('rejects a closed port as unreachable', async () => {
@@ -44,7 +57,7 @@ function defineCommonTests (sendRequest) {
   })
 
   test('rejects an untrusted certificate before it sends the request', async () => {
-    const { url, requests } = await startHttpsServer((_request, response) => response.end(), { getCertificate: generateCertificate })
+    const { url, requests } = await startHttpsServer(sendEmptyResponse, { getCertificate: generateCertificate })
     await expect(sendRequest({ url })).rejects.toMatchObject({ code: ErrorCode.UNTRUSTED_CERTIFICATE })
     expect(requests).toEqual([])
   })
@@ -64,13 +77,13 @@ function defineCommonTests (sendRequest) {
 
 function defineBodyTests (callHttp) {
   test('sendRequest sends a WebDAV method with its body', async () => {
-    const { url, requests } = await startHttpsServer((_request, response) => response.end())
+    const { url, requests } = await startHttpsServer(sendEmptyResponse)
     await callHttp('sendRequest', { url, method: 'PROPFIND', headers: { 'Content-Type': 'application/xml' }, body: '<é/>' })
     expect(requests[0]).toMatchObject({ method: 'PROPFIND', body: Buffer.from('<é/>') })
   })
 
   test('sendRequest reports the URL that answered', async () => {
-    const { url } = await startHttpsServer((_request, response) => response.end())
+    const { url } = await startHttpsServer(sendEmptyResponse)
     expect(await callHttp('sendRequest', { url: `${url}a%20%23.txt` })).toMatchObject({ url: `${url}a%20%23.txt` })
   })
 
@@ -87,16 +100,22 @@ function defineBodyTests (callHttp) {
     expect(CONTENT.equals(readFileSync(path))).toBe(true)
   })
 
-  test('uploadFile sends the file with its Content-Length', async () => {
-    const { url, requests } = await startHttpsServer((_request, response) => response.end())
+  test('uploadFile sends the file as the body', async () => {
+    const { url, requests } = await startHttpsServer(sendEmptyResponse)
     await callHttp('uploadFile', { url, path: createLocalFile(CONTENT) })
-    expect(requests[0].headers['content-length']).toBe(String(CONTENT.length))
     expect(CONTENT.equals(requests[0].body)).toBe(true)
   })
 
+  test('uploadFile sends the file size as Content-Length', async () => {
+    const { url, requests } = await startHttpsServer(sendEmptyResponse)
+    await callHttp('uploadFile', { url, path: createLocalFile(CONTENT) })
+    expect(requests[0].headers['content-length']).toBe(String(CONTENT.length))
+  })
+
   test('uploadFile rejects a missing file', async () => {
-    const { url } = await startHttpsServer((_request, response) => response.end())
-    await expect(callHttp('uploadFile', { url, path: createLocalPath() })).rejects.toMatchObject({ code: ErrorCode.FILE_NOT_FOUND })
+    const { url } = await startHttpsServer(sendEmptyResponse)
+    const pendingUpload = callHttp('uploadFile', { url, path: createLocalPath() })
+    await expect(pendingUpload).rejects.toMatchObject({ code: ErrorCode.FILE_NOT_FOUND })
   })
 
   test.each(['sendRequest', 'downloadFile'])('%s rejects a truncated body', async (functionName) => {
@@ -114,7 +133,7 @@ function defineBodyTests (callHttp) {
   })
 
   test.each(['downloadFile', 'uploadFile'])('%s follows no redirect', async (functionName) => {
-    const target = await startHttpsServer((_request, response) => response.end())
+    const target = await startHttpsServer(sendEmptyResponse)
     const { url } = await startHttpsServer((_request, response) => response.writeHead(307, { Location: target.url }).end())
     expect(await callHttp(functionName, { url })).toMatchObject({ status: 307 })
   })

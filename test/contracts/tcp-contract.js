@@ -3,18 +3,14 @@ import { randomBytes } from 'node:crypto'
 import { LOOPBACK_ADDRESS } from '#dev/node/loopback.js'
 import { ErrorCode } from '#shared/errors.js'
 import { registerCleanup } from '#test/support/cleanup.js'
+import { readBuffer } from '#test/support/read-buffer.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const CONNECTION_LOST = { code: ErrorCode.CONNECTION_LOST }
+const UNREACHABLE = { code: ErrorCode.UNREACHABLE }
 
 /** More than the read queue and the kernel's socket buffers hold together. */
 const OVERFLOW_BYTES = 24_000_000
-
-async function readBytes (connection, byteCount) {
-  const chunks = []
-  for (let receivedBytes = 0; receivedBytes < byteCount; receivedBytes += chunks.at(-1).length) chunks.push(await connection.read())
-  return Buffer.concat(chunks)
-}
 
 function openConnection (tcp, options) {
   return tcp.openConnection({ host: LOOPBACK_ADDRESS, timeoutMs: 10_000, ...options })
@@ -34,19 +30,19 @@ export function describeTcpContract (createTcp) {
     const { client, accepted } = await connectPair(createTcp())
     await client.write(Uint8Array.of(1, 2))
     await accepted.write(Uint8Array.of(3))
-    expect([[...await readBytes(accepted, 2)], [...await readBytes(client, 1)]]).toEqual([[1, 2], [3]])
+    expect([[...await readBuffer(accepted, 2)], [...await readBuffer(client, 1)]]).toEqual([[1, 2], [3]])
   })
 
   test('writes only the bytes of a subarray', async () => {
     const { client, accepted } = await connectPair(createTcp())
     await client.write(Uint8Array.of(1, 2, 3, 4).subarray(1, 3))
-    expect([...await readBytes(accepted, 2)]).toEqual([2, 3])
+    expect([...await readBuffer(accepted, 2)]).toEqual([2, 3])
   })
 
   test('keeps the order of concurrent writes', async () => {
     const { client, accepted } = await connectPair(createTcp())
     const chunks = Array.from({ length: 50 }, () => randomBytes(100_001))
-    const [received] = await Promise.all([readBytes(accepted, 50 * 100_001), ...chunks.map((chunk) => client.write(chunk))])
+    const [received] = await Promise.all([readBuffer(accepted, 50 * 100_001), ...chunks.map((chunk) => client.write(chunk))])
     expect(received.equals(Buffer.concat(chunks))).toBe(true)
   })
 
@@ -96,7 +92,7 @@ export function describeTcpContract (createTcp) {
     const tcp = createTcp()
     const { server } = await connectPair(tcp)
     server.close()
-    await expect(openConnection(tcp, { port: server.port })).rejects.toMatchObject({ code: ErrorCode.UNREACHABLE })
+    await expect(openConnection(tcp, { port: server.port })).rejects.toMatchObject(UNREACHABLE)
   })
 
   test('rejects with the abort reason when the signal aborts during connect', async () => {
@@ -112,6 +108,6 @@ export function describeTcpContract (createTcp) {
   test('rejects with UNREACHABLE when the port to listen on is in use', async () => {
     const tcp = createTcp()
     const { server } = await connectPair(tcp)
-    await expect(tcp.startServer({ port: server.port, onConnection () {} })).rejects.toMatchObject({ code: ErrorCode.UNREACHABLE })
+    await expect(tcp.startServer({ port: server.port, onConnection () {} })).rejects.toMatchObject(UNREACHABLE)
   })
 }

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto'
 
-import { createByteReader } from '#protocols/byte-reader.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
-import { registerCleanup } from '#test/support/cleanup.js'
+import { createScopedController, registerCleanup } from '#test/support/cleanup.js'
+import { readBuffer } from '#test/support/read-buffer.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const SUMMARY = {
@@ -14,18 +14,8 @@ const SUMMARY = {
 }
 const CONNECTION_LOST = { code: ErrorCode.CONNECTION_LOST }
 
-function createController () {
-  const controller = new AbortController()
-  registerCleanup(() => controller.abort())
-  return controller
-}
-
 function throwError (error) {
   throw error
-}
-
-async function readBuffer (connection, length) {
-  return Buffer.from(await createByteReader(connection).readBytes(length))
 }
 
 /**
@@ -37,7 +27,7 @@ export function describeTransportContract (createNetwork) {
   let createTransport
 
   async function startAdvertising (summary = SUMMARY) {
-    const controller = createController()
+    const controller = createScopedController()
     const connections = []
     const onConnection = (connection) => { connections.push(connection) }
     await createTransport().advertiseSession({ summary, onConnection, onError: throwError, signal: controller.signal })
@@ -46,7 +36,7 @@ export function describeTransportContract (createNetwork) {
   }
 
   async function startDiscovery () {
-    const { signal } = createController()
+    const { signal } = createScopedController()
     const receiver = { transport: createTransport(), sessions: [], signal }
     const onSessions = (sessions) => { receiver.sessions = sessions }
     await receiver.transport.discoverSessions({ onSessions, onError: throwError, signal })
@@ -95,7 +85,7 @@ export function describeTransportContract (createNetwork) {
       expect(receiver.sessions.map(({ sessionId }) => sessionId).sort()).toEqual([SUMMARY.sessionId, otherSummary.sessionId])
     })
 
-    test('reports an endpoint that survives JSON serialization', async () => {
+    test('reports a JSON-serializable endpoint', async () => {
       await startAdvertising()
       const receiver = await startDiscovery()
 
@@ -136,7 +126,8 @@ export function describeTransportContract (createNetwork) {
       const chunks = [randomBytes(3000), randomBytes(1), randomBytes(600)]
       const expected = Buffer.concat(chunks)
 
-      const [received] = await Promise.all([readBuffer(receiverEnd, expected.length), ...chunks.map((chunk) => senderEnd.write(chunk))])
+      const writes = chunks.map((chunk) => senderEnd.write(chunk))
+      const [received] = await Promise.all([readBuffer(receiverEnd, expected.length), ...writes])
 
       expect(received.equals(expected)).toBe(true)
     })

@@ -4,26 +4,26 @@ import { createAdjustableClock } from '#dev/stand-ins/device-state.js'
 import { createSimulatedRadio } from '#dev/stand-ins/simulated-radio/index.js'
 import { createBluetoothTransport } from '#protocols/bluetooth/index.js'
 import { createId } from '#shared/create-id.js'
-import { registerCleanup } from './cleanup.js'
+import { createScopedController } from './cleanup.js'
+import { SUMMARY } from './session-summary.js'
 
 /** The production Bluetooth transport on a simulated radio with `radioOptions`. */
 export function createBluetoothDevice (radioOptions) {
   const radio = createSimulatedRadio(radioOptions)
-  const services = { crypto, clock: createAdjustableClock(), bluetoothCentral: radio.central, bluetoothPeripheral: radio.peripheral }
-  return { radio, transport: createBluetoothTransport(services) }
+  const radioServices = { bluetoothCentral: radio.central, bluetoothPeripheral: radio.peripheral }
+  return { radio, transport: createBluetoothTransport({ crypto, clock: createAdjustableClock(), ...radioServices }) }
 }
 
 function createRole (device) {
-  const controller = new AbortController()
+  const controller = createScopedController()
   const stop = () => controller.abort()
-  registerCleanup(stop)
   const errors = []
   return { ...device, signal: controller.signal, stop, errors, onError: (error) => errors.push(error) }
 }
 
 /** Collects the sender's `connections`, unless `options` has its own `onConnection`. */
 export async function startAdvertising (device, options) {
-  const summary = { sessionId: createId(crypto), senderName: 'Mina', fileCount: 1, totalBytes: 1000, passwordRequired: false }
+  const summary = { ...SUMMARY, sessionId: createId(crypto) }
   const sender = { ...createRole(device), summary, connections: [] }
   const onConnection = (connection) => sender.connections.push(connection)
   await device.transport.advertiseSession({ summary, onConnection, onError: sender.onError, signal: sender.signal, ...options })

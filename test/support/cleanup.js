@@ -14,6 +14,13 @@ export async function runCleanups () {
   while (cleanups.length > 0) await cleanups.pop()()
 }
 
+/** Creates an AbortController that aborts after the current test. */
+export function createScopedController () {
+  const controller = new AbortController()
+  registerCleanup(() => controller.abort())
+  return controller
+}
+
 /** Creates a directory that is removed after the current test. */
 export function createTemporaryDirectory () {
   const directory = mkdtempSync(join(tmpdir(), 'handout-'))

@@ -5,8 +5,8 @@ import { decodePacket, encodePacket, PacketType } from '#protocols/bluetooth/pac
 import { BluetoothErrorCode } from '#shared/bluetooth-services.js'
 import { ErrorCode } from '#shared/errors.js'
 import { BluetoothState } from '#shared/services.js'
-import { connectCentral } from '#test/contracts/bluetooth-services-contract.js'
 import { createBluetoothDevice, startAdvertising, startDiscovery } from '#test/support/bluetooth-devices.js'
+import { connectCentral } from '#test/support/bluetooth-gatt.js'
 
 let bus
 
@@ -25,7 +25,7 @@ beforeEach(() => {
 afterEach(() => { jest.useRealTimers() })
 
 describe('session list', () => {
-  test('removes the session of a sender that disappears within 7 s', async () => {
+  test('removes a session within 7 s after the radio of its sender turns off', async () => {
     const { sender, receiver } = await startListedSession()
 
     sender.radio.setState(BluetoothState.OFF)
@@ -109,7 +109,7 @@ describe('radio state', () => {
     expect(devices[role].errors).toEqual([])
   })
 
-  test('a failed restart goes to onError', async () => {
+  test('a failed restart is reported to onError', async () => {
     const { radio, errors } = await startDiscovery(createBluetoothDevice({ bus }))
     const error = new Error('advertising failed')
     jest.spyOn(radio.peripheral, 'startAdvertising').mockRejectedValue(error)
@@ -148,7 +148,10 @@ describe('roles', () => {
     expect(receiver.sessions).toMatchObject([summary])
   })
 
-  test.each([['sender', 'receiver'], ['receiver', 'sender']])('stopping the %s and then the %s leaves no timer or link', async (...roles) => {
+  test.each([
+    ['sender', 'receiver'],
+    ['receiver', 'sender']
+  ])('stopping the %s and then the %s leaves no timer or link', async (...roles) => {
     const devices = await startListedSession()
     await devices.receiver.joinSender(devices.sender)
 
@@ -168,6 +171,7 @@ describe('roles', () => {
       await link.writePacket(encodePacket({ connectionId: String(index).padStart(8, '0'), type: PacketType.OPEN, mtu: 23 }))
     }
 
-    expect(link.packets.filter((bytes) => decodePacket(Uint8Array.from(bytes)).type === PacketType.OPEN_ACK)).toHaveLength(16)
+    const responseTypes = link.packets.map((bytes) => decodePacket(Uint8Array.from(bytes)).type)
+    expect(responseTypes.filter((type) => type === PacketType.OPEN_ACK)).toHaveLength(16)
   })
 })

@@ -21,7 +21,8 @@ function startUnlinkedReceiver () {
   return startDevices({ receiverCount: 10, durationMs: 2500 })
 }
 
-async function resolveWithin (promise, durationMs) {
+/** Advances the fake timers by `durationMs`, and resolves to the value of `promise`. */
+async function awaitWithFakeTime (promise, durationMs) {
   const [value] = await Promise.all([promise, jest.advanceTimersByTimeAsync(durationMs)])
   return value
 }
@@ -38,7 +39,7 @@ describe('link rotation', () => {
   test('a ninth receiver joins while eight are idle', async () => {
     const { sender, receivers } = await startDevices({ receiverCount: 9, durationMs: 5000 })
 
-    const connection = await resolveWithin(receivers[8].joinSender(sender), 5000)
+    const connection = await awaitWithFakeTime(receivers[8].joinSender(sender), 5000)
 
     await expectConnected(connection, sender.connections[0])
   })
@@ -67,7 +68,7 @@ describe('link rotation', () => {
   test('seven of nine receivers join at 10% loss with latency', async () => {
     const { sender, receivers } = await startDevices({ receiverCount: 9, durationMs: 10_000, lossRate: 0.1, latencyMs: 30 })
 
-    await resolveWithin(Promise.all(receivers.slice(0, 7).map((receiver) => receiver.joinSender(sender))), 30_000)
+    await awaitWithFakeTime(Promise.all(receivers.slice(0, 7).map((receiver) => receiver.joinSender(sender))), 30_000)
 
     expect(sender.connections).toHaveLength(7)
   })
@@ -80,27 +81,27 @@ describe('queued join', () => {
     await jest.advanceTimersByTimeAsync(0)
     expect(sender.connections).toEqual([])
 
-    const connection = await resolveWithin(pendingJoin, 5000)
+    const connection = await awaitWithFakeTime(pendingJoin, 5000)
 
     await expectConnected(connection, sender.connections[0])
   })
 
-  test('survives a rotation while JOIN is in flight', async () => {
+  test('completes when its link is rotated while JOIN is in flight', async () => {
     const { sender, receiver } = await startDevices({ receiverCount: 6, latencyMs: 90, durationMs: 2150 })
     const pendingJoin = receiver.joinSender(sender)
     await jest.advanceTimersByTimeAsync(200)
     expect(sender.connections).toEqual([])
 
-    await resolveWithin(pendingJoin, 5000)
+    await awaitWithFakeTime(pendingJoin, 5000)
 
     expect(sender.connections).toHaveLength(1)
   })
 
-  test('rejects when the sender does not return', async () => {
+  test('rejects when the sender does not reconnect', async () => {
     const { sender, receiver } = await startUnlinkedReceiver()
     sender.radio.setState(BluetoothState.OFF)
 
-    await resolveWithin(expect(receiver.joinSender(sender)).rejects.toMatchObject(UNREACHABLE), 45_000)
+    await awaitWithFakeTime(expect(receiver.joinSender(sender)).rejects.toMatchObject(UNREACHABLE), 45_000)
   })
 
   test('rejects when discovery stops', async () => {
@@ -118,7 +119,7 @@ describe('queued join', () => {
     const pendingJoin = receiver.joinSender(sender, controller.signal)
 
     controller.abort()
-    await resolveWithin(expect(pendingJoin).rejects.toBe(controller.signal.reason), 10_000)
+    await awaitWithFakeTime(expect(pendingJoin).rejects.toBe(controller.signal.reason), 10_000)
 
     expect(sender.connections).toEqual([])
   })
@@ -131,7 +132,7 @@ describe('reconnection', () => {
 
     receiver.radio.dropLinks()
 
-    await resolveWithin(expect(connection.read()).rejects.toMatchObject({ code: ErrorCode.CONNECTION_LOST }), 200)
+    await awaitWithFakeTime(expect(connection.read()).rejects.toMatchObject({ code: ErrorCode.CONNECTION_LOST }), 200)
   })
 
   test('a receiver joins again after a lost link', async () => {
@@ -139,7 +140,7 @@ describe('reconnection', () => {
     await receiver.joinSender(sender)
 
     receiver.radio.dropLinks()
-    const connection = await resolveWithin(receiver.joinSender(sender), 200)
+    const connection = await awaitWithFakeTime(receiver.joinSender(sender), 200)
 
     await expectConnected(connection, sender.connections[1])
   })

@@ -8,7 +8,9 @@ import { createBluetoothDevice, startDiscovery } from '#test/support/bluetooth-d
 import { getJoinOptions, startBluetoothSender } from '#test/support/bluetooth-peers.js'
 import { getPropertyOptions } from '#test/support/property-options.js'
 import { advanceUntil, installFakeTime } from '#test/support/transfer/fake-time.js'
-import { createFile, describeFiles, DONE_OUTCOME, hasPeerEnded, joinReceiver, PASSWORD, waitForOutcome } from '#test/support/transfer/peers.js'
+import {
+  createFile, describeFiles, DONE_OUTCOME, hasPeerEnded, joinReceiver, PASSWORD, waitForOutcome
+} from '#test/support/transfer/peers.js'
 
 installFakeTime()
 
@@ -56,7 +58,8 @@ describe.each([23, 185, 517])('at MTU %i', (mtu) => {
   test.each([0, 0.01, 0.1])('three receivers get identical files with lossRate %d', async (lossRate) => {
     const network = createNetwork({ mtu, lossRate })
     // Several hundred packets for each receiver at every MTU.
-    const sender = await network.startSender([300 * mtu, 0, 1000].map((sizeBytes) => createFile({ name: `${sizeBytes}.pdf`, sizeBytes })))
+    const files = [300 * mtu, 0, 1000].map((sizeBytes) => createFile({ name: `${sizeBytes}.pdf`, sizeBytes }))
+    const sender = await network.startSender(files)
     const discoveries = await Promise.all(range(3).map(network.startDiscovery))
     const receivers = []
     for (const discovery of discoveries) receivers.push(await joinSession(sender, discovery))
@@ -91,17 +94,17 @@ test('a ninth receiver gets the files while eight are idle', async () => {
   await expectIdenticalFiles(sender, receiver)
 })
 
-test('Retry after a cut at 90% sends at most 15% of the file size', async () => {
+test('Retry after a link loss at 90% sends at most 15% of the file size', async () => {
   const sizeBytes = 200_000
   const { sender, receiver } = await startSlowTransfer({ sizeBytes })
   await advanceUntil(() => sender.findPeer(receiver).bytesSent >= 0.9 * sizeBytes)
   sender.radio.dropLinks()
-  const sentBytesAtCut = sender.radio.getSentBytes()
+  const sentBytesAtLoss = sender.radio.getSentBytes()
 
   await retryFailedPeer(sender, receiver)
 
   await expectIdenticalFiles(sender, receiver)
-  expect(sender.radio.getSentBytes() - sentBytesAtCut).toBeLessThanOrEqual(0.15 * sizeBytes)
+  expect(sender.radio.getSentBytes() - sentBytesAtLoss).toBeLessThanOrEqual(0.15 * sizeBytes)
 })
 
 test('Retry completes a transfer after the radio of the receiver was off', async () => {
@@ -116,10 +119,10 @@ test('Retry completes a transfer after the radio of the receiver was off', async
   await expectIdenticalFiles(sender, receiver)
 })
 
-test('a lossy transfer that is cut at a random time completes on Retry', async () => {
-  await fc.assert(fc.asyncProperty(fc.nat(), fc.nat(1500), async (seed, cutAfterMs) => {
+test('a lossy transfer whose link drops at a random time completes on Retry', async () => {
+  await fc.assert(fc.asyncProperty(fc.nat(), fc.nat(1500), async (seed, dropAfterMs) => {
     const { sender, discovery, receiver } = await startSlowTransfer({ sizeBytes: 20_000, lossRate: 0.05, seed })
-    await jest.advanceTimersByTimeAsync(cutAfterMs)
+    await jest.advanceTimersByTimeAsync(dropAfterMs)
     discovery.radio.dropLinks()
     await advanceUntil(() => hasPeerEnded(sender.findPeer(receiver)))
 

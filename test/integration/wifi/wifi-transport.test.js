@@ -8,22 +8,21 @@ import { PeerState } from '#protocols/transfer/index.js'
 import { createWifiTransport } from '#protocols/wifi/index.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { describeTransportContract } from '#test/contracts/transport-contract.js'
-import { registerCleanup } from '#test/support/cleanup.js'
+import { createScopedController } from '#test/support/cleanup.js'
+import { SUMMARY } from '#test/support/session-summary.js'
 import { createFile, describeFiles, startReceiver, startSender } from '#test/support/transfer/peers.js'
 import { waitUntil } from '#test/support/wait-until.js'
-
-const SUMMARY = { sessionId: 'a1'.repeat(16), senderName: 'Aiko', fileCount: 1, totalBytes: 1, passwordRequired: false }
 
 function createTransport ({ bus = createMessageBus(), ...services } = {}) {
   return createWifiTransport({ tcp: createNodeTcp(), mdns: createSimulatedMdns({ bus }), ...services })
 }
 
 async function startAdvertising ({ transport = createTransport(), ...options } = {}) {
-  const controller = new AbortController()
-  const stop = () => controller.abort()
-  registerCleanup(stop)
-  const defaults = { summary: SUMMARY, onConnection: (connection) => connection.close(), onError: noop, signal: controller.signal }
-  return { stop, ...await transport.advertiseSession({ ...defaults, ...options }) }
+  const controller = createScopedController()
+  const onConnection = (connection) => connection.close()
+  const defaultOptions = { summary: SUMMARY, onConnection, onError: noop, signal: controller.signal }
+  const { port } = await transport.advertiseSession({ ...defaultOptions, ...options })
+  return { port, stop: () => controller.abort() }
 }
 
 function joinSession (transport, { addresses = [LOOPBACK_ADDRESS], port, signal = new AbortController().signal }) {
@@ -78,7 +77,7 @@ test('listens on preferredPort again', async () => {
   expect((await startAdvertising({ preferredPort: port })).port).toBe(port)
 })
 
-test('listens on another port when preferredPort is taken', async () => {
+test('listens on another port when preferredPort is in use', async () => {
   const { port } = await startAdvertising()
 
   expect((await startAdvertising({ preferredPort: port })).port).not.toBe(port)
@@ -92,7 +91,7 @@ test('accepts a join by address while publishing fails', async () => {
   const onConnection = jest.fn((connection) => connection.close())
   const { port } = await startAdvertising({ transport: createUnpublishableTransport(ErrorCode.UNREACHABLE), onConnection })
 
-  await createTransport().joinSession({ endpoint: { addresses: [LOOPBACK_ADDRESS], port }, signal: new AbortController().signal })
+  await joinSession(createTransport(), { port })
 
   expect(await waitUntil(() => onConnection.mock.calls.length)).toBe(1)
 })

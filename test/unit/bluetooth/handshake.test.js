@@ -5,9 +5,9 @@ import { encodeUint16 } from '#protocols/bluetooth/packets.js'
 import { BluetoothErrorCode } from '#shared/bluetooth-services.js'
 import { createChunkQueue } from '#shared/chunk-queue.js'
 import { getPropertyOptions } from '#test/support/property-options.js'
+import { SUMMARY } from '#test/support/session-summary.js'
 
 const INVALID_HANDSHAKE = { code: BluetoothErrorCode.INVALID_HANDSHAKE }
-const SUMMARY = { sessionId: 'a1'.repeat(16), senderName: 'Mina', fileCount: 1, totalBytes: 1000, passwordRequired: false }
 
 function createConnection (...chunks) {
   const queue = createChunkQueue()
@@ -33,10 +33,10 @@ test('drops unknown fields of a summary', async () => {
 })
 
 test('removes a bidirectional override from senderName', async () => {
-  expect(await readSummaryFrom(JSON.stringify({ ...SUMMARY, senderName: 'Mi\u202ena' }))).toEqual(SUMMARY)
+  expect(await readSummaryFrom(JSON.stringify({ ...SUMMARY, senderName: 'Ai\u202eko' }))).toEqual(SUMMARY)
 })
 
-test('rejects other bytes in place of JOIN', async () => {
+test('rejects a message other than JOIN', async () => {
   await expect(waitForJoin(createConnection(Uint8Array.of(9)))).rejects.toMatchObject(INVALID_HANDSHAKE)
 })
 

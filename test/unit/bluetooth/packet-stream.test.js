@@ -3,9 +3,9 @@ import fc from 'fast-check'
 
 import { createPacketStream } from '#protocols/bluetooth/packet-stream.js'
 import { CloseReason, PacketType } from '#protocols/bluetooth/packets.js'
-import { createByteReader } from '#protocols/byte-reader.js'
 import { ErrorCode } from '#shared/errors.js'
 import { getPropertyOptions } from '#test/support/property-options.js'
+import { readBuffer } from '#test/support/read-buffer.js'
 
 const PAYLOAD_BYTES = 13
 const CONNECTION_LOST = { code: ErrorCode.CONNECTION_LOST }
@@ -36,27 +36,28 @@ function countPackets (link, type) {
   return link.packets.filter((packet) => packet.type === type).length
 }
 
-async function expectToRead (link, expectedBytes) {
-  const bytes = await createByteReader(link.reader.connection).readBytes(expectedBytes.length)
+async function expectReceivedBytes (link, expectedBytes) {
+  const bytes = await readBuffer(link.reader.connection, expectedBytes.length)
   expect(expectedBytes.equals(bytes)).toBe(true)
 }
 
 async function expectDelivery (link, { packetCount, durationMs }) {
   const bytes = randomBytes(packetCount * PAYLOAD_BYTES)
-  await Promise.all([link.writer.connection.write(bytes), expectToRead(link, bytes), jest.advanceTimersByTimeAsync(durationMs)])
+  const pendingWrite = link.writer.connection.write(bytes)
+  await Promise.all([pendingWrite, expectReceivedBytes(link, bytes), jest.advanceTimersByTimeAsync(durationMs)])
 }
 
 beforeEach(() => { jest.useFakeTimers() })
 afterEach(() => { jest.useRealTimers() })
 
 describe('retransmission', () => {
-  test('repairs a gap without waiting for the timeout', async () => {
+  test('recovers from a gap without waiting for the timeout', async () => {
     const link = createLink({ shouldDrop: createDropRule({ type: PacketType.DATA, sequenceNumber: 5 }) })
 
     await expectDelivery(link, { packetCount: 40, durationMs: 0 })
   })
 
-  test('repairs a lost retransmission without waiting for the timeout', async () => {
+  test('recovers from a lost retransmission without waiting for the timeout', async () => {
     const link = createLink({ shouldDrop: createDropRule({ type: PacketType.DATA, sequenceNumber: 5, dropCount: 3 }) })
 
     await expectDelivery(link, { packetCount: 40, durationMs: 0 })
@@ -64,13 +65,14 @@ describe('retransmission', () => {
 
   test('sends one NAK for the packets that follow a gap', () => {
     const link = createLink()
+    const payload = Uint8Array.of(1)
 
-    for (const sequenceNumber of [1, 2, 3]) link.reader.handlePacket({ type: PacketType.DATA, sequenceNumber, payload: Uint8Array.of(1) })
+    for (const sequenceNumber of [1, 2, 3]) link.reader.handlePacket({ type: PacketType.DATA, sequenceNumber, payload })
 
     expect(countPackets(link, PacketType.NAK)).toBe(1)
   })
 
-  test('repairs a lost last packet after the timeout', async () => {
+  test('recovers from a lost last packet after the timeout', async () => {
     const link = createLink({ shouldDrop: createDropRule({ type: PacketType.DATA, sequenceNumber: 2 }) })
 
     await expectDelivery(link, { packetCount: 3, durationMs: 700 })
@@ -93,7 +95,7 @@ describe('retransmission', () => {
     expect(countPackets(link, PacketType.DATA)).toBe(41)
   })
 
-  test('repairs a gap where the sequence number wraps', async () => {
+  test('recovers from a gap where the sequence number wraps', async () => {
     const link = createLink({ shouldDrop: createDropRule({ type: PacketType.DATA, sequenceNumber: 0xffff }) })
 
     await expectDelivery(link, { packetCount: 0x10000 + 40, durationMs: 0 })
@@ -129,19 +131,19 @@ describe('flow control', () => {
   test('resumes when the peer reads', async () => {
     const { link } = await createPausedLink()
 
-    await expectToRead(link, bytes)
+    await expectReceivedBytes(link, bytes)
   })
 
-  test('resumes although the end of the pause is lost', async () => {
+  test('resumes although the ACK that ends the pause is lost', async () => {
     const { link } = await createPausedLink()
     const { sequenceNumber } = link.packets.find(({ type }) => type === PacketType.PAUSE)
     link.shouldDrop = createDropRule({ type: PacketType.ACK, sequenceNumber })
 
-    await Promise.all([expectToRead(link, bytes), jest.advanceTimersByTimeAsync(1000)])
+    await Promise.all([expectReceivedBytes(link, bytes), jest.advanceTimersByTimeAsync(1000)])
   })
 })
 
-describe('ending', () => {
+describe('end of a stream', () => {
   test('keeps an idle stream open', async () => {
     const link = createLink()
 
@@ -166,26 +168,36 @@ describe('ending', () => {
 
     await expect(pendingWrite).rejects.toMatchObject(CONNECTION_LOST)
   })
+})
 
-  test('delivers the bytes that arrived before the CLOSE of the peer', async () => {
+describe('after the CLOSE of the peer', () => {
+  function createClosedConnection () {
     const { reader } = createLink()
-
     reader.handlePacket({ type: PacketType.DATA, sequenceNumber: 0, payload: Uint8Array.of(7) })
     reader.handlePacket({ type: PacketType.CLOSE, closeReason: CloseReason.CONNECTION_CLOSED })
+    return reader.connection
+  }
 
-    expect(await reader.connection.read()).toEqual(Uint8Array.of(7))
-    await expect(reader.connection.read()).rejects.toMatchObject(CONNECTION_LOST)
+  test('delivers the bytes that arrived before it', async () => {
+    expect(await createClosedConnection().read()).toEqual(Uint8Array.of(7))
+  })
+
+  test('rejects a read once those bytes are consumed', async () => {
+    const connection = createClosedConnection()
+    await connection.read()
+
+    await expect(connection.read()).rejects.toMatchObject(CONNECTION_LOST)
   })
 })
 
 test('fuzz: no sequence of packets makes a stream throw or leave a timer', async () => {
-  const packets = fc.array(fc.record({
+  const packetsArbitrary = fc.array(fc.record({
     type: fc.constantFrom(PacketType.DATA, PacketType.ACK, PacketType.NAK, PacketType.PAUSE, PacketType.OPEN),
     sequenceNumber: fc.oneof(fc.nat(20), fc.nat(0xffff)),
     payload: fc.constant(Uint8Array.of(1))
   }))
 
-  await fc.assert(fc.asyncProperty(packets, async (packets) => {
+  await fc.assert(fc.asyncProperty(packetsArbitrary, async (packets) => {
     const stream = createPacketStream({ mtu: 23, sendPacket: async () => {} })
     const writeResult = stream.connection.write(new Uint8Array(10_000)).catch((error) => error)
     for (const packet of packets) await stream.handlePacket(packet)

@@ -17,7 +17,7 @@ const FIELDS_BY_TYPE = {
 describe.each(Object.keys(PacketType))('%s', (typeName) => {
   const packet = { ...HEADER, type: PacketType[typeName], ...FIELDS_BY_TYPE[typeName] }
 
-  test('survives encoding and decoding', () => {
+  test('decodes to the packet that was encoded', () => {
     expect(decodePacket(encodePacket(packet))).toEqual(packet)
   })
 

@@ -4,7 +4,8 @@ import { createMessageBus } from '#dev/stand-ins/message-bus.js'
 import { createSimulatedRadio } from '#dev/stand-ins/simulated-radio/index.js'
 import { BluetoothErrorCode } from '#shared/bluetooth-services.js'
 import { ErrorCode } from '#shared/errors.js'
-import { connectCentral, describeBluetoothServicesContract, scanDeviceIds, startPeripheral } from '#test/contracts/bluetooth-services-contract.js'
+import { describeBluetoothServicesContract } from '#test/contracts/bluetooth-services-contract.js'
+import { connectCentral, scanDeviceIds, startPeripheral } from '#test/support/bluetooth-gatt.js'
 
 let bus
 
@@ -68,7 +69,7 @@ test('loses the same packets for the same seed', async () => {
   expect(await listDeliveredIndexes(options)).toEqual(await listDeliveredIndexes(options))
 })
 
-test('sends bytesPerSecond', async () => {
+test('limits its rate to bytesPerSecond', async () => {
   const { server, link } = await connectRadios({ bytesPerSecond: 10_000 })
   jest.useFakeTimers()
 

@@ -1,7 +1,6 @@
 import { orderAddresses } from '#protocols/wifi/addresses.js'
 import { encodeTxtRecord, parseService } from '#protocols/wifi/service-record.js'
-
-const SUMMARY = { sessionId: 'a1'.repeat(16), senderName: 'Aiko', fileCount: 3, totalBytes: 100, passwordRequired: false }
+import { SUMMARY } from '#test/support/session-summary.js'
 
 function createService ({ txt, ...fields }) {
   return { name: 'handout', addresses: ['192.168.1.2'], port: 50000, txt: { ...encodeTxtRecord(SUMMARY), ...txt }, ...fields }
