@@ -2,7 +2,8 @@ import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { existsSync } from 'node:fs'
 import net from 'node:net'
-import { delimiter, resolve } from 'node:path'
+import { delimiter } from 'node:path'
+import which from 'which'
 
 import { LOOPBACK_ADDRESS } from '#dev/node/loopback.js'
 import { registerCleanup } from './cleanup.js'
@@ -12,11 +13,20 @@ import { waitUntil } from './wait-until.js'
 const DAEMON_DIRECTORY = '/usr/sbin'
 const STOP_TIMEOUT_MS = 5000
 
+function createMissingPackageError (name, debianPackage) {
+  return new Error(`${name} is missing: install the Debian package ${debianPackage}`)
+}
+
 /** Returns the absolute path of `program`, or throws an error that names `debianPackage`. */
 export function findProgram ({ program, debianPackage }) {
-  const directories = [...process.env.PATH.split(delimiter), DAEMON_DIRECTORY]
-  const path = directories.map((directory) => resolve(directory, program)).find(existsSync)
-  if (!path) throw new Error(`${program} is missing: install the Debian package ${debianPackage}`)
+  const path = which.sync(program, { path: process.env.PATH + delimiter + DAEMON_DIRECTORY, nothrow: true })
+  if (!path) throw createMissingPackageError(program, debianPackage)
+  return path
+}
+
+/** Returns `path` if it exists, or throws an error that names `debianPackage`. */
+export function findSharedLibrary ({ path, debianPackage }) {
+  if (!existsSync(path)) throw createMissingPackageError(path, debianPackage)
   return path
 }
 

@@ -7,10 +7,11 @@ import { hashSync } from 'bcryptjs'
 import { LOOPBACK_ADDRESS } from '#dev/node/loopback.js'
 import { createTemporaryDirectory } from '#test/support/cleanup.js'
 import { createDiskTree } from '#test/support/disk-tree.js'
-import { findProgram, startServerProcess } from '#test/support/server-process.js'
+import { findProgram, findSharedLibrary, startServerProcess } from '#test/support/server-process.js'
+import { createUnprivilegedTree, getUnprivilegedUser, grantOwnership, isRoot } from '#test/support/unprivileged-user.js'
 
 const USERNAME = 'alice'
-const NOBODY_ID = 65534
+const NSS_WRAPPER_PATH = `/usr/lib/${machine()}-linux-gnu/libnss_wrapper.so`
 
 /** The fingerprint comes from `ssh-keygen -l`, so each connection that trusts it checks the client's fingerprint too. */
 function generateHostKeyFile (directory, keygenArguments = ['-t', 'ed25519']) {
@@ -31,18 +32,12 @@ function prepareServer (keygenArguments) {
   return { stateDirectory, directory, login, ...keyFile }
 }
 
-/** A server never runs as root: under root it runs as "nobody", so permissions apply and no privilege separation is needed. */
-function getUnprivilegedUser () {
-  if (process.getuid() !== 0) return { uid: process.getuid(), gid: process.getgid(), setprivArguments: [] }
-  return { uid: NOBODY_ID, gid: NOBODY_ID, setprivArguments: [`--reuid=${NOBODY_ID}`, `--regid=${NOBODY_ID}`, '--clear-groups'] }
-}
-
 /** Returns the environment in which nss_wrapper shows a server an account that the system does not have. */
 function createVirtualAccount ({ stateDirectory, directory, password, uid, gid }) {
   writeFileSync(`${stateDirectory}/passwd`, `${USERNAME}:${hashSync(password, 4)}:${uid}:${gid}::${directory}:/bin/sh\n`)
   writeFileSync(`${stateDirectory}/group`, `${USERNAME}:x:${gid}:\n`)
   return {
-    LD_PRELOAD: findProgram({ program: `/usr/lib/${machine()}-linux-gnu/libnss_wrapper.so`, debianPackage: 'libnss-wrapper' }),
+    LD_PRELOAD: findSharedLibrary({ path: NSS_WRAPPER_PATH, debianPackage: 'libnss-wrapper' }),
     NSS_WRAPPER_PASSWD: `${stateDirectory}/passwd`,
     NSS_WRAPPER_GROUP: `${stateDirectory}/group`
   }
@@ -50,10 +45,10 @@ function createVirtualAccount ({ stateDirectory, directory, password, uid, gid }
 
 /** Runs `getCommand(port)` as the unprivileged user, who also owns the files that a test writes through `tree`. */
 async function startUnprivilegedServer ({ stateDirectory, directory, login, getCommand }) {
-  const { uid, gid, setprivArguments } = getUnprivilegedUser()
+  const { uid, gid } = getUnprivilegedUser()
+  const setprivArguments = isRoot() ? [`--reuid=${uid}`, `--regid=${gid}`, '--clear-groups'] : []
   const environment = createVirtualAccount({ stateDirectory, directory, password: login.password, uid, gid })
-  const grantOwnership = () => execFileSync('chown', ['-R', `${uid}:${gid}`, stateDirectory])
-  grantOwnership()
+  grantOwnership(stateDirectory)
 
   const { port, getOutput } = await startServerProcess({
     program: 'setpriv',
@@ -61,16 +56,7 @@ async function startUnprivilegedServer ({ stateDirectory, directory, login, getC
     getArguments: (port) => [...setprivArguments, ...getCommand(port)],
     environment
   })
-
-  const diskTree = createDiskTree(directory)
-  const tree = {
-    ...diskTree,
-    writeFile (path, content) {
-      diskTree.writeFile(path, content)
-      grantOwnership()
-    }
-  }
-  return { directory, tree, getOutput, connectOptions: { ...login, port } }
+  return { directory, tree: createUnprivilegedTree(directory), getOutput, connectOptions: { ...login, port } }
 }
 
 /** @param {{ keygenArguments?: string[], settings?: Record<string, string> }} [options] `settings` are sshd_config keywords. */

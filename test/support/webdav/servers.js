@@ -1,14 +1,16 @@
 // Each server runs on loopback from its own temporary directory, as root or as any other user, until the current test ends.
-// It resolves to `{ port, basePath, startDirectory }`, where `startDirectory` is the empty directory served at `basePath`.
-import { execFileSync } from 'node:child_process'
+// Each start function resolves to `{ port, basePath, startDirectory, tree }`. `startDirectory` is the empty directory that is
+// served at `basePath`, and `tree` reads and writes it.
 import { createHash } from 'node:crypto'
 import { mkdirSync, writeFileSync } from 'node:fs'
 
 import { LOOPBACK_ADDRESS } from '#dev/node/loopback.js'
 import { startWebDavServer } from '#dev/servers/webdav-server.js'
 import { createTemporaryDirectory, registerCleanup } from '#test/support/cleanup.js'
+import { createDiskTree } from '#test/support/disk-tree.js'
 import { getTestCertificate } from '#test/support/https-server.js'
-import { findProgram, startServerProcess } from '#test/support/server-process.js'
+import { findSharedLibrary, startServerProcess } from '#test/support/server-process.js'
+import { createUnprivilegedTree, getUnprivilegedUser, grantOwnership, isRoot } from '#test/support/unprivileged-user.js'
 import { CREDENTIALS } from './client.js'
 
 const BASE_PATH = '/dav/me@corp.example'
@@ -17,9 +19,6 @@ const APACHE_MODULES = [
 ]
 const NGINX_DAV_MODULE = '/usr/lib/nginx/modules/ngx_http_dav_ext_module.so'
 const NGINX_TEMPORARY_PATHS = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi']
-const NOBODY_ID = 65534
-
-const isRoot = () => process.getuid() === 0
 
 async function createServerDirectory () {
   const directory = createTemporaryDirectory()
@@ -33,11 +32,15 @@ async function createServerDirectory () {
   return { directory, startDirectory }
 }
 
+function findApacheModule (name) {
+  return findSharedLibrary({ path: `/usr/lib/apache2/modules/mod_${name}.so`, debianPackage: 'apache2-bin' })
+}
+
 function formatApacheConfiguration ({ directory, port }) {
-  const findModule = (name) => findProgram({ program: `/usr/lib/apache2/modules/mod_${name}.so`, debianPackage: 'apache2-bin' })
+  const { uid, gid } = getUnprivilegedUser()
   return `
-    ${APACHE_MODULES.map((name) => `LoadModule ${name}_module ${findModule(name)}`).join('\n')}
-    ${isRoot() ? `User #${NOBODY_ID}\nGroup #${NOBODY_ID}` : ''}
+    ${APACHE_MODULES.map((name) => `LoadModule ${name}_module ${findApacheModule(name)}`).join('\n')}
+    ${isRoot() ? `User #${uid}\nGroup #${gid}` : ''}
     ServerName localhost
     Listen ${LOOPBACK_ADDRESS}:${port}
     DefaultRuntimeDir ${directory}
@@ -62,7 +65,7 @@ function formatApacheConfiguration ({ directory, port }) {
 
 function formatNginxConfiguration ({ directory, port }) {
   return `
-    load_module ${findProgram({ program: NGINX_DAV_MODULE, debianPackage: 'libnginx-mod-http-dav-ext' })};
+    load_module ${findSharedLibrary({ path: NGINX_DAV_MODULE, debianPackage: 'libnginx-mod-http-dav-ext' })};
     ${isRoot() ? 'user root;' : ''}
     daemon off;
     pid nginx.pid;
@@ -92,15 +95,9 @@ function writeConfiguration (directory, configuration) {
   return `${directory}/server.conf`
 }
 
-/** Apache refuses to serve as root, so its `grantAccess` must be called after files are added to `startDirectory`. */
 export async function startApache () {
   const { directory, startDirectory } = await createServerDirectory()
-
-  function grantAccess () {
-    if (isRoot()) execFileSync('chown', ['-R', `${NOBODY_ID}:${NOBODY_ID}`, directory])
-  }
-
-  grantAccess()
+  grantOwnership(directory)
   const { port } = await startServerProcess({
     program: 'apache2',
     debianPackage: 'apache2-bin',
@@ -109,7 +106,7 @@ export async function startApache () {
       return ['-X', '-d', directory, '-f', writeConfiguration(directory, formatApacheConfiguration({ directory, port }))]
     }
   })
-  return { port, basePath: BASE_PATH, startDirectory, grantAccess }
+  return { port, basePath: BASE_PATH, startDirectory, tree: createUnprivilegedTree(startDirectory) }
 }
 
 export async function startNginx () {
@@ -121,10 +118,10 @@ export async function startNginx () {
       return ['-p', directory, '-e', 'stderr', '-c', writeConfiguration(directory, formatNginxConfiguration({ directory, port }))]
     }
   })
-  return { port, basePath: BASE_PATH, startDirectory }
+  return { port, basePath: BASE_PATH, startDirectory, tree: createDiskTree(startDirectory) }
 }
 
-export async function startRclone () {
+export async function startRcloneWebDav () {
   const { directory, startDirectory } = await createServerDirectory()
   const { port } = await startServerProcess({
     program: 'rclone',
@@ -140,7 +137,7 @@ export async function startRclone () {
       '--dir-cache-time', '0'
     ]
   })
-  return { port, basePath: BASE_PATH, startDirectory }
+  return { port, basePath: BASE_PATH, startDirectory, tree: createDiskTree(startDirectory) }
 }
 
 export async function startDevelopmentServer () {
@@ -148,5 +145,5 @@ export async function startDevelopmentServer () {
   const rootDirectory = `${directory}/root`
   const { port, close } = await startWebDavServer({ rootDirectory, ...CREDENTIALS, ...await getTestCertificate() })
   registerCleanup(close)
-  return { port, basePath: BASE_PATH, startDirectory }
+  return { port, basePath: BASE_PATH, startDirectory, tree: createDiskTree(startDirectory) }
 }
