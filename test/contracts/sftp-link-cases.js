@@ -30,7 +30,8 @@ export function describeSftpLinkCases (serverName, startServer) {
 
     test('lists a link to a file with the size of its target', async () => {
       const remoteFs = await connectWithLinks({ link: 'Minutes/May.txt' })
-      expect(await remoteFs.listDirectory({ remotePath: [] })).toContainEqual(expect.objectContaining({ name: 'link', sizeBytes: 7 }))
+      const entries = await remoteFs.listDirectory({ remotePath: [] })
+      expect(entries).toContainEqual(expect.objectContaining({ name: 'link', sizeBytes: 7 }))
     })
 
     test('downloads the target of a link', async () => {

@@ -1,5 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs'
 
+import { AppError, ErrorCode } from '#shared/errors.js'
 import { createTemporaryDirectory } from './cleanup.js'
 
 /** Returns an unused path that is removed after the current test. */
@@ -11,6 +12,17 @@ export function createLocalFile (content) {
   const localPath = createLocalPath()
   writeFileSync(localPath, content)
   return localPath
+}
+
+/** Transfer options that abort at the first progress report. */
+export function createCancellation () {
+  const controller = new AbortController()
+  return { signal: controller.signal, onProgress: () => controller.abort(new AppError(ErrorCode.CANCELLED, 'cancelled')) }
+}
+
+export async function listEntryNames (remoteFs, remotePath = []) {
+  const entries = await remoteFs.listDirectory({ remotePath })
+  return entries.map(({ name }) => name)
 }
 
 export async function downloadText (remoteFs, options) {

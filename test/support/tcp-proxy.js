@@ -6,8 +6,8 @@ import { registerCleanup } from './cleanup.js'
 
 /** @typedef {(chunk: Buffer, link: { forward: (bytes: Uint8Array) => void, cut: () => void }) => void} Fault */
 
-/** Forwards `byteCount` bytes, and then hands what follows to `fault`. */
-function applyAfter (byteCount, fault) {
+/** Forwards `byteCount` bytes, and then passes the rest to `fault`. */
+function applyFaultAfter (byteCount, fault) {
   let remainingBytes = byteCount
   return (chunk, link) => {
     const head = chunk.subarray(0, remainingBytes)
@@ -18,30 +18,34 @@ function applyAfter (byteCount, fault) {
 }
 
 export function cutAfter (byteCount) {
-  return applyAfter(byteCount, (_chunk, link) => link.cut())
+  return applyFaultAfter(byteCount, (_chunk, link) => link.cut())
 }
 
 /** Discards everything after `byteCount` bytes, and keeps the connection open. */
 export function stallAfter (byteCount, onStall = () => {}) {
-  return applyAfter(byteCount, () => onStall())
+  return applyFaultAfter(byteCount, () => onStall())
 }
 
 export function invertByteAt (offset) {
   let isInverted = false
-  return applyAfter(offset, (chunk, link) => {
+  return applyFaultAfter(offset, (chunk, link) => {
     if (!isInverted) chunk[0] ^= 0xff
     isInverted = true
     link.forward(chunk)
   })
 }
 
-function relay ({ source, destination, delayMs, getFault }) {
-  const schedule = (action) => delayMs > 0 ? setTimeout(action, delayMs) : action()
+function relayChunks ({ source, destination, delayMs, getFault }) {
+  const runAfterDelay = (action) => delayMs > 0 ? setTimeout(action, delayMs) : action()
   const link = {
-    forward: (bytes) => schedule(() => destination.writable && destination.write(bytes)),
-    cut: () => schedule(() => destination.writable && destination.destroySoon())
+    forward: (bytes) => runAfterDelay(() => destination.writable && destination.write(bytes)),
+    cut: () => runAfterDelay(() => destination.writable && destination.destroySoon())
   }
-  source.on('data', (chunk) => getFault() ? getFault()(chunk, link) : link.forward(chunk))
+  source.on('data', (chunk) => {
+    const applyFault = getFault()
+    if (applyFault) applyFault(chunk, link)
+    else link.forward(chunk)
+  })
   source.on('error', link.cut)
   source.on('close', link.cut)
 }
@@ -57,8 +61,8 @@ export async function startTcpProxy ({ targetPort, delayMs = 0 }) {
     const serverSocket = net.connect({ host: LOOPBACK_ADDRESS, port: targetPort, noDelay: true })
     clientSockets.add(clientSocket)
     clientSocket.on('close', () => clientSockets.delete(clientSocket))
-    relay({ source: clientSocket, destination: serverSocket, delayMs, getFault: () => faults.toServer })
-    relay({ source: serverSocket, destination: clientSocket, delayMs, getFault: () => faults.toClient })
+    relayChunks({ source: clientSocket, destination: serverSocket, delayMs, getFault: () => faults.toServer })
+    relayChunks({ source: serverSocket, destination: clientSocket, delayMs, getFault: () => faults.toClient })
   })
   await once(server.listen(0, LOOPBACK_ADDRESS), 'listening')
   registerCleanup(() => {

@@ -15,10 +15,15 @@ const CONTENT = randomBytes(150_000).toString('hex')
 const HANDSHAKE_BYTES = 2000
 const RUN_COUNT = 12
 
-const faultPosition = fc.record({
+const faultPositionArbitrary = fc.record({
   direction: fc.constantFrom('toClient', 'toServer'),
   offset: fc.noBias(fc.oneof(fc.nat(HANDSHAKE_BYTES), fc.nat(CONTENT.length)))
 })
+const fragmentLengthsArbitrary = fc.tuple(
+  fc.integer({ min: 1, max: 5 }),
+  fc.integer({ min: 1, max: 40 }),
+  fc.integer({ min: 100, max: 1500 })
+)
 
 beforeEach(() => { jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }) })
 afterEach(() => { jest.useRealTimers() })
@@ -54,7 +59,7 @@ function fragmentReads (connection, fragmentLengths) {
 }
 
 test('a cut connection fails and leaves no truncated file, socket or timer', () => {
-  return assertProperty(faultPosition, async ({ direction, offset }) => {
+  return assertProperty(faultPositionArbitrary, async ({ direction, offset }) => {
     const server = await addProxy(await startDevelopmentServer())
     server.proxy.faults[direction] = cutAfter(offset)
     await expect(runRoundTrip(server)).rejects.toMatchObject({ code: ErrorCode.CONNECTION_LOST })
@@ -63,7 +68,7 @@ test('a cut connection fails and leaves no truncated file, socket or timer', () 
 })
 
 test('a stalled connection times out and leaves no truncated file, socket or timer', () => {
-  return assertProperty(faultPosition, async ({ direction, offset }) => {
+  return assertProperty(faultPositionArbitrary, async ({ direction, offset }) => {
     const server = await addProxy(await startDevelopmentServer())
     let isStalled = false
     let errorCode = null
@@ -79,10 +84,9 @@ test('a stalled connection times out and leaves no truncated file, socket or tim
 })
 
 test('a fragmented connection transfers identical content', () => {
-  const fragmentLengths = fc.tuple(fc.integer({ min: 1, max: 5 }), fc.integer({ min: 1, max: 40 }), fc.integer({ min: 100, max: 1500 }))
-  return assertProperty(fragmentLengths, async (lengths) => {
+  return assertProperty(fragmentLengthsArbitrary, async (fragmentLengths) => {
     const overrideServices = ({ tcp }) => ({
-      tcp: { openConnection: async (options) => fragmentReads(await tcp.openConnection(options), lengths) }
+      tcp: { openConnection: async (options) => fragmentReads(await tcp.openConnection(options), fragmentLengths) }
     })
     expect(await runRoundTrip(await startDevelopmentServer(), overrideServices)).toBe(CONTENT)
   })

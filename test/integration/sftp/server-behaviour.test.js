@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto'
 
 import { POLICY_FILE_NAME, PolicyLocation, RemoteErrorCode } from '#protocols/remote-fs.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
-import { downloadText, uploadContent } from '#test/support/remote-files.js'
+import { createCancellation, downloadText, listEntryNames, uploadContent } from '#test/support/remote-files.js'
 import { startDevelopmentServer } from '#test/support/ssh/development-server.js'
 import { connectClient } from '#test/support/ssh/sftp-client.js'
 
@@ -15,15 +15,11 @@ async function connectWithFiles (files, { serverOptions, ...clientOptions } = {}
   return { tree: server.tree, remoteFs: await connectClient(server, clientOptions) }
 }
 
-async function listStartDirectory (remoteFs) {
-  return (await remoteFs.listDirectory({ remotePath: [] })).map(({ name }) => name)
-}
-
 function throwSystemError (code, message = code) {
   throw Object.assign(new Error(message), { code })
 }
 
-function denyOutsideHome (handlers) {
+function denyPathsOutsideHome (handlers) {
   return Object.fromEntries(['OPEN', 'OPENDIR', 'STAT', 'LSTAT'].map((name) => [
     name,
     (path, flags) => path.startsWith(HOME_DIRECTORY) ? handlers[name](path, flags) : throwSystemError('EACCES')
@@ -33,23 +29,24 @@ function denyOutsideHome (handlers) {
 describe('start directory', () => {
   test('opens in a chroot whose home is "/"', async () => {
     const { remoteFs } = await connectWithFiles({ 'a.txt': '' })
-    expect(await listStartDirectory(remoteFs)).toEqual(['a.txt'])
+    expect(await listEntryNames(remoteFs)).toEqual(['a.txt'])
   })
 
   test('opens when "/" is unreadable', async () => {
-    const serverOptions = { homeDirectory: HOME_DIRECTORY, overrideHandlers: denyOutsideHome }
+    const serverOptions = { homeDirectory: HOME_DIRECTORY, overrideHandlers: denyPathsOutsideHome }
     const { remoteFs } = await connectWithFiles({ 'home/alice/a.txt': '' }, { serverOptions })
-    expect(await listStartDirectory(remoteFs)).toEqual(['a.txt'])
+    expect(await listEntryNames(remoteFs)).toEqual(['a.txt'])
   })
 
   test.each(['/home/alice/Team/', 'Team', '~/Team', '/~/Team'])('follows the basePath %s', async (basePath) => {
     const serverOptions = { homeDirectory: HOME_DIRECTORY }
     const { remoteFs } = await connectWithFiles({ 'home/alice/Team/a.txt': '' }, { serverOptions, basePath })
-    expect(await listStartDirectory(remoteFs)).toEqual(['a.txt'])
+    expect(await listEntryNames(remoteFs)).toEqual(['a.txt'])
   })
 
   test('cannot be a file', async () => {
-    await expect(connectWithFiles({ 'a.txt': '' }, { basePath: '/a.txt' })).rejects.toMatchObject({ code: RemoteErrorCode.PATH_NOT_FOUND })
+    const pendingConnection = connectWithFiles({ 'a.txt': '' }, { basePath: '/a.txt' })
+    await expect(pendingConnection).rejects.toMatchObject({ code: RemoteErrorCode.PATH_NOT_FOUND })
   })
 })
 
@@ -62,7 +59,7 @@ describe('policy', () => {
   })
 
   test('comes from the start directory when "/" is unreadable', async () => {
-    const serverOptions = { homeDirectory: HOME_DIRECTORY, overrideHandlers: denyOutsideHome }
+    const serverOptions = { homeDirectory: HOME_DIRECTORY, overrideHandlers: denyPathsOutsideHome }
     const { remoteFs } = await connectWithFiles(files, { serverOptions })
     expect((await remoteFs.fetchPolicy()).location).toBe(PolicyLocation.START_DIRECTORY)
   })
@@ -103,15 +100,13 @@ describe('uploadFile', () => {
   test('removes its temporary file from a full server', async () => {
     const { remoteFs } = await connectWithFullDisk('WRITE')
     await Promise.allSettled([uploadContent(remoteFs, { remotePath: ['a.txt'], content: 'text' })])
-    expect(await listStartDirectory(remoteFs)).toEqual([])
+    expect(await listEntryNames(remoteFs)).toEqual([])
   })
 
   test('removes its temporary file after an abort', async () => {
     const { remoteFs } = await connectWithFiles({})
-    const controller = new AbortController()
-    const cancellation = { signal: controller.signal, onProgress: () => controller.abort() }
-    await Promise.allSettled([uploadContent(remoteFs, { remotePath: ['a.txt'], content: CONTENT, ...cancellation })])
-    expect(await listStartDirectory(remoteFs)).toEqual([])
+    await Promise.allSettled([uploadContent(remoteFs, { remotePath: ['a.txt'], content: CONTENT, ...createCancellation() })])
+    expect(await listEntryNames(remoteFs)).toEqual([])
   })
 
   test('reports a file that another client creates just before the rename', async () => {

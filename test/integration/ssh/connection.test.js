@@ -46,11 +46,12 @@ test.each([
   [['keyboard-interactive'], 'keyboard-interactive']
 ])('sends a wrong password once to a server that offers %j', async (authenticationMethods, expectedMethod) => {
   const server = await startDevelopmentServer({ authenticationMethods })
-  await expect(connectClient(server, { password: 'wrong' })).rejects.toMatchObject({ code: RemoteErrorCode.AUTHENTICATION_FAILED })
+  const pendingConnection = connectClient(server, { password: 'wrong' })
+  await expect(pendingConnection).rejects.toMatchObject({ code: RemoteErrorCode.AUTHENTICATION_FAILED })
   expect(server.authenticationRequests.map(({ method }) => method)).toEqual(['none', expectedMethod])
 })
 
-describe('a silent server', () => {
+describe('an unresponsive server', () => {
   /** Resolves when the proxy has begun to withhold the server's bytes. */
   async function startStalledConnection ({ forwardedBytes = 0, signal } = {}) {
     const server = await addProxy(await startDevelopmentServer())

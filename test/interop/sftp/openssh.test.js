@@ -3,7 +3,7 @@ import { range } from 'es-toolkit'
 
 import { RemoteErrorCode } from '#protocols/remote-fs.js'
 import { createDiskTree } from '#test/support/disk-tree.js'
-import { downloadText, uploadContent } from '#test/support/remote-files.js'
+import { downloadText, listEntryNames, uploadContent } from '#test/support/remote-files.js'
 import { startOpenSsh } from '#test/support/ssh/interop-servers.js'
 import { addProxy, connectClient } from '#test/support/ssh/sftp-client.js'
 import { cutAfter } from '#test/support/tcp-proxy.js'
@@ -11,11 +11,11 @@ import { cutAfter } from '#test/support/tcp-proxy.js'
 test('lists a directory that takes many READDIR responses', async () => {
   const server = await startOpenSsh()
   const names = range(1500).map((index) => `${index}.txt`)
+  // `server.tree` would run chown after each file.
   const tree = createDiskTree(server.directory)
   for (const name of names) tree.writeFile(name, '')
   const remoteFs = await connectClient(server)
-  const entries = await remoteFs.listDirectory({ remotePath: [] })
-  expect(entries.map(({ name }) => name).toSorted()).toEqual(names.toSorted())
+  expect((await listEntryNames(remoteFs)).toSorted()).toEqual(names.toSorted())
 })
 
 test('reports an unreadable file', async () => {

@@ -12,6 +12,7 @@ async function expectRoundTrip (server, { sizeBytes = 200_000 } = {}) {
   const content = randomBytes(sizeBytes / 2).toString('hex')
   const remoteFs = await connectClient(server)
   await uploadContent(remoteFs, { remotePath: ['a.txt'], content })
+  // Compared outside `expect`, which would print megabytes on a failure.
   expect(await downloadText(remoteFs, { remotePath: ['a.txt'], sizeBytes }) === content).toBe(true)
 }
 
@@ -53,5 +54,6 @@ test.each([
   ['RSA signatures with SHA-1', { keygenArguments: ['-t', 'rsa', '-b', '2048'], settings: { HostKeyAlgorithms: 'ssh-rsa' } }],
   ['an RSA key of 1024 bits', { keygenArguments: ['-t', 'rsa', '-b', '1024'] }]
 ])('rejects a server that has only %s', async (_description, serverOptions) => {
-  await expect(connectClient(await startOpenSsh(serverOptions))).rejects.toMatchObject({ code: RemoteErrorCode.UNSUPPORTED_ALGORITHM })
+  const server = await startOpenSsh(serverOptions)
+  await expect(connectClient(server)).rejects.toMatchObject({ code: RemoteErrorCode.UNSUPPORTED_ALGORITHM })
 })

@@ -25,7 +25,8 @@ test('sends a wrong password once', async () => {
 
 test('reports a wrong password that the server answers by disconnecting', async () => {
   const server = await startOpenSsh({ settings: { MaxAuthTries: '1' } })
-  await expect(connectClient(server, { password: 'wrong' })).rejects.toMatchObject({ code: RemoteErrorCode.AUTHENTICATION_FAILED })
+  const pendingConnection = connectClient(server, { password: 'wrong' })
+  await expect(pendingConnection).rejects.toMatchObject({ code: RemoteErrorCode.AUTHENTICATION_FAILED })
 })
 
 test.each([

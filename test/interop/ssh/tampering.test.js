@@ -79,7 +79,8 @@ test.each([
   ['NEWKEYS', /expected message type 21, received 2/]
 ])('IGNORE before %s violates strict key exchange and ends the connection', async (messageName, expectedMessage) => {
   const server = await addProxy(await startOpenSsh())
-  server.proxy.faults.toClient = replaceHandshakePacket(MessageType[messageName], (packet) => Buffer.concat([IGNORE_PACKET, packet]))
+  const prependIgnore = (packet) => Buffer.concat([IGNORE_PACKET, packet])
+  server.proxy.faults.toClient = replaceHandshakePacket(MessageType[messageName], prependIgnore)
   await expectConnectionEnded(server, connectClient(server), expectedMessage)
 })
 

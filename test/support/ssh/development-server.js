@@ -14,6 +14,7 @@ export async function startDevelopmentServer ({ homeDirectory = '/', ...options 
   tree.createDirectory(homeDirectory)
   const server = await startSftpServer({ rootDirectory: directory, homeDirectory, ...CREDENTIALS, ...options })
   registerCleanup(server.close)
-  const connectOptions = { host: LOOPBACK_ADDRESS, port: server.port, basePath: '', hostKey: server.publicHostKey, ...CREDENTIALS }
+  const { port, publicHostKey: hostKey } = server
+  const connectOptions = { host: LOOPBACK_ADDRESS, port, basePath: '', hostKey, ...CREDENTIALS }
   return { ...server, directory, tree, connectOptions }
 }

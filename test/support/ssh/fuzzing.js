@@ -16,13 +16,19 @@ export function createFieldsArbitrary (...texts) {
   ))
 }
 
+function applyMutation (bytes, { offset, removedCount, insertedBytes }) {
+  return Buffer.concat([bytes.subarray(0, offset), insertedBytes, bytes.subarray(offset + removedCount)])
+}
+
 /** The valid `fields` with up to three ranges replaced by arbitrary bytes. */
 export function createMutationArbitrary (...fields) {
   const validBytes = Buffer.concat(fields)
-  const edit = fc.record({ offset: fc.nat(validBytes.length), removedBytes: fc.nat(2), insertedBytes: fc.uint8Array({ maxLength: 2 }) })
-  return fc.array(edit, { maxLength: 3 }).map((edits) => edits.reduce((bytes, { offset, removedBytes, insertedBytes }) => (
-    Buffer.concat([bytes.subarray(0, offset), insertedBytes, bytes.subarray(offset + removedBytes)])
-  ), validBytes))
+  const mutationArbitrary = fc.record({
+    offset: fc.nat(validBytes.length),
+    removedCount: fc.nat(2),
+    insertedBytes: fc.uint8Array({ maxLength: 2 })
+  })
+  return fc.array(mutationArbitrary, { maxLength: 3 }).map((mutations) => mutations.reduce(applyMutation, validBytes))
 }
 
 /** Checks that `parseInput` resolves, or rejects with an AppError, for every input. */

@@ -49,14 +49,16 @@ export async function createScriptedServer ({ connection, isStrict }) {
 
     const { secretKey, publicKey } = x25519.keygen()
     const sharedSecret = x25519.getSharedSecret(secretKey, clientPublicKey)
-    const strings = [identification, identification, payload, serverKexInit, signingKey.keyBlob, clientPublicKey, publicKey]
-    const exchangeHash = hashBytes(...strings.map(encodeString), encodeMpint(sharedSecret))
+    const hashedStrings = [identification, identification, payload, serverKexInit, signingKey.keyBlob, clientPublicKey, publicKey]
+    const exchangeHash = hashBytes(...hashedStrings.map(encodeString), encodeMpint(sharedSecret))
     const replyFields = [signingKey.keyBlob, publicKey, signingKey.signHash(exchangeHash)].map(encodeString)
-    await packetWriter.writeMessages(createMessage(MessageType.KEX_ECDH_REPLY, ...replyFields), createMessage(MessageType.NEWKEYS))
+    const reply = createMessage(MessageType.KEX_ECDH_REPLY, ...replyFields)
+    await packetWriter.writeMessages(reply, createMessage(MessageType.NEWKEYS))
     await packetReader.readMessage()
 
     sessionId ??= exchangeHash
-    const clientCiphers = deriveCiphers({ crypto, algorithms: negotiateAlgorithms(offer, payload), sharedSecret, exchangeHash, sessionId })
+    const algorithms = negotiateAlgorithms(offer, payload)
+    const clientCiphers = deriveCiphers({ crypto, algorithms, sharedSecret, exchangeHash, sessionId })
     packetWriter.setCipher(clientCiphers.incoming, { resetSequenceNumber: isStrict })
     packetReader.setCipher(clientCiphers.outgoing, { resetSequenceNumber: isStrict })
   }

@@ -17,12 +17,14 @@ export function encodeSftpPacket (type, fields) {
   return encodeString(Buffer.concat([encodeByte(type), ...fields]))
 }
 
+/** @typedef {{ type: number, fields: Uint8Array[], requestId?: number }} ScriptedResponse */
+
 /**
- * An SFTP session whose server is the function `respond`.
- * @param {(request: { type: number, reader: object }) => { type: number, fields: Uint8Array[], requestId?: number } | undefined} respond
+ * An SFTP session whose server is the function `getResponse`.
+ * @param {(request: { type: number, reader: object }) => ScriptedResponse | undefined} getResponse
  * @returns The `context` that the SFTP operations take, and the types of the requests so far.
  */
-export async function openScriptedSftp (respond, { extensions = {} } = {}) {
+export async function openScriptedSftp (getResponse, { extensions = {} } = {}) {
   const queue = createChunkQueue()
   const requestTypes = []
   const closeConnection = () => queue.end(new AppError(ErrorCode.CONNECTION_LOST, 'scripted channel is closed'))
@@ -34,7 +36,7 @@ export async function openScriptedSftp (respond, { extensions = {} } = {}) {
     if (type === PacketType.INIT) return
     const requestId = reader.readUint32()
     requestTypes.push(type)
-    const response = respond({ type, reader })
+    const response = getResponse({ type, reader })
     if (response) queue.push(encodeSftpPacket(response.type, [encodeUint32(response.requestId ?? requestId), ...response.fields]))
   }
 

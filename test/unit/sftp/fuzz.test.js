@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit'
 import fc from 'fast-check'
 
 import { downloadFile } from '#protocols/sftp/download.js'
@@ -14,11 +15,28 @@ import { createScriptedConnection } from '#test/support/ssh/scripted-streams.js'
 
 const ALL_ATTRIBUTE_FLAGS = 0x8000000f
 const FILE = { remotePath: ['a.txt'], localPath: '/local', sizeBytes: 5 }
-const OK = createStatusResponse(StatusCode.OK)
-const EOF = createStatusResponse(StatusCode.EOF)
-const DATA = { type: PacketType.DATA, fields: [encodeText('hello')] }
-const ATTRS = { type: PacketType.ATTRS, fields: encodeAttributes(FileType.DIRECTORY) }
-const NAME = { type: PacketType.NAME, fields: [encodeUint32(1), encodeText('link'), encodeText(''), ...encodeAttributes(FileType.LINK)] }
+const OK_RESPONSE = createStatusResponse(StatusCode.OK)
+const EOF_RESPONSE = createStatusResponse(StatusCode.EOF)
+const DATA_RESPONSE = { type: PacketType.DATA, fields: [encodeText('hello')] }
+const ATTRS_RESPONSE = { type: PacketType.ATTRS, fields: encodeAttributes(FileType.DIRECTORY) }
+const LINK_ENTRY_FIELDS = [encodeText('link'), encodeText(''), ...encodeAttributes(FileType.LINK)]
+const NAME_RESPONSE = { type: PacketType.NAME, fields: [encodeUint32(1), ...LINK_ENTRY_FIELDS] }
+
+// The valid responses of each operation, in order, by the name of the request that they answer.
+const LISTING_RESPONSES = {
+  OPENDIR: [HANDLE_RESPONSE],
+  READDIR: [NAME_RESPONSE],
+  STAT: [ATTRS_RESPONSE],
+  REALPATH: [NAME_RESPONSE, NAME_RESPONSE, NAME_RESPONSE]
+}
+const DOWNLOAD_RESPONSES = { OPEN: [HANDLE_RESPONSE], READ: [DATA_RESPONSE, EOF_RESPONSE], CLOSE: [OK_RESPONSE] }
+const UPLOAD_RESPONSES = {
+  OPEN: [HANDLE_RESPONSE],
+  WRITE: [OK_RESPONSE],
+  CLOSE: [OK_RESPONSE],
+  LSTAT: [ATTRS_RESPONSE],
+  REMOVE: [OK_RESPONSE]
+}
 
 function encodeAttributes (fileType) {
   const [uid, gid, accessTime, modificationTime, extensionCount] = [1000, 1000, 0, 0, 1]
@@ -28,10 +46,12 @@ function encodeAttributes (fileType) {
 
 /** The valid `response`, a mutation of it, or any other packet. */
 function createResponseArbitrary (response) {
+  const mutatedResponse = createMutationArbitrary(...response.fields).map((bytes) => ({ type: response.type, fields: [bytes] }))
+  const anyPacket = fc.record({ type: fc.constantFrom(...Object.values(PacketType)), fields: createFieldsArbitrary('..') })
   return fc.oneof(
     { weight: 4, arbitrary: fc.constant(response) },
-    { weight: 2, arbitrary: createMutationArbitrary(...response.fields).map((bytes) => ({ type: response.type, fields: [bytes] })) },
-    { weight: 1, arbitrary: fc.record({ type: fc.constantFrom(...Object.values(PacketType)), fields: createFieldsArbitrary('..') }) }
+    { weight: 2, arbitrary: mutatedResponse },
+    { weight: 1, arbitrary: anyPacket }
   )
 }
 
@@ -47,17 +67,17 @@ test('framing, VERSION and the limits raise only coded errors', () => {
 })
 
 test.each([
-  ['listDirectory', listDirectory, { OPENDIR: [HANDLE_RESPONSE], READDIR: [NAME], STAT: [ATTRS], REALPATH: [NAME, NAME, NAME] }],
-  ['downloadFile', downloadFile, { OPEN: [HANDLE_RESPONSE], READ: [DATA, EOF], CLOSE: [OK] }],
-  ['fetchPolicy', fetchPolicy, { OPEN: [HANDLE_RESPONSE], READ: [DATA, EOF], CLOSE: [OK] }],
-  ['uploadFile', uploadFile, { OPEN: [HANDLE_RESPONSE], WRITE: [OK], CLOSE: [OK], LSTAT: [ATTRS], REMOVE: [OK] }]
+  ['listDirectory', listDirectory, LISTING_RESPONSES],
+  ['downloadFile', downloadFile, DOWNLOAD_RESPONSES],
+  ['fetchPolicy', fetchPolicy, DOWNLOAD_RESPONSES],
+  ['uploadFile', uploadFile, UPLOAD_RESPONSES]
 ])('responses to %s raise only coded errors', (_name, runOperation, validResponses) => {
-  const script = fc.tuple(...Object.entries(validResponses).map(([requestName, responses]) => (
-    fc.tuple(fc.constant(PacketType[requestName]), fc.tuple(...responses.map(createResponseArbitrary)))
-  )))
-  return assertOnlyCodedErrors(script, async (entries) => {
-    const responsesByType = new Map(entries.map(([type, responses]) => [type, [...responses]]))
-    const { context } = await openScriptedSftp(({ type }) => responsesByType.get(type)?.shift() ?? EOF)
+  const createSequenceArbitrary = (responses) => fc.tuple(...responses.map(createResponseArbitrary))
+  const scriptArbitrary = fc.record(mapValues(validResponses, createSequenceArbitrary))
+  return assertOnlyCodedErrors(scriptArbitrary, async (script) => {
+    const queuesByType = new Map()
+    for (const [requestName, responses] of Object.entries(script)) queuesByType.set(PacketType[requestName], [...responses])
+    const { context } = await openScriptedSftp(({ type }) => queuesByType.get(type)?.shift() ?? EOF_RESPONSE)
     await runOperation(context, FILE)
   })
 })

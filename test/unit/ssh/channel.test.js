@@ -34,7 +34,7 @@ test("splits data at the server's maximum packet size", async () => {
   expect(getDataLengths(sentMessages)).toEqual([10, 10, 5])
 })
 
-test("holds back data beyond the server's window until it is adjusted", async () => {
+test("queues data beyond the server's window until it is adjusted", async () => {
   const adjustment = createMessage(MessageType.CHANNEL_WINDOW_ADJUST, CHANNEL_ID, encodeUint32(100))
   const { channel, sentMessages } = await openChannel([adjustment, DATA], { windowBytes: 10 })
   channel.writeChunks([new Uint8Array(25)])

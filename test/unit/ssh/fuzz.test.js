@@ -26,7 +26,8 @@ function createMessagesArbitrary ({ typePattern, leadingFields = [] }) {
 
 test('the identification and unencrypted packets raise only coded errors', () => {
   const packet = encodeString(Uint8Array.of(10, MessageType.NEWKEYS, ...createBytes(10)))
-  return assertOnlyCodedErrors(createMutationArbitrary(Buffer.from('Hello\r\nSSH-2.0-Server\r\n'), packet, packet), async (bytes) => {
+  const inputArbitrary = createMutationArbitrary(Buffer.from('Hello\r\nSSH-2.0-Server\r\n'), packet, packet)
+  return assertOnlyCodedErrors(inputArbitrary, async (bytes) => {
     const connection = createScriptedConnection([bytes])
     const byteReader = createByteReader(connection)
     await exchangeIdentifications({ connection, byteReader })
@@ -36,13 +37,13 @@ test('the identification and unencrypted packets raise only coded errors', () =>
 })
 
 test('encrypted packets raise only coded errors', () => {
-  const input = fc.record({
+  const inputArbitrary = fc.record({
     cipherName: fc.constantFrom(...Object.keys(CIPHERS)),
     macName: fc.constantFrom(...Object.keys(MACS)),
     bytes: createMutationArbitrary(encodeString(createBytes(16)), createBytes(32))
   })
   const keys = { iv: createBytes(32), encryptionKey: createBytes(32), macKey: createBytes(32) }
-  return assertOnlyCodedErrors(input, ({ bytes, ...names }) => {
+  return assertOnlyCodedErrors(inputArbitrary, ({ bytes, ...names }) => {
     const packetReader = createPacketReader(createByteReader(createScriptedConnection([bytes])))
     packetReader.setCipher(createPacketCipher({ crypto, ...names, ...keys }), { resetSequenceNumber: true })
     return packetReader.readMessage()
@@ -64,11 +65,12 @@ test.each([
     Buffer.concat([encodeMpint(createBytes(32)), encodeMpint(createBytes(32))])
   ]
 ])('%s keys and signatures raise only coded errors', (algorithmName, keyFields, signature) => {
-  const input = fc.record({
+  const inputArbitrary = fc.record({
     keyBlob: createMutationArbitrary(...keyFields),
     signatureBlob: createMutationArbitrary(encodeText(algorithmName), encodeString(signature))
   })
-  return assertOnlyCodedErrors(input, (blobs) => verifyHostSignature({ crypto, algorithmName, exchangeHash: createBytes(32), ...blobs }))
+  const exchangeHash = createBytes(32)
+  return assertOnlyCodedErrors(inputArbitrary, (blobs) => verifyHostSignature({ crypto, algorithmName, exchangeHash, ...blobs }))
 })
 
 test.each(['password', 'keyboard-interactive'])('replies to %s authentication raise only coded errors', (method) => {
@@ -84,11 +86,11 @@ test.each(['password', 'keyboard-interactive'])('replies to %s authentication ra
 })
 
 test('channel messages raise only coded errors', () => {
-  const input = fc.record({
+  const inputArbitrary = fc.record({
     confirmation: createMutationArbitrary(...[0, 7, 1000, 1000].map(encodeUint32)),
     messages: createMessagesArbitrary({ typePattern: /^(CHANNEL|GLOBAL)/, leadingFields: [CHANNEL_ID] })
   })
-  return assertOnlyCodedErrors(input, async ({ confirmation, messages }) => {
+  return assertOnlyCodedErrors(inputArbitrary, async ({ confirmation, messages }) => {
     const transport = createScriptedTransport([
       createMessage(MessageType.CHANNEL_OPEN_CONFIRMATION, confirmation),
       createMessage(MessageType.CHANNEL_SUCCESS, CHANNEL_ID),

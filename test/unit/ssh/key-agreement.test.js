@@ -2,10 +2,19 @@ import crypto from 'node:crypto'
 
 import { createKeyAgreement } from '#protocols/ssh/key-agreement.js'
 
-test.each(['curve25519-sha256', 'ecdh-sha2-nistp256'])('%s derives its key from the crypto service alone', (methodName) => {
-  const getPublicKey = (byte) => createKeyAgreement({ methodName, crypto: { randomBytes: (size) => Buffer.alloc(size, byte) } }).publicKey
-  expect(getPublicKey(1)).toEqual(getPublicKey(1))
-  expect(getPublicKey(1)).not.toEqual(getPublicKey(2))
+describe.each(['curve25519-sha256', 'ecdh-sha2-nistp256'])('%s', (methodName) => {
+  function getPublicKey (randomByte) {
+    const randomBytes = (length) => Buffer.alloc(length, randomByte)
+    return createKeyAgreement({ methodName, crypto: { randomBytes } }).publicKey
+  }
+
+  test('derives the same key from the same bytes of the crypto service', () => {
+    expect(getPublicKey(1)).toEqual(getPublicKey(1))
+  })
+
+  test('derives another key from other bytes of the crypto service', () => {
+    expect(getPublicKey(1)).not.toEqual(getPublicKey(2))
+  })
 })
 
 test.each([
@@ -14,5 +23,6 @@ test.each([
   ['ecdh-sha2-nistp256', 'a point that is not on the curve', new Uint8Array(65).fill(4)],
   ['ecdh-sha2-nistp256', 'the point at infinity', Uint8Array.of(0)]
 ])('%s rejects %s', (methodName, _description, serverPublicKey) => {
-  expect(() => createKeyAgreement({ crypto, methodName }).computeSharedSecret(serverPublicKey)).toThrow('serverPublicKey is invalid')
+  const { computeSharedSecret } = createKeyAgreement({ crypto, methodName })
+  expect(() => computeSharedSecret(serverPublicKey)).toThrow('serverPublicKey is invalid')
 })

@@ -1,6 +1,7 @@
 import { CONNECT_TIMEOUT_MS, RemoteErrorCode } from '#protocols/remote-fs.js'
 import { ErrorCode } from '#shared/errors.js'
-import { createMultistatusResponse, createScriptedClient, formatDirectory, formatFile } from '#test/support/webdav/responses.js'
+import { createMultistatusResponse, formatDirectory, formatFile } from '#test/support/webdav/responses.js'
+import { createScriptedClient } from '#test/support/webdav/scripted-client.js'
 
 const DIRECTORY_RESPONSE = createMultistatusResponse(formatDirectory('/dav/'))
 const LOGIN_PAGE = '<!DOCTYPE html><html><body>Sign in</body></html>'
@@ -73,7 +74,7 @@ test('sends a refused password only once', async () => {
   expect(requests).toHaveLength(1)
 })
 
-test('reports a silent server as unreachable after exactly CONNECT_TIMEOUT_MS', async () => {
+test('reports an unresponsive server as unreachable after exactly CONNECT_TIMEOUT_MS', async () => {
   const { connectServer } = await createScriptedClient(() => null)
   const handleError = jest.fn()
   jest.useFakeTimers()

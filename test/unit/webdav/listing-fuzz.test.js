@@ -2,9 +2,8 @@ import fc from 'fast-check'
 
 import { RemoteErrorCode } from '#protocols/remote-fs.js'
 import { getPropertyOptions } from '#test/support/property-options.js'
-import {
-  connectScriptedClient, formatDirectory, formatFile, formatMultistatus, formatPropstat, formatResponse
-} from '#test/support/webdav/responses.js'
+import { formatDirectory, formatFile, formatMultistatus, formatPropstat, formatResponse } from '#test/support/webdav/responses.js'
+import { connectScriptedClient } from '#test/support/webdav/scripted-client.js'
 
 const PROPERTY_OPTIONS = getPropertyOptions(300)
 const TIMEOUT_MS = 600_000
@@ -18,6 +17,8 @@ const tokenArbitrary = fc.oneof(fc.constantFrom(...TOKENS), fc.string({ unit: 'g
 const textArbitrary = fc.string({ unit: tokenArbitrary, maxLength: 4 })
 
 const mutationArbitrary = fc.record({ offset: fc.nat(VALID_BODY.length), removedCount: fc.nat(20), text: textArbitrary })
+const mutatedBodyArbitrary = fc.array(mutationArbitrary, { maxLength: 3 })
+  .map((mutations) => mutations.reduce(applyMutation, VALID_BODY))
 
 const { elementArbitrary } = fc.letrec((getArbitrary) => ({
   elementArbitrary: fc.oneof(
@@ -50,7 +51,8 @@ function expectCodedError (error) {
   expect(Object.values(RemoteErrorCode)).toContain(error.code)
 }
 
-async function createBodyLister () {
+/** Resolves to a function that lists a directory whose PROPFIND response has the given body. */
+async function connectListingClient () {
   let currentBody
   const { remoteFs, requests } = await connectScriptedClient(() => ({ status: 207, body: currentBody }))
   return (body) => {
@@ -62,20 +64,20 @@ async function createBodyLister () {
 
 test.each([
   ['random bytes', fc.uint8Array({ maxLength: 200 })],
-  ['a mutated listing', fc.array(mutationArbitrary, { maxLength: 3 }).map((mutations) => mutations.reduce(applyMutation, VALID_BODY))],
+  ['a mutated listing', mutatedBodyArbitrary],
   ['misplaced elements', fc.array(elementArbitrary).map((elements) => formatMultistatus(...elements))],
   ['random property values', responseArbitrary.map((response) => formatMultistatus(formatDirectory('/dav/'), response))]
 ])('yields valid entries or a coded error for %s', async (_description, bodyArbitrary) => {
-  const listBody = await createBodyLister()
-  const checkBody = (body) => listBody(body).then(expectValidEntries, expectCodedError)
+  const listEntries = await connectListingClient()
+  const checkBody = (body) => listEntries(body).then(expectValidEntries, expectCodedError)
   await fc.assert(fc.asyncProperty(bodyArbitrary, checkBody), PROPERTY_OPTIONS)
 }, TIMEOUT_MS)
 
 test('lists any percent-encoded name unchanged', async () => {
-  const listBody = await createBodyLister()
+  const listEntries = await connectListingClient()
   const nameArbitrary = fc.string({ unit: 'binary' }).map((text) => `a${text.replaceAll('/', '')}`)
   await fc.assert(fc.asyncProperty(nameArbitrary, async (name) => {
-    const [entry] = await listBody(formatMultistatus(formatDirectory('/dav/'), formatFile(`/dav/${encodeURIComponent(name)}`)))
+    const [entry] = await listEntries(formatMultistatus(formatDirectory('/dav/'), formatFile(`/dav/${encodeURIComponent(name)}`)))
     expect(entry.name).toBe(name)
   }), PROPERTY_OPTIONS)
 }, TIMEOUT_MS)

@@ -1,33 +1,32 @@
 import { range } from 'es-toolkit'
 
 import { RemoteErrorCode } from '#protocols/remote-fs.js'
-import {
-  connectScriptedClient, formatDirectory, formatFile, formatMultistatus, formatPropstat, formatResponse
-} from '#test/support/webdav/responses.js'
+import { formatDirectory, formatFile, formatMultistatus, formatPropstat, formatResponse } from '#test/support/webdav/responses.js'
+import { connectScriptedClient } from '#test/support/webdav/scripted-client.js'
 
 const FOUND_PROPSTAT = formatPropstat('<d:getcontentlength>7</d:getcontentlength>')
 const MISSING_PROPSTAT = formatPropstat('<d:getcontentlength/><d:getlastmodified/>', '404 Not Found')
 
-async function listBody (body, connectOverrides) {
+async function listEntries (body, connectOverrides) {
   const { remoteFs } = await connectScriptedClient(() => ({ status: 207, body }), connectOverrides)
   return remoteFs.listDirectory({ remotePath: [] })
 }
 
 const formatListing = (...responses) => formatMultistatus(formatDirectory('/dav/'), ...responses)
-const listNames = async (body, connectOverrides) => (await listBody(body, connectOverrides)).map(({ name }) => name)
+const listNames = async (body, connectOverrides) => (await listEntries(body, connectOverrides)).map(({ name }) => name)
 
 test('parses properties with the lp1: prefix', async () => {
   const properties = `
     <lp1:getcontentlength xmlns:lp1="DAV:"> 12 </lp1:getcontentlength>
     <lp1:getlastmodified xmlns:lp1="DAV:">Mon, 04 Jan 2027 09:00:00 GMT</lp1:getlastmodified>`
-  expect(await listBody(formatListing(formatResponse('/dav/a.txt', formatPropstat(properties))))).toEqual([
+  expect(await listEntries(formatListing(formatResponse('/dav/a.txt', formatPropstat(properties))))).toEqual([
     { name: 'a.txt', isDirectory: false, sizeBytes: 12, modifiedAt: '2027-01-04T09:00:00.000Z' }
   ])
 })
 
 test('parses a default namespace', async () => {
   const body = formatListing(formatDirectory('/dav/May')).replace('xmlns:d', 'xmlns').replaceAll('d:', '')
-  expect(await listBody(body)).toMatchObject([{ name: 'May', isDirectory: true }])
+  expect(await listEntries(body)).toMatchObject([{ name: 'May', isDirectory: true }])
 })
 
 test.each([
@@ -69,17 +68,18 @@ test.each([
   ['before', [FOUND_PROPSTAT, MISSING_PROPSTAT]],
   ['after', [MISSING_PROPSTAT, FOUND_PROPSTAT]]
 ])('uses a 200 propstat %s a 404 propstat', async (_order, propstats) => {
-  expect(await listBody(formatListing(formatResponse('/dav/a.txt', ...propstats)))).toMatchObject([{ sizeBytes: 7 }])
+  expect(await listEntries(formatListing(formatResponse('/dav/a.txt', ...propstats)))).toMatchObject([{ sizeBytes: 7 }])
 })
 
 test('reports a 207 with only a 404 propstat as not found', async () => {
-  await expect(listBody(formatMultistatus(formatResponse('/dav/', MISSING_PROPSTAT))))
+  await expect(listEntries(formatMultistatus(formatResponse('/dav/', MISSING_PROPSTAT))))
     .rejects.toMatchObject({ code: RemoteErrorCode.PATH_NOT_FOUND })
 })
 
 test('replaces an invalid size and date', async () => {
   const propstat = formatPropstat('<d:getcontentlength>-1</d:getcontentlength><d:getlastmodified>never</d:getlastmodified>')
-  expect(await listBody(formatListing(formatResponse('/dav/a.txt', propstat)))).toMatchObject([{ sizeBytes: 0, modifiedAt: null }])
+  const body = formatListing(formatResponse('/dav/a.txt', propstat))
+  expect(await listEntries(body)).toMatchObject([{ sizeBytes: 0, modifiedAt: null }])
 })
 
 test.each([
@@ -94,14 +94,14 @@ test('lists a repeated href once', async () => {
 
 test('rejects a listing that is truncated between two responses', async () => {
   const body = formatListing(formatFile('/dav/a.txt')).replace('</d:multistatus>', '')
-  await expect(listBody(body)).rejects.toMatchObject({ code: RemoteErrorCode.PROTOCOL_VIOLATION })
+  await expect(listEntries(body)).rejects.toMatchObject({ code: RemoteErrorCode.PROTOCOL_VIOLATION })
 })
 
 test('expands no entity that the document declares', async () => {
   const body = formatListing(formatFile('/dav/NAME'))
     .replace('?>', '?><!DOCTYPE a [<!ENTITY name "a.txt">]>')
     .replace('NAME', '&name;')
-  await expect(listBody(body)).rejects.toMatchObject({ code: RemoteErrorCode.PROTOCOL_VIOLATION })
+  await expect(listEntries(body)).rejects.toMatchObject({ code: RemoteErrorCode.PROTOCOL_VIOLATION })
 })
 
 describe('a listing of 5,000 entries', () => {

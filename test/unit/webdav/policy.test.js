@@ -1,5 +1,5 @@
 import { MAX_POLICY_BYTES, PolicyLocation, RemoteErrorCode } from '#protocols/remote-fs.js'
-import { connectScriptedClient } from '#test/support/webdav/responses.js'
+import { connectScriptedClient } from '#test/support/webdav/scripted-client.js'
 
 const ROOT_URL = 'https://files.example/handout-policy.json'
 const START_DIRECTORY_URL = 'https://files.example/dav/handout-policy.json'

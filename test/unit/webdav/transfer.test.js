@@ -4,7 +4,8 @@ import { delay } from 'es-toolkit'
 import { RemoteErrorCode } from '#protocols/remote-fs.js'
 import { ErrorCode } from '#shared/errors.js'
 import { downloadText, uploadContent } from '#test/support/remote-files.js'
-import { connectScriptedClient, createMultistatusResponse, formatFile } from '#test/support/webdav/responses.js'
+import { createMultistatusResponse, formatFile } from '#test/support/webdav/responses.js'
+import { connectScriptedClient } from '#test/support/webdav/scripted-client.js'
 
 const remotePath = ['a.txt']
 const getMethods = (requests) => requests.map(({ method }) => method)
@@ -36,7 +37,8 @@ test('accepts a download without Content-Length whose file changed after the lis
 })
 
 test('does not follow the redirect of a download', async () => {
-  const { remoteFs, requests } = await connectScriptedClient(() => ({ status: 302, headers: { location: 'https://other.example/' } }))
+  const redirect = { status: 302, headers: { location: 'https://other.example/' } }
+  const { remoteFs, requests } = await connectScriptedClient(() => redirect)
   await expect(downloadText(remoteFs, { remotePath })).rejects.toMatchObject({ code: RemoteErrorCode.NOT_WEBDAV })
   expect(requests).toHaveLength(1)
 })
