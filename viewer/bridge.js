@@ -35,7 +35,7 @@ export function waitForMessage (type, isExpected = () => true) {
 }
 
 async function requestRange ({ offset, length }) {
-  // A counter would repeat after a reload, while answers to the previous page are still in flight.
+  // A counter would repeat after a reload, while responses to the previous page are still in flight.
   const requestId = Math.random()
   const response = waitForMessage(AppMessage.RANGE, (message) => message.requestId === requestId)
   sendMessage(PageMessage.RANGE_REQUESTED, { requestId, offset, length })
@@ -46,7 +46,8 @@ async function requestRange ({ offset, length }) {
 export async function readBytes (startOffset, endOffset) {
   const bytes = new Uint8Array(endOffset - startOffset)
   await limitConcurrency.map(range(startOffset, endOffset, MAX_RANGE_BYTES), async (offset) => {
-    bytes.set(await requestRange({ offset, length: Math.min(MAX_RANGE_BYTES, endOffset - offset) }), offset - startOffset)
+    const length = Math.min(MAX_RANGE_BYTES, endOffset - offset)
+    bytes.set(await requestRange({ offset, length }), offset - startOffset)
   })
   return bytes
 }

@@ -6,6 +6,7 @@ import { build } from 'vite'
 const SOURCE_DIRECTORY = import.meta.dirname
 const OUTPUT_DIRECTORY = join(SOURCE_DIRECTORY, 'dist/viewer')
 const PDFJS_DIRECTORY = join(SOURCE_DIRECTORY, '../node_modules/pdfjs-dist')
+const WORKER_ENTRY_PATH = join(PDFJS_DIRECTORY, 'legacy/build/pdf.worker.mjs')
 
 const BINARY_RESOURCES = [
   { directory: join(PDFJS_DIRECTORY, 'cmaps'), namePattern: /\.bcmap$/ },
@@ -51,7 +52,7 @@ async function writeBinaryResources ({ directory, namePattern }) {
 await rm(OUTPUT_DIRECTORY, { recursive: true, force: true })
 await buildScript({ entry: 'main.js', name: 'main' })
 await buildScript({ entry: 'pdf.js', name: 'pdf', globalName: 'pdfjs' })
-const workerCode = await buildScript({ entry: join(PDFJS_DIRECTORY, 'legacy/build/pdf.worker.mjs'), name: 'worker', write: false })
+const workerCode = await buildScript({ entry: WORKER_ENTRY_PATH, name: 'worker', write: false })
 await writeResource('pdf-worker', workerCode)
 await Promise.all(BINARY_RESOURCES.map(writeBinaryResources))
 await cp(join(PDFJS_DIRECTORY, 'LICENSE'), join(OUTPUT_DIRECTORY, 'LICENSE-pdfjs'))

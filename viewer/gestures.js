@@ -39,7 +39,7 @@ export function addPinchListener (element, startPinch) {
   }
 }
 
-function isNearby (earlierEvent, event) {
+function isWithinTapLimits (earlierEvent, event) {
   return earlierEvent !== null &&
     event.timeStamp - earlierEvent.timeStamp < MAX_TAP_INTERVAL_MS &&
     getDistance(earlierEvent, event) < MAX_TAP_DISTANCE
@@ -52,8 +52,8 @@ export function addDoubleTapListener (element, listener) {
   element.addEventListener('pointerdown', (event) => { downEvent = event.isPrimary ? event : null })
 
   element.addEventListener('pointerup', (event) => {
-    const isTap = isNearby(downEvent, event)
-    const isSecondTap = isTap && isNearby(firstTapEvent, downEvent)
+    const isTap = isWithinTapLimits(downEvent, event)
+    const isSecondTap = isTap && isWithinTapLimits(firstTapEvent, downEvent)
     firstTapEvent = isTap && !isSecondTap ? event : null
     if (isSecondTap) listener(getPoint(event))
   })

@@ -1,4 +1,4 @@
-// The page shows one file for its whole life. It has no access to files: the app sends the bytes that it asks for.
+// Each page load shows one file. The page has no file system access: the app sends the byte ranges that it requests.
 import './main.css'
 
 import { AppError } from '#shared/errors.js'

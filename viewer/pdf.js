@@ -2,6 +2,13 @@
 import './pdf.css'
 
 export {
-  AnnotationEditorType, AnnotationMode, getDocument, PasswordResponses, PDFDataRangeTransport, PDFWorker, PixelsPerInch, VerbosityLevel
+  AnnotationEditorType,
+  AnnotationMode,
+  getDocument,
+  PasswordResponses,
+  PDFDataRangeTransport,
+  PDFWorker,
+  PixelsPerInch,
+  VerbosityLevel
 } from 'pdfjs-dist/legacy/build/pdf.mjs'
 export { EventBus, PDFLinkService, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs'

@@ -10,7 +10,8 @@ const REPLACEMENT_CHARACTER = '\uFFFD'
 const BLOCK_PATTERN = /.{1,8000}(?:\n|$)|.{1,8000}/gsu
 
 async function loadFont () {
-  document.fonts.add(await new FontFace('Commit Mono', await loadBinaryResource('fonts/CommitMono-400Regular.otf')).load())
+  const fontBytes = await loadBinaryResource('fonts/CommitMono-400Regular.otf')
+  document.fonts.add(await new FontFace('Commit Mono', fontBytes).load())
 }
 
 function createBlock (textContent) {
@@ -26,8 +27,10 @@ export async function openText ({ content, sizeBytes, encoding: initialEncoding 
 
   function renderText (encoding) {
     const text = legacyHookDecode(bytes, encoding)
-    content.replaceChildren(...(text.match(BLOCK_PATTERN) ?? ['\n']).map(createBlock))
-    sendMessage(PageMessage.TEXT_DECODED, { bomEncoding: getBOMEncoding(bytes), hasInvalidBytes: text.includes(REPLACEMENT_CHARACTER) })
+    const blockTexts = text.match(BLOCK_PATTERN) ?? ['\n']
+    const hasInvalidBytes = text.includes(REPLACEMENT_CHARACTER)
+    content.replaceChildren(...blockTexts.map(createBlock))
+    sendMessage(PageMessage.TEXT_DECODED, { bomEncoding: getBOMEncoding(bytes), hasInvalidBytes })
   }
 
   content.classList.add('text')

@@ -52,7 +52,8 @@ function startPinch ({ view, startZoom, startCenter, applyZoom }) {
     update ({ scale, center }) {
       zoom = clamp(startZoom * scale, minZoom, view.maxZoom)
       endCenter = center
-      content.style.transform = `translate(${center.x - startCenter.x}px, ${center.y - startCenter.y}px) scale(${zoom / startZoom})`
+      const translation = `translate(${center.x - startCenter.x}px, ${center.y - startCenter.y}px)`
+      content.style.transform = `${translation} scale(${zoom / startZoom})`
     },
     end () {
       content.style.transform = ''
@@ -66,7 +67,8 @@ async function toggleZoom ({ view, startZoom, point, applyZoom }) {
   const zoom = startZoom === 1 ? view.doubleTapZoom : 1
   if (!matchMedia('(prefers-reduced-motion: reduce)').matches) {
     setTransformOrigin(point)
-    await content.animate({ transform: `scale(${zoom / startZoom})` }, { duration: ZOOM_DURATION_MS, easing: 'ease-out' }).finished
+    const finalKeyframe = { transform: `scale(${zoom / startZoom})` }
+    await content.animate(finalKeyframe, { duration: ZOOM_DURATION_MS, easing: 'ease-out' }).finished
   }
   applyZoom({ zoom, anchor, point })
 }
