@@ -11,20 +11,20 @@ import { getTestCertificate } from '#test/support/https-server.js'
 import { expectConsistentLibrary } from '#test/support/kill-harness.js'
 import { readLibraryTree, storeItems } from '#test/support/library.js'
 import { addServer, connectServer, downloadAll, HOST_KEY, listDirectory, startConnectedDevice, uploadItems } from '#test/support/servers.js'
-import { startDevelopmentServer as startSftpServer } from '#test/support/ssh/development-server.js'
+import { startDevelopmentSftpServer } from '#test/support/ssh/development-server.js'
 import { cutAfter, startTcpProxy } from '#test/support/tcp-proxy.js'
 import { startDevice } from '#test/support/test-device.js'
 import { waitUntil } from '#test/support/wait-until.js'
 import { CREDENTIALS } from '#test/support/webdav/client.js'
-import { startDevelopmentServer } from '#test/support/webdav/servers.js'
+import { startDevelopmentWebDavServer } from '#test/support/webdav/servers.js'
 
 async function startWebDavServer () {
-  const { port, basePath, startDirectory } = await startDevelopmentServer()
+  const { port, basePath, startDirectory } = await startDevelopmentWebDavServer()
   const connectOptions = { protocol: ServerProtocol.WEBDAV, host: LOOPBACK_ADDRESS, port, basePath, ...CREDENTIALS }
   return { tree: createDiskTree(startDirectory), connectOptions }
 }
 
-async function connectThroughProxy ({ startServer = startSftpServer, content = 'A' } = {}) {
+async function connectThroughProxy ({ startServer = startDevelopmentSftpServer, content = 'A' } = {}) {
   const server = await startServer()
   server.tree.writeFile('a.txt', content)
   const proxy = await startTcpProxy({ targetPort: server.connectOptions.port })
@@ -77,7 +77,7 @@ describe('after an idle connection is dropped', () => {
 })
 
 test.each([
-  ['SFTP', startSftpServer],
+  ['SFTP', startDevelopmentSftpServer],
   ['WebDAV', startWebDavServer]
 ])('a %s download that is cut mid-file leaves no row and no temporary file', async (_protocolName, startServer) => {
   const { device, proxy } = await connectThroughProxy({ startServer, content: Buffer.alloc(6_000_000) })
@@ -97,7 +97,7 @@ test('closes the socket when the session ends', async () => {
 })
 
 test('sends a refused password only once', async () => {
-  const server = await startSftpServer()
+  const server = await startDevelopmentSftpServer()
   const device = await startDevice()
 
   const failure = await connectServer(device, await addServer(device, { ...server.connectOptions, password: 'wrong' }))

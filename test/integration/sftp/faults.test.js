@@ -1,14 +1,14 @@
 import { randomBytes } from 'node:crypto'
 import fc from 'fast-check'
 
-import { INACTIVITY_TIMEOUT_MS } from '#protocols/sftp/session.js'
-import { ErrorCode, getErrorCode } from '#shared/errors.js'
+import { ErrorCode } from '#shared/errors.js'
 import { runCleanups } from '#test/support/cleanup.js'
 import { getPropertyOptions } from '#test/support/property-options.js'
 import { downloadText, uploadContent } from '#test/support/remote-files.js'
-import { startDevelopmentServer } from '#test/support/ssh/development-server.js'
+import { startDevelopmentSftpServer } from '#test/support/ssh/development-server.js'
 import { addProxy, createSftpClient } from '#test/support/ssh/sftp-client.js'
-import { cutAfter, stallAfter } from '#test/support/tcp-proxy.js'
+import { runUntilTimeout } from '#test/support/stalled-connection.js'
+import { cutAfter } from '#test/support/tcp-proxy.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const CONTENT = randomBytes(150_000).toString('hex')
@@ -60,7 +60,7 @@ function fragmentReads (connection, fragmentLengths) {
 
 test('a cut connection fails and leaves no truncated file, socket or timer', () => {
   return assertProperty(faultPositionArbitrary, async ({ direction, offset }) => {
-    const server = await addProxy(await startDevelopmentServer())
+    const server = await addProxy(await startDevelopmentSftpServer())
     server.proxy.faults[direction] = cutAfter(offset)
     await expect(runRoundTrip(server)).rejects.toMatchObject({ code: ErrorCode.CONNECTION_LOST })
     await expectCleanFailure(server)
@@ -69,16 +69,9 @@ test('a cut connection fails and leaves no truncated file, socket or timer', () 
 
 test('a stalled connection times out and leaves no truncated file, socket or timer', () => {
   return assertProperty(faultPositionArbitrary, async ({ direction, offset }) => {
-    const server = await addProxy(await startDevelopmentServer())
-    let isStalled = false
-    let errorCode = null
-    server.proxy.faults[direction] = stallAfter(offset, () => { isStalled = true })
-    runRoundTrip(server).catch((error) => { errorCode = getErrorCode(error) })
-    await waitUntil(() => {
-      if (isStalled) jest.advanceTimersByTime(INACTIVITY_TIMEOUT_MS)
-      return errorCode
-    })
-    expect([ErrorCode.UNREACHABLE, ErrorCode.CONNECTION_LOST]).toContain(errorCode)
+    const server = await addProxy(await startDevelopmentSftpServer())
+    const error = await runUntilTimeout({ faults: server.proxy.faults, direction, offset }, () => runRoundTrip(server))
+    expect([ErrorCode.UNREACHABLE, ErrorCode.CONNECTION_LOST]).toContain(error.code)
     await expectCleanFailure(server)
   })
 })
@@ -88,6 +81,6 @@ test('a fragmented connection transfers identical content', () => {
     const overrideServices = ({ tcp }) => ({
       tcp: { openConnection: async (options) => fragmentReads(await tcp.openConnection(options), fragmentLengths) }
     })
-    expect(await runRoundTrip(await startDevelopmentServer(), overrideServices)).toBe(CONTENT)
+    expect(await runRoundTrip(await startDevelopmentSftpServer(), overrideServices)).toBe(CONTENT)
   })
 })

@@ -3,14 +3,14 @@ import { randomBytes } from 'node:crypto'
 import { POLICY_FILE_NAME, PolicyLocation, RemoteErrorCode } from '#protocols/remote-fs.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { createCancellation, downloadText, listEntryNames, uploadContent } from '#test/support/remote-files.js'
-import { startDevelopmentServer } from '#test/support/ssh/development-server.js'
+import { startDevelopmentSftpServer } from '#test/support/ssh/development-server.js'
 import { connectClient } from '#test/support/ssh/sftp-client.js'
 
 const HOME_DIRECTORY = '/home/alice'
 const CONTENT = randomBytes(700_000).toString('hex')
 
 async function connectWithFiles (files, { serverOptions, ...clientOptions } = {}) {
-  const server = await startDevelopmentServer(serverOptions)
+  const server = await startDevelopmentSftpServer(serverOptions)
   for (const [path, content] of Object.entries(files)) server.tree.writeFile(path, content)
   return { tree: server.tree, remoteFs: await connectClient(server, clientOptions) }
 }

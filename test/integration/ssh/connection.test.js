@@ -3,7 +3,7 @@ import ssh2 from 'ssh2'
 import { generateHostKey, getPublicHostKey } from '#dev/servers/sftp-server.js'
 import { CONNECT_TIMEOUT_MS, RemoteErrorCode } from '#protocols/remote-fs.js'
 import { ErrorCode } from '#shared/errors.js'
-import { startDevelopmentServer } from '#test/support/ssh/development-server.js'
+import { startDevelopmentSftpServer } from '#test/support/ssh/development-server.js'
 import { addProxy, connectClient } from '#test/support/ssh/sftp-client.js'
 import { stallAfter } from '#test/support/tcp-proxy.js'
 import { waitUntil } from '#test/support/wait-until.js'
@@ -18,12 +18,12 @@ describe.each([
   ['a host key of another type than the saved one', getPublicHostKey(generateEcdsaKey()), RemoteErrorCode.HOST_KEY_CHANGED]
 ])('%s', (_description, hostKey, expectedCode) => {
   test('is reported with its fingerprint', async () => {
-    const server = await startDevelopmentServer()
+    const server = await startDevelopmentSftpServer()
     await expect(connectClient(server, { hostKey })).rejects.toMatchObject({ code: expectedCode, details: server.publicHostKey })
   })
 
   test('ends the connection before any authentication request', async () => {
-    const server = await startDevelopmentServer()
+    const server = await startDevelopmentSftpServer()
     await Promise.allSettled([connectClient(server, { hostKey })])
     await waitUntil(() => server.getConnectionCount() === 0)
     expect(server.authenticationRequests).toEqual([])
@@ -32,12 +32,12 @@ describe.each([
 
 test('connects to a server that has gained a preferred key type', async () => {
   const savedKey = generateEcdsaKey()
-  const server = await startDevelopmentServer({ hostKey: [generateHostKey(), savedKey] })
+  const server = await startDevelopmentSftpServer({ hostKey: [generateHostKey(), savedKey] })
   await expect(connectClient(server, { hostKey: getPublicHostKey(savedKey) })).resolves.toBeDefined()
 })
 
 test('signs in to a server that offers only keyboard-interactive', async () => {
-  const server = await startDevelopmentServer({ authenticationMethods: ['keyboard-interactive'] })
+  const server = await startDevelopmentSftpServer({ authenticationMethods: ['keyboard-interactive'] })
   await expect(connectClient(server)).resolves.toBeDefined()
 })
 
@@ -45,7 +45,7 @@ test.each([
   [['keyboard-interactive', 'password'], 'password'],
   [['keyboard-interactive'], 'keyboard-interactive']
 ])('sends a wrong password once to a server that offers %j', async (authenticationMethods, expectedMethod) => {
-  const server = await startDevelopmentServer({ authenticationMethods })
+  const server = await startDevelopmentSftpServer({ authenticationMethods })
   const pendingConnection = connectClient(server, { password: 'wrong' })
   await expect(pendingConnection).rejects.toMatchObject({ code: RemoteErrorCode.AUTHENTICATION_FAILED })
   expect(server.authenticationRequests.map(({ method }) => method)).toEqual(['none', expectedMethod])
@@ -54,7 +54,7 @@ test.each([
 describe('an unresponsive server', () => {
   /** Resolves when the proxy has begun to withhold the server's bytes. */
   async function startStalledConnection ({ forwardedBytes = 0, signal } = {}) {
-    const server = await addProxy(await startDevelopmentServer())
+    const server = await addProxy(await startDevelopmentSftpServer())
     const onStall = jest.fn()
     server.proxy.faults.toClient = stallAfter(forwardedBytes, onStall)
     const connectPromise = connectClient(server, { signal })

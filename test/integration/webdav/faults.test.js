@@ -2,25 +2,23 @@ import { randomBytes, randomUUID } from 'node:crypto'
 import fc from 'fast-check'
 
 import { ErrorCode } from '#shared/errors.js'
-import { createDiskTree } from '#test/support/disk-tree.js'
 import { getPropertyOptions } from '#test/support/property-options.js'
 import { downloadText, uploadContent } from '#test/support/remote-files.js'
-import { cutAfter, stallAfter, startTcpProxy } from '#test/support/tcp-proxy.js'
-import { waitUntil } from '#test/support/wait-until.js'
+import { runUntilTimeout } from '#test/support/stalled-connection.js'
+import { cutAfter, startTcpProxy } from '#test/support/tcp-proxy.js'
 import { createWebDavClient } from '#test/support/webdav/client.js'
-import { startDevelopmentServer } from '#test/support/webdav/servers.js'
+import { startDevelopmentWebDavServer } from '#test/support/webdav/servers.js'
 
 const CONTENT = randomBytes(100_000).toString('hex')
 
 /** Calls `checkTransfer` for random offsets, each time with a new RemoteFs whose connection has no fault yet. */
 async function assertForOffsets (checkTransfer) {
-  const server = await startDevelopmentServer()
-  const tree = createDiskTree(server.startDirectory)
+  const server = await startDevelopmentWebDavServer()
   await fc.assert(fc.asyncProperty(fc.nat(CONTENT.length), async (offset) => {
     const { port, faults } = await startTcpProxy({ targetPort: server.port })
     const { remoteFs, connectOptions } = await createWebDavClient({ ...server, port })
     await remoteFs.connectServer(connectOptions)
-    await checkTransfer({ remoteFs, tree, faults, offset, name: randomUUID() })
+    await checkTransfer({ remoteFs, tree: server.tree, faults, offset, name: randomUUID() })
   }), getPropertyOptions(10))
 }
 
@@ -28,18 +26,6 @@ function assertForCutOffsets (direction, checkTransfer) {
   return assertForOffsets((context) => {
     context.faults[direction] = cutAfter(context.offset)
     return checkTransfer(context)
-  })
-}
-
-/** Stalls `direction` at `offset`, lets fake time pass, and resolves to the error of `runTransfer`. */
-function runUntilTimeout ({ faults, direction, offset }, runTransfer) {
-  let isStalled = false
-  let transferError = null
-  faults[direction] = stallAfter(offset, () => { isStalled = true })
-  runTransfer().catch((error) => { transferError = error })
-  return waitUntil(() => {
-    if (isStalled) jest.runOnlyPendingTimers()
-    return transferError
   })
 }
 
@@ -71,9 +57,10 @@ describe('a connection that stalls', () => {
   beforeEach(() => { jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }) })
   afterEach(() => { jest.useRealTimers() })
 
-  test('times a download out', () => assertForOffsets(async ({ remoteFs, tree, faults, offset, name }) => {
+  test('fails a download with a timeout', () => assertForOffsets(async ({ remoteFs, tree, faults, offset, name }) => {
     tree.writeFile(name, CONTENT)
-    const error = await runUntilTimeout({ faults, direction: 'toClient', offset }, () => downloadText(remoteFs, { remotePath: [name] }))
+    const runDownload = () => downloadText(remoteFs, { remotePath: [name] })
+    const error = await runUntilTimeout({ faults, direction: 'toClient', offset }, runDownload)
     expect([ErrorCode.UNREACHABLE, ErrorCode.CONNECTION_LOST]).toContain(error.code)
   }))
 

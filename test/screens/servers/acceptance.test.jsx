@@ -1,7 +1,7 @@
 import { WIFI_OFF } from '#dev/stand-ins/device-state.js'
 import { storeItems } from '#test/support/library.js'
 import { renderApp } from '#test/support/render-app.jsx'
-import { startDevelopmentServer } from '#test/support/ssh/development-server.js'
+import { startDevelopmentSftpServer } from '#test/support/ssh/development-server.js'
 
 async function addAndTrustServer (app, { host, port, username, password }) {
   await app.openTab('Server')
@@ -16,7 +16,7 @@ async function addAndTrustServer (app, { host, port, username, password }) {
 }
 
 test('acceptance 11: the viewer has no E-mail action under allowEmail false, even offline', async () => {
-  const server = await startDevelopmentServer()
+  const server = await startDevelopmentSftpServer()
   server.tree.writeFile('handout-policy.json', '{ "allowEmail": false }')
   const connectedApp = await renderApp()
   await storeItems(connectedApp.device, { 'a.txt': 'A' })
@@ -30,12 +30,12 @@ test('acceptance 11: the viewer has no E-mail action under allowEmail false, eve
 })
 
 test('acceptance 12: a changed host key blocks the connection before any authentication request', async () => {
-  const originalServer = await startDevelopmentServer()
+  const originalServer = await startDevelopmentSftpServer()
   const app = await renderApp()
   await addAndTrustServer(app, originalServer.connectOptions)
   await app.press('Back')
   await originalServer.close()
-  const changedServer = await startDevelopmentServer({ port: originalServer.port })
+  const changedServer = await startDevelopmentSftpServer({ port: originalServer.port })
 
   await app.press(/^Head office/)
 

@@ -8,7 +8,7 @@ import { createDiskTree } from '#test/support/disk-tree.js'
 const CREDENTIALS = Object.freeze({ username: 'alice', password: 'pässword 🔑' })
 
 /** Takes the options of `startSftpServer`. `directory` and `tree` are the server's root. */
-export async function startDevelopmentServer ({ homeDirectory = '/', ...options } = {}) {
+export async function startDevelopmentSftpServer ({ homeDirectory = '/', ...options } = {}) {
   const directory = join(createTemporaryDirectory(), 'root')
   const tree = createDiskTree(directory)
   tree.createDirectory(homeDirectory)

@@ -140,7 +140,7 @@ export async function startRcloneWebDav () {
   return { port, basePath: BASE_PATH, startDirectory, tree: createDiskTree(startDirectory) }
 }
 
-export async function startDevelopmentServer () {
+export async function startDevelopmentWebDavServer () {
   const { directory, startDirectory } = await createServerDirectory()
   const rootDirectory = `${directory}/root`
   const { port, close } = await startWebDavServer({ rootDirectory, ...CREDENTIALS, ...await getTestCertificate() })
