@@ -52,12 +52,11 @@ function serveClient (client, options) {
  * @param {string} [options.homeDirectory] The start directory, as clients see it.
  * @param {string[]} [options.authenticationMethods]
  * @param {(handlers: object) => object} [options.overrideHandlers] Returns replacements for the handlers of sftp-handlers.js.
- * @param {object} [options.algorithms] The option of ssh2's Server.
  */
-export async function startSftpServer ({ hostKey = generateHostKey(), port = 0, algorithms, ...clientOptions }) {
+export async function startSftpServer ({ hostKey = generateHostKey(), port = 0, ...clientOptions }) {
   const hostKeys = [hostKey].flat()
   const authenticationRequests = []
-  const sshServer = new ssh2.Server({ hostKeys, algorithms }, (client) => {
+  const sshServer = new ssh2.Server({ hostKeys }, (client) => {
     client.on('authentication', ({ method, username }) => authenticationRequests.push({ method, username }))
     serveClient(client, { ...DEFAULT_OPTIONS, ...clientOptions })
   })

@@ -1,12 +1,13 @@
 const TOPIC = 'mdns'
+const LOOPBACK_ADDRESS = '127.0.0.1'
 
 /** The terms of RFC 6762. A goodbye withdraws a service. */
 const MessageKind = Object.freeze({ QUERY: 'query', ANNOUNCEMENT: 'announcement', GOODBYE: 'goodbye' })
 
-/** The Mdns service over a MessageBus. Every service resolves to `addresses`. */
-export function createSimulatedMdns ({ bus, addresses = ['127.0.0.1'] }) {
+/** The Mdns service over a MessageBus. Every service resolves to the loopback address. */
+export function createSimulatedMdns ({ bus }) {
   async function publishService ({ type, name, port, txt }) {
-    const service = { name, addresses, port, txt }
+    const service = { name, addresses: [LOOPBACK_ADDRESS], port, txt }
     const announceService = () => bus.publish(TOPIC, { kind: MessageKind.ANNOUNCEMENT, type, service })
     const unsubscribe = bus.subscribe(TOPIC, (message) => {
       if (message.kind === MessageKind.QUERY && message.type === type) announceService()

@@ -50,7 +50,7 @@ async function isPortOpen (port) {
  * @param {object} options
  * @param {(port: number) => string[]} options.getArguments Must keep the program in the foreground and on loopback.
  * @param {Record<string, string>} [options.environment] Added to this process's environment.
- * @returns {Promise<{ port: number, getOutput: () => string, stop: () => Promise<void> }>}
+ * @returns {Promise<{ port: number, getOutput: () => string }>}
  */
 export async function startServerProcess ({ program, debianPackage, getArguments, environment }) {
   const path = findProgram({ program, debianPackage })
@@ -60,7 +60,7 @@ export async function startServerProcess ({ program, debianPackage, getArguments
   let output = ''
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => { output += chunk })
 
-  async function stop () {
+  async function stopProcess () {
     if (hasExited()) return
     const timer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS)
     child.kill()
@@ -69,8 +69,8 @@ export async function startServerProcess ({ program, debianPackage, getArguments
   }
 
   await once(child, 'spawn')
-  registerCleanup(stop)
+  registerCleanup(stopProcess)
   await waitUntil(() => hasExited() || isPortOpen(port))
   if (hasExited()) throw new Error(`${program} (Debian package ${debianPackage}) exited before it listened:\n${output}`)
-  return { port, getOutput: () => output, stop }
+  return { port, getOutput: () => output }
 }
