@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
-export const MIN_PASSWORD_LENGTH = 4
-export const MAX_PASSWORD_LENGTH = 16
+const MIN_PASSWORD_LENGTH = 4
+const MAX_PASSWORD_LENGTH = 16
 
 function hasValidLength (password) {
   const characterCount = [...password.normalize('NFC')].length

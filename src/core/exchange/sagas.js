@@ -1,8 +1,8 @@
 import { call, fork, join, put, select, takeEvery, takeLatest } from 'redux-saga/effects'
 
 import { Operation, selectIsOperationAllowed } from '#core/authorization/index.js'
-import { consumeSubscription, getServices } from '#core/effects.js'
-import { importExternalFiles, isDirectory, selectItem, showImportFailure } from '#core/library/index.js'
+import { getServices } from '#core/effects.js'
+import { isDirectory, selectItem } from '#core/library/index.js'
 import { reportErrors, toastShown, ToastTone } from '#core/toasts/index.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { emailRequested, openInRequested, shareRequested } from './actions.js'
@@ -60,19 +60,4 @@ function * watchExportRequests () {
   })
 }
 
-function * importIncomingFiles (files) {
-  try {
-    const items = yield call(importExternalFiles, { files, parentId: null })
-    const values = { count: items.length, name: items[0].name }
-    yield put(toastShown({ textKey: 'library:imported', values, button: { labelKey: 'show', directoryId: null } }))
-  } catch (error) {
-    yield call(showImportFailure, error)
-  }
-}
-
-function * watchIncomingFiles () {
-  const { externalFiles } = yield getServices()
-  yield consumeSubscription(externalFiles.subscribe, importIncomingFiles)
-}
-
-export const exchangeSagas = [fork(watchExportRequests), takeEvery(copyingStarted.type, removeCopiesLater), fork(watchIncomingFiles)]
+export const exchangeSagas = [fork(watchExportRequests), takeEvery(copyingStarted.type, removeCopiesLater)]

@@ -3,7 +3,6 @@ export { receiveSessionSagas } from './sagas.js'
 export {
   selectAddressPrompt,
   selectDiscoveryErrorCode,
-  selectIsReceiveActive,
   selectNearbySessions,
   selectReceivedItems,
   selectReceiveProgress,

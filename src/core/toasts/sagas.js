@@ -4,10 +4,10 @@ import { ErrorCode, getErrorCode } from '#shared/errors.js'
 import { toastShown, ToastTone } from './slice.js'
 
 /** An error without a code is a defect, so it is also logged. */
-export function * showErrorToast ({ textKey, values, error }) {
+export function * showErrorToast ({ error, ...toast }) {
   const errorCode = getErrorCode(error)
   if (errorCode === ErrorCode.UNKNOWN) console.error(error)
-  yield put(toastShown({ textKey, values, errorCode, tone: ToastTone.ERROR }))
+  yield put(toastShown({ ...toast, errorCode, tone: ToastTone.ERROR }))
 }
 
 /** Wraps a worker saga so that its failure becomes the toast `textKey` and does not end its watcher. */

@@ -3,7 +3,7 @@ import { nanoid } from '@reduxjs/toolkit'
 import { call, delay, put, race, select, take } from 'redux-saga/effects'
 
 import { waitUntilUnlocked } from '#core/app-lock/index.js'
-import { callWithSignal, getServices } from '#core/effects.js'
+import { callWithSignal, consumeSubscription, getServices } from '#core/effects.js'
 import { createTemporaryPath, discardFiles } from '#core/library/content.js'
 import { ItemSource } from '#core/library/item.js'
 import { sanitizeName } from '#core/library/names.js'
@@ -61,7 +61,11 @@ export function * importExternalFiles ({ files, parentId }) {
   }
 }
 
-export function * showImportFailure (error) {
+function * showImportResult ({ items, button }) {
+  yield put(toastShown({ textKey: 'library:imported', values: { count: items.length, name: items[0].name }, button }))
+}
+
+function * showImportFailure (error) {
   if (error.code === ErrorCode.CANCELLED) {
     yield put(toastShown({ textKey: 'library:importCancelled', tone: ToastTone.INFO }))
     return
@@ -77,9 +81,22 @@ export function * importPickedFiles ({ payload: { parentId } }) {
   try {
     const files = yield callWithSystemDialog(picker.pickFiles)
     if (files.length === 0) throw new AppError(ErrorCode.CANCELLED, 'pickFiles returned no files')
-    const items = yield call(importExternalFiles, { files, parentId })
-    yield put(toastShown({ textKey: 'library:imported', values: { count: items.length, name: items[0].name } }))
+    yield call(showImportResult, { items: yield call(importExternalFiles, { files, parentId }) })
   } catch (error) {
     yield call(showImportFailure, error)
   }
+}
+
+function * importIncomingFiles (files) {
+  try {
+    const items = yield call(importExternalFiles, { files, parentId: null })
+    yield call(showImportResult, { items, button: { labelKey: 'show', directoryId: null } })
+  } catch (error) {
+    yield call(showImportFailure, error)
+  }
+}
+
+export function * watchIncomingFiles () {
+  const { externalFiles } = yield getServices()
+  yield consumeSubscription(externalFiles.subscribe, importIncomingFiles)
 }

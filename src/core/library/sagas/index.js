@@ -1,4 +1,4 @@
-import { call, put, takeEvery } from 'redux-saga/effects'
+import { call, fork, takeEvery } from 'redux-saga/effects'
 
 import {
   deleteRequested,
@@ -9,10 +9,9 @@ import {
   renameRequested,
   sortChanged
 } from '#core/library/slice.js'
-import { reportErrors, toastShown, ToastTone } from '#core/toasts/index.js'
-import { getErrorCode } from '#shared/errors.js'
+import { reportErrors, showErrorToast } from '#core/toasts/index.js'
 import { createDirectory } from './create-directories.js'
-import { importPickedFiles } from './import-files.js'
+import { importPickedFiles, watchIncomingFiles } from './import-files.js'
 import { moveItems, renameItem, undoMove } from './move-items.js'
 import { saveSort } from './persistence.js'
 import { deleteItems } from './remove-items.js'
@@ -23,13 +22,13 @@ function offerRetry (worker, textKey) {
     try {
       yield call(worker, action)
     } catch (error) {
-      const button = { labelKey: 'common:tryAgain', action }
-      yield put(toastShown({ textKey, errorCode: getErrorCode(error), tone: ToastTone.ERROR, button }))
+      yield call(showErrorToast, { textKey, error, button: { labelKey: 'common:tryAgain', action } })
     }
   }
 }
 
 export const librarySagas = [
+  fork(watchIncomingFiles),
   takeEvery(importRequested.type, importPickedFiles),
   takeEvery(newDirectoryRequested.type, offerRetry(createDirectory, 'library:newDirectoryFailed')),
   takeEvery(renameRequested.type, offerRetry(renameItem, 'library:renameFailed')),
