@@ -6,8 +6,9 @@ import { TransportKind } from '#protocols/transport.js'
 import { AppError } from '#shared/errors.js'
 
 // Progress moves, and a transfer resumes, by whole frames. So a frame is a small share of the transfer,
-// but large enough for its 21 bytes of header and tag to stay under 1%.
-const MIN_FRAME_COUNT = 32
+// but large enough for its 21 bytes of header and tag to stay under 1%. Wi-Fi has fewer frames, because each
+// costs native calls to read, encrypt and write it, and there those limit the speed.
+const MIN_FRAME_COUNT = { [TransportKind.WIFI]: 16, [TransportKind.BLUETOOTH]: 32 }
 const MIN_DATA_BYTES = 2400
 const MAX_DATA_BYTES = { [TransportKind.WIFI]: 1024 * 1024, [TransportKind.BLUETOOTH]: 4096 }
 const READ_AHEAD_FRAME_COUNT = 2
@@ -36,7 +37,7 @@ function * splitIntoFrames (ranges, dataBytes) {
 /** Reads a session's files for all of its peers. */
 export function createOutgoingFiles ({ fileSystem, files, transportKind }) {
   const totalBytes = sumBy(files, (file) => file.sizeBytes)
-  const dataBytes = clamp(Math.ceil(totalBytes / MIN_FRAME_COUNT), MIN_DATA_BYTES, MAX_DATA_BYTES[transportKind])
+  const dataBytes = clamp(Math.ceil(totalBytes / MIN_FRAME_COUNT[transportKind]), MIN_DATA_BYTES, MAX_DATA_BYTES[transportKind])
   const limitConcurrency = pLimit(MAX_CONCURRENT_READS)
 
   function scheduleRead ({ path, signal }, read) {
