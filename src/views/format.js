@@ -5,9 +5,13 @@ import prettyBytes from 'pretty-bytes'
 
 import { i18n } from '#locales/index.js'
 
+// Whole kilobytes and tenths of a megabyte. The digit options of pretty-bytes would format through Intl.
+const ROUNDING_STEPS = [{ minBytes: 1e6, stepBytes: 1e5 }, { minBytes: 1e3, stepBytes: 1e3 }, { minBytes: 0, stepBytes: 1 }]
+
 /** "412 KB" or "1.5 MB". */
 export function formatBytes (sizeBytes) {
-  return prettyBytes(sizeBytes, { nonBreakingSpace: true }).toUpperCase()
+  const { stepBytes } = ROUNDING_STEPS.find(({ minBytes }) => sizeBytes >= minBytes)
+  return prettyBytes(Math.round(sizeBytes / stepBytes) * stepBytes, { nonBreakingSpace: true }).toUpperCase()
 }
 
 /** "Jan 8" in the current year, and "Dec 18, 2026" in any other. */

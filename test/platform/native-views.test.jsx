@@ -35,7 +35,7 @@ test('on Android, a long file name takes no screen reader focus from its row', (
   Platform.OS = 'android'
   const name = 'Minutes of the general meeting in May.pdf'
 
-  render(<FileName name={name} />)
+  render(<FileName name={name} isSingleLine />)
 
   expect(screen.getByLabelText(name)).toHaveProp('accessible', false)
 })

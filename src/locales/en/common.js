@@ -19,6 +19,7 @@ export default {
   moreActions: 'More actions for {{name}}',
   fileCount_one: '{{count}} file',
   fileCount_other: '{{count}} files',
+  itemCount_zero: 'Empty',
   itemCount_one: '{{count}} item',
   itemCount_other: '{{count}} items',
   permissionCheckFailed: 'Couldn’t check a permission. {{reason}}',

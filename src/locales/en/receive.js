@@ -45,8 +45,8 @@ export default {
     title: 'Files from {{name}}',
     subtitle: 'wants to send {{content}}',
     subtitle_zero: 'wants to send a folder',
-    viewLimit_one: 'This file is deleted {{duration}} after it arrives and cannot be passed on.',
-    viewLimit_other: 'These files are deleted {{duration}} after they arrive and cannot be passed on.',
+    viewLimit_one: 'This file is deleted {{duration}} after it arrives and can’t be passed on.',
+    viewLimit_other: 'These files are deleted {{duration}} after they arrive and can’t be passed on.',
     capped: '{{text}} Your office’s rules shortened this time.',
     accept: 'Accept',
     decline: 'Decline'
@@ -58,6 +58,7 @@ export default {
     interrupted: '{{reason}} Keep Handout open and ask the sender to tap Retry. It goes on where it stopped.',
     'interrupted_disk-full': '{{reason}} Delete something you don’t need, then ask the sender to tap Retry.',
     files: 'Files',
+    deleted: 'Deleted',
     more: 'and {{count}} more',
     showFiles: 'Show files'
   },

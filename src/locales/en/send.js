@@ -26,7 +26,7 @@ export default {
     title: 'Password',
     toggle: 'Ask for a password',
     confirmation: 'Repeat password',
-    hint: '4 to 16 characters. Tell it in person.'
+    hint: '4 to 16 characters. Share it in person.'
   },
   viewLimit: {
     title: 'Viewing limit',
@@ -48,6 +48,7 @@ export default {
     end: 'End session',
     minimize: 'Minimize',
     retry: 'Retry {{count}} failed',
+    sendToMore: 'Send to {{count}} more',
     locked: 'Too many wrong passwords were tried, so no one new can join. Start a new session to add devices.',
     extraPeers_one: '1 more device wants to join. {{transport}} works best with up to {{limit}}, so sending may be slower.',
     extraPeers_other: '{{count}} more devices want to join. {{transport}} works best with up to {{limit}}, so sending may be slower.',
@@ -170,6 +171,6 @@ export default {
     'file-too-large': 'A file over 2 GB can’t be sent. Remove it to go on.',
     'file-unreadable': 'One of the files couldn’t be read.',
     'manifest-too-large': 'The list of names is too long for one session. Send fewer files at a time.',
-    'too-many-files': 'One session holds up to 10,000 files. Send fewer at a time.'
+    'too-many-files': 'One session holds up to 10,000 files and 10,000 folders. Send fewer at a time.'
   }
 }

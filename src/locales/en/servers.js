@@ -47,6 +47,7 @@ export default {
   },
   hostKey: {
     fingerprint: 'Fingerprint',
+    fingerprintOfType: 'Fingerprint ({{algorithm}})',
     unknownTitle: 'Trust this server?',
     unknownMessage: 'This is your first connection to “{{name}}”. Go on only if this fingerprint matches the one from your administrator.',
     trust: 'Trust',
@@ -133,7 +134,7 @@ export default {
     setBy: 'Set by {{name}}',
     checked: 'checked {{time}}',
     problems: {
-      'invalid-json': 'The rules file on “{{name}}” isn’t valid JSON. Tell your administrator.',
+      'invalid-json': 'The rules file on “{{name}}” has a mistake in it. Tell your administrator that it isn’t valid JSON.',
       missing: 'The rules file on “{{name}}” is gone. Tell your administrator.',
       'too-large': 'The rules file on “{{name}}” is over 64 KB. Tell your administrator.',
       unreadable: 'The rules on “{{name}}” couldn’t be read. Connect again to retry.'

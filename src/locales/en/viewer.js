@@ -29,7 +29,7 @@ export default {
     title: 'Encoding',
     button: 'Encoding: {{name}}',
     option: '{{language}} ({{name}})',
-    invalidBytes: 'Some characters aren’t {{name}}. Choose another encoding below.',
+    invalidBytes: 'Some characters can’t be shown. Tap “{{name}}” below and choose the file’s language.',
     options: {
       'utf-8': { name: 'UTF-8', language: 'Unicode' },
       shift_jis: { name: 'Shift_JIS', language: 'Japanese' },

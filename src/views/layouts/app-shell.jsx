@@ -1,13 +1,12 @@
-import { useCallback, useMemo, useState } from 'react'
+import { useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { BottomControls } from '#views/components/toast-placement.jsx'
 import { useIsKeyboardVisible } from '#views/hooks/use-is-keyboard-visible.js'
 import { useLayout } from '#views/hooks/use-layout.js'
-import { LibraryActivity } from '#views/pages/library/library-activity.jsx'
-import { ReceiveActivity } from '#views/pages/receive/receive-activity.jsx'
-import { SendActivity } from '#views/pages/send/send-activity.jsx'
-import { ServerActivity } from '#views/pages/servers/server-activity.jsx'
+import { useTotal } from '#views/hooks/use-total.js'
+import { ActivityPanels } from './activity-panels.jsx'
 import { TabBar } from './bottom-bar.jsx'
 import { ShellContext } from './page.jsx'
 import { PageStacks } from './page-stacks.jsx'
@@ -21,17 +20,15 @@ export function AppShell () {
   const { isTablet } = useLayout()
   const isKeyboardVisible = useIsKeyboardVisible()
   const pageStacks = usePageStacks()
-  const tabs = useTabs(pageStacks)
-
-  const [hideRequestCount, setHideRequestCount] = useState(0)
-  const hideTabBar = useCallback(() => {
-    setHideRequestCount((count) => count + 1)
-    return () => setHideRequestCount((count) => count - 1)
-  }, [])
+  const closeGuardRef = useRef(null)
+  const tabs = useTabs({ ...pageStacks, closeGuardRef })
+  const [hideRequestCount, hideTabBar] = useTotal()
+  const [hasActivityPanel, setHasActivityPanel] = useState(false)
 
   const hasTabBar = !isTablet && !isKeyboardVisible && hideRequestCount === 0
-  const bottomInset = hasTabBar || isKeyboardVisible ? 0 : insets.bottom
-  const shell = useMemo(() => ({ hideTabBar, bottomInset }), [hideTabBar, bottomInset])
+  const remainingInset = hasTabBar || isKeyboardVisible ? 0 : insets.bottom
+  const bottomInset = hasActivityPanel ? 0 : remainingInset
+  const shell = useMemo(() => ({ hideTabBar, bottomInset, closeGuardRef }), [hideTabBar, bottomInset])
 
   return (
     <ShellContext value={shell}>
@@ -39,11 +36,10 @@ export function AppShell () {
         {isTablet && <Sidebar tabs={tabs} />}
         <View style={styles.column}>
           <View style={styles.column}><PageStacks {...pageStacks} /></View>
-          <LibraryActivity />
-          <SendActivity />
-          <ReceiveActivity />
-          <ServerActivity />
-          {hasTabBar && <TabBar tabs={tabs} />}
+          <BottomControls>
+            <ActivityPanels bottomInset={hasActivityPanel ? remainingInset : 0} onVisibilityChange={setHasActivityPanel} />
+            {hasTabBar && <TabBar tabs={tabs} />}
+          </BottomControls>
         </View>
       </View>
     </ShellContext>

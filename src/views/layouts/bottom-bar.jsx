@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { sizes, spacing } from '#styles/metrics.js'
 import { Icon } from '#views/components/icon.jsx'
 import { Text } from '#views/components/text.jsx'
+import { BottomControls } from '#views/components/toast-placement.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
 import { createUseStyles } from '#views/hooks/use-theme.js'
 import { ShellContext, useHiddenTabBar } from './page.jsx'
@@ -45,11 +46,11 @@ export function ActionBar ({ actions }) {
   const { bottomInset } = useContext(ShellContext)
   useHiddenTabBar(true)
   return (
-    <View role='toolbar' style={styles.bar}>
+    <BottomControls role='toolbar' style={styles.bar}>
       {actions.filter(Boolean).map((action) => (
         <BarButton key={action.label} style={[styles.cell, { paddingBottom: Math.max(bottomInset, spacing.sm) }]} {...action} />
       ))}
-    </View>
+    </BottomControls>
   )
 }
 

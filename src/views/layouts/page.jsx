@@ -7,10 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { sizes, spacing } from '#styles/metrics.js'
 import { IconButton } from '#views/components/button.jsx'
 import { Text } from '#views/components/text.jsx'
+import { BottomControls } from '#views/components/toast-placement.jsx'
+import { useBackButton } from '#views/hooks/use-back-button.js'
 import { usePage } from '#views/hooks/use-page.js'
 import { createUseStyles } from '#views/hooks/use-theme.js'
 
-/** `bottomInset` is the part of the safe area that the tab bar leaves for the page to keep clear. */
+/** `bottomInset` is the part of the safe area that the tab bar and the activity panels leave for the page to keep clear. */
 export const ShellContext = createContext(null)
 
 /** Hides a phone's tab bar while `isHidden` and the page is focused. */
@@ -20,6 +22,18 @@ export function useHiddenTabBar (isHidden) {
   useLayoutEffect(() => {
     if (isHidden && isFocused) return hideTabBar()
   }, [hideTabBar, isHidden, isFocused])
+}
+
+/** While `onCloseAttempt` is set, Back and a press on the open tab call it instead of closing the page. */
+export function useCloseGuard (onCloseAttempt) {
+  const { closeGuardRef } = useContext(ShellContext)
+  const { isFocused } = usePage()
+  useBackButton(onCloseAttempt)
+  useLayoutEffect(() => {
+    if (!isFocused) return
+    closeGuardRef.current = onCloseAttempt
+    return () => { closeGuardRef.current = null }
+  }, [closeGuardRef, isFocused, onCloseAttempt])
 }
 
 /**
@@ -53,9 +67,9 @@ export function Page ({ title, leading, actions, primaryAction, footer, hidesTab
       </View>
       <View style={styles.body}>{children}</View>
       {footer && (
-        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
+        <BottomControls style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
           <View style={styles.footerContent}>{footer}</View>
-        </View>
+        </BottomControls>
       )}
     </View>
   )

@@ -16,14 +16,14 @@ import { ToastHost } from './toast-host.jsx'
 function LockableApp () {
   const isLocked = useSelector(selectIsLocked)
   return (
-    <>
+    <ToastHost isHidden={isLocked}>
       <Layer isHidden={isLocked}>
         <UnderLockContext value={isLocked}>
           <OverlayHost><AppShell /></OverlayHost>
         </UnderLockContext>
       </Layer>
-      {isLocked ? <LockPage /> : <ToastHost />}
-    </>
+      {isLocked && <LockPage />}
+    </ToastHost>
   )
 }
 

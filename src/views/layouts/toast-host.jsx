@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Info from 'lucide-react-native/icons/info'
 import X from 'lucide-react-native/icons/x'
-import { useEffect } from 'react'
+import { useEffect, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Animated, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -15,16 +15,16 @@ import { durations, sizes, spacing } from '#styles/metrics.js'
 import { IconButton, TextButton } from '#views/components/button.jsx'
 import { Icon } from '#views/components/icon.jsx'
 import { Text } from '#views/components/text.jsx'
+import { ToastPlacementContext } from '#views/components/toast-placement.jsx'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
+import { useLayout } from '#views/hooks/use-layout.js'
 import { useEntranceProgress } from '#views/hooks/use-motion.js'
 import { createUseStyles } from '#views/hooks/use-theme.js'
+import { useTotal } from '#views/hooks/use-total.js'
 import { getDirectoryPath } from '#views/paths.js'
 
 const SHORT_DURATION_MS = 4000
 const LONG_DURATION_MS = 9000
-
-// Clears the tab bar and a page's footer.
-const BOTTOM_OFFSET = 80
 
 const ICON_PROPS_BY_TONE = {
   [ToastTone.SUCCESS]: { icon: Check, color: 'success' },
@@ -38,6 +38,7 @@ function Toast ({ toast }) {
   const styles = useStyles()
   const dispatch = useDispatch()
   const navigate = useNavigate()
+  const { isNarrow } = useLayout()
   const [opacity] = useEntranceProgress(durations.opacityMs)
 
   const [namespace] = textKey.split(':')
@@ -59,19 +60,30 @@ function Toast ({ toast }) {
   return (
     <Animated.View style={[styles.toast, { opacity }]}>
       <Icon {...ICON_PROPS_BY_TONE[tone]} />
-      <Text role='alert' variant='secondary' numberOfLines={6} style={styles.text}>{text}</Text>
-      {button
-        ? <TextButton label={t(button.labelKey)} color='accent' onPress={handleButtonPress} />
-        : <IconButton label={t('dismiss')} icon={X} onPress={() => dispatch(toastDismissed())} />}
+      <View style={isNarrow ? styles.column : styles.row}>
+        <Text role='alert' variant='secondary' numberOfLines={8} style={styles.text}>{text}</Text>
+        {button && <TextButton label={t(button.labelKey)} color='accent' onPress={handleButtonPress} />}
+      </View>
+      <IconButton label={t('dismiss')} icon={X} onPress={() => dispatch(toastDismissed())} />
     </Animated.View>
   )
 }
 
-export function ToastHost () {
+/** Shows the current toast over `children`: above their BottomControls, or at the top while a sheet or dialog is open. */
+export function ToastHost ({ isHidden, children }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const toast = useSelector(selectToast)
-  return toast && <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}><Toast toast={toast} /></View>
+  const [bottomOffset, addBottomOffset] = useTotal()
+  const [topRequestCount, addTopRequest] = useTotal()
+  const placement = useMemo(() => ({ addBottomOffset, addTopRequest }), [addBottomOffset, addTopRequest])
+  const position = topRequestCount > 0 ? { top: insets.top + spacing.xs } : { bottom: Math.max(bottomOffset, insets.bottom) + spacing.md }
+  return (
+    <ToastPlacementContext value={placement}>
+      {children}
+      {toast && !isHidden && <View style={[styles.host, position]}><Toast toast={toast} /></View>}
+    </ToastPlacementContext>
+  )
 }
 
 const useStyles = createUseStyles(({ colors }) => ({
@@ -87,5 +99,7 @@ const useStyles = createUseStyles(({ colors }) => ({
     backgroundColor: colors.overlayBackground,
     boxShadow: `0 4px 16px ${colors.shadow}`
   },
-  text: { flex: 1, marginLeft: spacing.md, marginVertical: spacing.md }
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  column: { flex: 1, alignItems: 'flex-start' },
+  text: { flexShrink: 1, marginLeft: spacing.md, marginVertical: spacing.md }
 }))

@@ -22,7 +22,7 @@ const TABS = [
 const selectAllowedTabs = (state) => TABS.filter(({ operation }) => !operation || selectIsOperationAllowed(state, operation))
 
 /** The tabs that the policy allows. A tab opens where it was left, and the open tab returns to its first page. */
-export function useTabs ({ activeTabPath, stacksByTabPath }) {
+export function useTabs ({ activeTabPath, stacksByTabPath, closeGuardRef }) {
   const { t } = useTranslation()
   const navigate = useNavigate()
   const tabs = useSelector(selectAllowedTabs, shallowEqual)
@@ -32,10 +32,16 @@ export function useTabs ({ activeTabPath, stacksByTabPath }) {
     if (!isActiveTabAllowed) navigate(Path.LIBRARY)
   }, [isActiveTabAllowed, navigate])
 
+  function openTab (path) {
+    if (path !== activeTabPath) navigate(stacksByTabPath[path]?.at(-1).pathname ?? path)
+    else if (closeGuardRef.current) closeGuardRef.current()
+    else navigate(path)
+  }
+
   return tabs.map(({ path, labelKey, icon }) => ({
     label: t(labelKey),
     icon,
     isSelected: path === activeTabPath,
-    onPress: () => navigate(path === activeTabPath ? path : stacksByTabPath[path]?.at(-1).pathname ?? path)
+    onPress: () => openTab(path)
   }))
 }

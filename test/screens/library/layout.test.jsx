@@ -2,9 +2,9 @@ import { Dimensions } from 'react-native'
 
 import { renderLibrary } from '#test/support/render-library.js'
 
-async function renderInWindow (size) {
+async function renderInWindow (size, contentByName = { 'a.txt': 'first', 'b.txt': 'second' }) {
   Dimensions.set({ window: { scale: 2, fontScale: 1, ...size } })
-  const { app } = await renderLibrary({ 'a.txt': 'first', 'b.txt': 'second' })
+  const { app } = await renderLibrary(contentByName)
   return app
 }
 
@@ -33,4 +33,10 @@ test('at fontScale 2 the header offers Edit in a menu', async () => {
   await app.press('Edit')
 
   expect(app.getByText('0 selected')).toBeOnTheScreen()
+})
+
+test('at fontScale 2 a long name wraps and keeps its extension', async () => {
+  const app = await renderInWindow({ width: 390, height: 844, fontScale: 2 }, { 'Extraordinary general meeting, March 2027.pdf': 'a' })
+
+  expect(app.getByText('Extraordinary general m…2027.pdf')).not.toHaveProp('numberOfLines')
 })

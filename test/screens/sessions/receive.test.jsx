@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native'
 
+import { expiryCheckRequested } from '#core/expiry/index.js'
 import { createJoinLink, selectAddressPrompt, selectReceiveSession } from '#core/receive-session/index.js'
 import { selectSendSession, sendSessionEnded } from '#core/send-session/index.js'
 import { WIFI_CONNECTED, WIFI_DISCONNECTED } from '#dev/stand-ins/device-state.js'
@@ -7,7 +8,7 @@ import { AppState, BluetoothState, Permission, PermissionStatus, SystemSettingsP
 import { LOCK_PASSWORD, startLockedDevice } from '#test/support/app-lock.js'
 import { registerCleanup } from '#test/support/cleanup.js'
 import { renderApp } from '#test/support/render-app.jsx'
-import { openSession, startDevicePair, startHeldTransfer } from '#test/support/sessions.js'
+import { completeTransfer, openSession, startDevicePair, startHeldTransfer } from '#test/support/sessions.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const LINK = createJoinLink({ host: '127.0.0.1', port: 47120 })
@@ -164,6 +165,36 @@ describe('results', () => {
     devices.sender.services.appState.setState(AppState.BACKGROUND)
 
     await app.findByText(/went to the background.*tap Retry/)
+  })
+
+  test('"Show files" opens a received directory', async () => {
+    const devices = await startDevicePair({ Minutes: { 'May.txt': 'may' } })
+    const app = await renderReceive(devices.receiver)
+    await completeTransfer(devices)
+
+    await app.press('Show files')
+
+    await app.findByRole('button', { name: 'More actions for May.txt' })
+  })
+
+  test('searches again after "Show files"', async () => {
+    const { app, ...devices } = await renderReceiverNearSender()
+    await completeTransfer(devices)
+
+    await app.press('Show files')
+    await app.openTab('Receive')
+
+    await app.findByText('Looking nearby')
+  })
+
+  test('marks a received file that has expired as deleted', async () => {
+    const { app, ...devices } = await renderReceiverNearSender()
+    await completeTransfer(devices, { viewLimitSeconds: 60 })
+
+    devices.receiver.services.clock.advanceTime(60_000)
+    devices.receiver.dispatch(expiryCheckRequested())
+
+    await app.findByText('Deleted')
   })
 
   test('leads to the files of a transfer that finishes on another tab', async () => {

@@ -1,5 +1,6 @@
-import { act } from '@testing-library/react-native'
+import { act, waitFor } from '@testing-library/react-native'
 import { range } from 'es-toolkit'
+import { AccessibilityInfo } from 'react-native'
 
 import { TransportKind } from '#core/connectivity/index.js'
 import { offerDeclined, ReceiverState, TransferReason } from '#core/receive-session/index.js'
@@ -73,6 +74,25 @@ test('serves a late joiner with one tap', async () => {
   await app.press('Send to Sales iPad')
 
   await app.findByLabelText('Sent to 2 devices')
+})
+
+test('serves several late joiners with one tap', async () => {
+  const { app, bus, sender, receiver } = await renderSender()
+  await completeTransfer({ sender, receiver })
+  for (const deviceName of ['Sales iPad', 'Pixel 9']) await joinAndAccept({ sender, receiver: await startDevice({ bus, deviceName }) })
+
+  await app.press('Send to 2 more')
+
+  await app.findByLabelText('Sent to 3 devices')
+})
+
+test('announces the result of each peer', async () => {
+  const { app, ...devices } = await renderSender()
+
+  await completeTransfer(devices)
+
+  await app.findByLabelText('Sent to 1 device')
+  await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Front desk: Done · 1 file received and checked'))
 })
 
 test('retries a failed peer', async () => {

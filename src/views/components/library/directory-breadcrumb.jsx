@@ -3,19 +3,17 @@ import { shallowEqual, useSelector } from 'react-redux'
 
 import { selectChildCount, selectPathItems } from '#core/library/index.js'
 import { Breadcrumb } from '#views/components/list/breadcrumb.jsx'
-import { useLayout } from '#views/hooks/use-layout.js'
 
 /** `onSelect` gets the id of an ancestor, which is null for the top level. */
 export function DirectoryBreadcrumb ({ directoryId, onSelect }) {
   const { t } = useTranslation('library')
-  const { isNarrow } = useLayout()
   const pathItems = useSelector((state) => selectPathItems(state, directoryId), shallowEqual)
   const childCount = useSelector((state) => selectChildCount(state, directoryId))
   const directories = [{ id: null, name: t('allFiles') }, ...pathItems]
   return (
     <Breadcrumb
       names={directories.map(({ name }) => name)}
-      detail={!isNarrow && childCount > 0 && t('itemCount', { count: childCount })}
+      itemCount={childCount}
       onSelect={(index) => onSelect(directories[index].id)}
     />
   )

@@ -1,21 +1,27 @@
 import { Fragment, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import { sizes, spacing } from '#styles/metrics.js'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
+import { useLayout } from '#views/hooks/use-layout.js'
 
 const MAX_SEGMENT_WIDTH = 180
 
 /** `names` run from the root to the current directory, which stays in view. `onSelect` gets an ancestor's index. */
-export function Breadcrumb ({ names, detail, onSelect }) {
+export function Breadcrumb ({ names, itemCount, onSelect }) {
+  const { t } = useTranslation()
+  const { isNarrow } = useLayout()
   const scrollViewRef = useRef(null)
+  const scrollToEnd = () => scrollViewRef.current?.scrollToEnd({ animated: false })
   return (
     <ScrollView
       ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+      onContentSizeChange={scrollToEnd}
+      onLayout={scrollToEnd}
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
@@ -28,7 +34,7 @@ export function Breadcrumb ({ names, detail, onSelect }) {
         </Fragment>
       ))}
       <Text variant='secondaryBold' numberOfLines={1} style={styles.segment}>{names.at(-1)}</Text>
-      {Boolean(detail) && <Text variant='secondary' color='secondaryText'>· {detail}</Text>}
+      {!isNarrow && itemCount > 0 && <Text variant='secondary' color='secondaryText'>· {t('itemCount', { count: itemCount })}</Text>}
     </ScrollView>
   )
 }

@@ -1,13 +1,27 @@
-import { Platform, StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Text } from '#views/components/text.jsx'
 
 const MAX_UNSPLIT_LENGTH = 24
 const TAIL_LENGTH = 8
+const MIN_WRAPPING_FONT_SCALE = 1.5
+const MAX_WRAPPED_LENGTH = 32
 
-/** A name on one line that loses its middle. The end of a long name never shrinks, so its extension stays. */
-export function FileName ({ name, variant, ...props }) {
+function shortenName (characters) {
+  if (characters.length <= MAX_WRAPPED_LENGTH) return characters.join('')
+  return [...characters.slice(0, MAX_WRAPPED_LENGTH - TAIL_LENGTH - 1), '…', ...characters.slice(-TAIL_LENGTH)].join('')
+}
+
+/**
+ * A name that loses its middle. The end of a long name never shrinks, so its extension stays.
+ * It has one line, except with large text, where it wraps unless `isSingleLine`.
+ */
+export function FileName ({ name, variant, isSingleLine = false, ...props }) {
+  const { fontScale } = useWindowDimensions()
   const characters = [...name]
+  if (fontScale >= MIN_WRAPPING_FONT_SCALE && !isSingleLine) {
+    return <Text aria-label={name} variant={variant} {...props}>{shortenName(characters)}</Text>
+  }
   if (characters.length <= MAX_UNSPLIT_LENGTH) {
     return <Text variant={variant} numberOfLines={1} ellipsizeMode='middle' {...props}>{name}</Text>
   }

@@ -8,9 +8,9 @@ import { Icon } from '#views/components/icon.jsx'
 import { Text } from '#views/components/text.jsx'
 import { createUseStyles } from '#views/hooks/use-theme.js'
 import { Overlay } from './overlay.jsx'
+import { Portal } from './overlay-host.jsx'
 
-/** A centered prompt, shown while it is mounted. A tap beside it does nothing, so typed text is not lost. */
-export function Dialog ({ icon, iconColor, title, message, onClose, children }) {
+function DialogOverlay ({ icon, iconColor, title, message, onClose, children }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   return (
@@ -29,6 +29,11 @@ export function Dialog ({ icon, iconColor, title, message, onClose, children }) 
       </ScrollView>
     </Overlay>
   )
+}
+
+/** A centered prompt, shown while it is mounted. A tap beside it does nothing, so typed text is not lost. */
+export function Dialog (props) {
+  return <Portal><DialogOverlay {...props} /></Portal>
 }
 
 /** A Dialog that ends in Cancel and the button `confirmLabel`. `children`, such as fields, go above them. */

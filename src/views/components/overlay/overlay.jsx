@@ -1,15 +1,25 @@
+import { createContext, useContext } from 'react'
 import { Animated, Pressable, StyleSheet, View } from 'react-native'
 
+import { useToastsAtTop } from '#views/components/toast-placement.jsx'
 import { useBackButton } from '#views/hooks/use-back-button.js'
 import { useEntranceProgress } from '#views/hooks/use-motion.js'
 import { createUseStyles } from '#views/hooks/use-theme.js'
-import { Portal } from './overlay-host.jsx'
 
-function AnimatedOverlay ({ label, durationMs, layoutStyle, getSurfaceStyle, closesOnBackdrop = false, onClose, children }) {
+const DismissContext = createContext(null)
+
+/** Returns the function that animates the enclosing Overlay out and then calls its `onClose`. */
+export function useOverlayDismissal () {
+  return useContext(DismissContext)
+}
+
+/** The backdrop, motion and dismissal that Sheet and Dialog share. It goes inside a Portal, and `onClose` must unmount it. */
+export function Overlay ({ label, durationMs, layoutStyle, getSurfaceStyle, closesOnBackdrop = false, onClose, children }) {
   const styles = useStyles()
   const [progress, animateTo] = useEntranceProgress(durationMs)
   const dismissOverlay = () => animateTo(0, onClose)
   useBackButton(dismissOverlay)
+  useToastsAtTop()
 
   return (
     <View style={[styles.layout, layoutStyle]}>
@@ -17,15 +27,10 @@ function AnimatedOverlay ({ label, durationMs, layoutStyle, getSurfaceStyle, clo
         {closesOnBackdrop && <Pressable tabIndex={-1} onPress={dismissOverlay} style={StyleSheet.absoluteFill} />}
       </Animated.View>
       <Animated.View role='dialog' aria-modal aria-label={label} onAccessibilityEscape={dismissOverlay} style={[styles.surface, getSurfaceStyle(progress)]}>
-        {children}
+        <DismissContext value={dismissOverlay}>{children}</DismissContext>
       </Animated.View>
     </View>
   )
-}
-
-/** The backdrop, motion and dismissal that Sheet and Dialog share. `onClose` must unmount it. */
-export function Overlay (props) {
-  return <Portal><AnimatedOverlay {...props} /></Portal>
 }
 
 const useStyles = createUseStyles(({ colors }) => ({

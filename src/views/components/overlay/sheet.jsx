@@ -7,17 +7,15 @@ import { durations, sizes, spacing } from '#styles/metrics.js'
 import { IconButton } from '#views/components/button.jsx'
 import { Text } from '#views/components/text.jsx'
 import { createUseStyles } from '#views/hooks/use-theme.js'
-import { Overlay } from './overlay.jsx'
+import { Overlay, useOverlayDismissal } from './overlay.jsx'
+import { Portal } from './overlay-host.jsx'
 
-/**
- * A bottom sheet, shown while it is mounted.
- * @param {object} props
- * @param {string} props.title The heading, or only the accessibility label when `header` replaces it.
- * @param {JSX.Element} [props.headerAction] Replaces the Close button.
- * @param {number} [props.listHeight] For a virtualized list as `children`: the height that it would like. Other children scroll.
- */
-export function Sheet ({ title, header, headerAction, footer, listHeight, onClose, children }) {
+function CloseButton () {
   const { t } = useTranslation()
+  return <IconButton label={t('close')} icon={X} onPress={useOverlayDismissal()} />
+}
+
+function SheetOverlay ({ title, header, headerAction, footer, listHeight, onClose, children }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const { height } = useWindowDimensions()
@@ -37,7 +35,7 @@ export function Sheet ({ title, header, headerAction, footer, listHeight, onClos
     >
       <View style={styles.header}>
         <View style={styles.heading}>{header ?? <Text role='heading' variant='title'>{title}</Text>}</View>
-        {headerAction ?? <IconButton label={t('close')} icon={X} onPress={onClose} />}
+        {headerAction ?? <CloseButton />}
       </View>
       {listHeight
         ? <View style={[styles.body, { height: listHeight }]}>{children}</View>
@@ -45,6 +43,17 @@ export function Sheet ({ title, header, headerAction, footer, listHeight, onClos
       {footer && <View style={styles.footer}>{footer}</View>}
     </Overlay>
   )
+}
+
+/**
+ * A bottom sheet, shown while it is mounted.
+ * @param {object} props
+ * @param {string} props.title The heading, or only the accessibility label when `header` replaces it.
+ * @param {JSX.Element} [props.headerAction] Replaces the Close button.
+ * @param {number} [props.listHeight] For a virtualized list as `children`: the height that it would like. Other children scroll.
+ */
+export function Sheet (props) {
+  return <Portal><SheetOverlay {...props} /></Portal>
 }
 
 /** A Sheet's `header` for one file or device. `title` is a string or a FileName. */

@@ -1,9 +1,11 @@
+import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { spacing } from '#styles/metrics.js'
 import { IconButton } from '#views/components/button.jsx'
+import { Icon } from '#views/components/icon.jsx'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
 import { formatPercent } from '#views/format.js'
@@ -22,8 +24,9 @@ export function CompactStatusPanel ({ text, fraction, onPress, onCancel }) {
     <StatusPanel style={styles.panel}>
       <Container {...(onPress && { onPress, 'aria-label': text, accessibilityValue })} style={styles.content}>
         <View style={styles.summary}>
-          <StatusLabel text={text} color='text' numberOfLines={1} />
+          <StatusLabel text={text} color='text' numberOfLines={2} />
           {hasProgress && <Text variant='secondary'>{formatPercent(fraction)}</Text>}
+          {!hasProgress && onPress && <Icon icon={ChevronUp} size={18} color='text' />}
         </View>
         {hasProgress && <ProgressBar fraction={fraction} label={text} />}
       </Container>

@@ -2,7 +2,7 @@ import { useId } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg'
 
-import { spacing } from '#styles/metrics.js'
+import { sizes, spacing } from '#styles/metrics.js'
 import { statusPanelTheme } from '#styles/themes.js'
 import { Text } from '#views/components/text.jsx'
 import { ThemeContext } from '#views/hooks/use-theme.js'
@@ -40,5 +40,12 @@ export function PanelLabel ({ text, isLive = false }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: spacing.lg, gap: spacing.sm, overflow: 'hidden', backgroundColor: colors.background }
+  panel: {
+    padding: spacing.lg,
+    gap: spacing.sm,
+    overflow: 'hidden',
+    borderTopWidth: sizes.line,
+    borderColor: colors.border,
+    backgroundColor: colors.background
+  }
 })

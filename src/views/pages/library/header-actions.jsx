@@ -13,7 +13,7 @@ import { NewDirectoryDialog } from '#views/components/library/new-directory-dial
 import { MenuSheet } from '#views/components/overlay/menu-sheet.jsx'
 import { usePage } from '#views/hooks/use-page.js'
 import { Path } from '#views/paths.js'
-import { LIST_PANE_WIDTH, useIsSplitLayout } from './split-layout.js'
+import { useIsSplitLayout, useListPaneWidth } from './split-layout.js'
 
 // The header's three icons and padding, and the text of its title and Import button at normal size.
 const FIXED_WIDTH = 180
@@ -21,7 +21,8 @@ const TEXT_WIDTH = 150
 
 function useHasRoomForIcons () {
   const { width, fontScale } = useWindowDimensions()
-  const headerWidth = useIsSplitLayout() ? LIST_PANE_WIDTH : width
+  const listPaneWidth = useListPaneWidth()
+  const headerWidth = useIsSplitLayout() ? listPaneWidth : width
   const backButtonWidth = usePage().goBack ? sizes.touchTarget : 0
   return headerWidth >= backButtonWidth + FIXED_WIDTH + TEXT_WIDTH * fontScale
 }

@@ -6,7 +6,7 @@ import { useNavigate, useParams } from 'react-router-native'
 import { importRequested, selectChildItems, selectHasDirectory } from '#core/library/index.js'
 import { Button } from '#views/components/button.jsx'
 import { DirectoryBreadcrumb } from '#views/components/library/directory-breadcrumb.jsx'
-import { SelectionButtons } from '#views/components/list/list-toolbar.jsx'
+import { ListToolbar, SelectionButtons } from '#views/components/list/list-toolbar.jsx'
 import { StateView } from '#views/components/state-view.jsx'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { Page } from '#views/layouts/page.jsx'
@@ -23,12 +23,13 @@ import { useItemSelection } from './use-item-selection.js'
 function DirectoryToolbar ({ directoryId, items, selection: { isSelecting, selectKeys } }) {
   const navigate = useNavigate()
   if (directoryId === null && items.length === 0) return null
+  const Toolbar = items.length > 0 ? SortToolbar : ListToolbar
   return (
-    <SortToolbar>
+    <Toolbar>
       {isSelecting
         ? <SelectionButtons onSelectAll={() => selectKeys(items.map(({ id }) => id))} onDeselectAll={() => selectKeys([])} />
         : <DirectoryBreadcrumb directoryId={directoryId} onSelect={(ancestorId) => navigate(getDirectoryPath(ancestorId))} />}
-    </SortToolbar>
+    </Toolbar>
   )
 }
 

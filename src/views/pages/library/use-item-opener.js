@@ -20,5 +20,5 @@ export function useItemOpener () {
   }, [navigate, isSplitLayout])
 
   const closeFile = useCallback(() => setOpenFileId(null), [])
-  return { openFileId: isSplitLayout ? openFileId : null, openItem, closeFile }
+  return { openFileId, openItem, closeFile }
 }

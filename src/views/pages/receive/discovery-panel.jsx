@@ -15,7 +15,8 @@ const { accent } = statusPanelTheme.colors
 const WIDTH = 344
 const HEIGHT = 132
 const MIN_WINDOW_HEIGHT = 500
-const PULSE_DURATION_MS = 2600
+const PULSE_DURATION_MS = 2400
+const PULSE_PAUSE_MS = 300
 const MARKER_SIZE = 8
 
 const RINGS = [
@@ -33,7 +34,7 @@ function PulseRing () {
   const [progress] = useState(() => new Animated.Value(0))
   useEffect(() => {
     const options = { toValue: 1, duration: PULSE_DURATION_MS, easing: Easing.out(Easing.quad), useNativeDriver: true }
-    const animation = Animated.loop(Animated.timing(progress, options))
+    const animation = Animated.loop(Animated.sequence([Animated.timing(progress, options), Animated.delay(PULSE_PAUSE_MS)]))
     animation.start()
     return () => animation.stop()
   }, [progress])

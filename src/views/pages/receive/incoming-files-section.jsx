@@ -13,11 +13,15 @@ import { OfferRow } from './offer-row.jsx'
 
 const MAX_ROW_COUNT = 20
 
-/** A file can be opened as soon as it is stored. */
-function IncomingRow ({ entry, sessionId, fileIndex }) {
+/** A file can be opened as soon as it is stored. One that is missing when the transfer `isDone` has expired or was deleted. */
+function IncomingRow ({ entry, sessionId, fileIndex, isDone }) {
+  const { t } = useTranslation('receive')
   const navigate = useNavigate()
   const item = useSelector((state) => selectReceivedItems(state, sessionId).get(fileIndex))
-  if (!item) return <OfferRow entry={entry} />
+  if (!item) {
+    const isDeleted = isDone && entry.sizeBytes !== null
+    return <OfferRow entry={entry} trailing={isDeleted && <Text variant='caption' color='captionText'>{t('transfer.deleted')}</Text>} />
+  }
   return (
     <OfferRow
       entry={{ ...entry, name: item.name }}
@@ -28,13 +32,13 @@ function IncomingRow ({ entry, sessionId, fileIndex }) {
   )
 }
 
-export function IncomingFilesSection ({ offer: { sessionId, entries, fileCount, totalBytes } }) {
+export function IncomingFilesSection ({ offer: { sessionId, entries, fileCount, totalBytes }, isDone }) {
   const { t } = useTranslation('receive')
   const hiddenCount = entries.length - MAX_ROW_COUNT
   return (
     <Section title={t('transfer.files')} detail={joinDetails(String(fileCount), formatBytes(totalBytes))}>
       {entries.slice(0, MAX_ROW_COUNT).map((entry, index) => (
-        <IncomingRow key={index} entry={entry} sessionId={sessionId} fileIndex={index} />
+        <IncomingRow key={index} entry={entry} sessionId={sessionId} fileIndex={index} isDone={isDone} />
       ))}
       {hiddenCount > 0 && (
         <SectionBody><Text variant='caption' color='captionText'>{t('transfer.more', { count: hiddenCount })}</Text></SectionBody>

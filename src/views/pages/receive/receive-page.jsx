@@ -12,7 +12,8 @@ import { DiscoveryView } from './discovery-view.jsx'
 import { FailureView } from './failure-view.jsx'
 import { OfferSheet } from './offer-sheet.jsx'
 import { PasswordDialog } from './password-dialog.jsx'
-import { TransferFooter, TransferView } from './transfer-view.jsx'
+import { TransferFooter } from './transfer-footer.jsx'
+import { TransferView } from './transfer-view.jsx'
 
 /** The transport that the page shows, on which it discovers sessions while it is focused. */
 function useDiscoveryTransport ({ needsWifi }) {
@@ -33,7 +34,7 @@ export function ReceivePage () {
   const isTransferShown = !hasFailed && session?.hasAccepted
 
   return (
-    <Page title={t('title')} footer={isTransferShown && <TransferFooter state={session.state} />}>
+    <Page title={t('title')} footer={isTransferShown && <TransferFooter session={session} />}>
       {hasFailed && <FailureView session={session} />}
       {isTransferShown && <TransferView session={session} />}
       {!hasFailed && !isTransferShown && (

@@ -1,20 +1,13 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDispatch, useSelector } from 'react-redux'
-import { useNavigate } from 'react-router-native'
 
-import { selectReceivedDirectory } from '#core/library/index.js'
-import { ReceiverState, receiveSessionClosed, selectReceiveProgress } from '#core/receive-session/index.js'
-import { Button, ButtonRow } from '#views/components/button.jsx'
+import { ReceiverState, selectReceiveProgress } from '#core/receive-session/index.js'
 import { Notice } from '#views/components/notice.jsx'
-import { ConfirmDialog } from '#views/components/overlay/dialog.jsx'
 import { Text } from '#views/components/text.jsx'
 import { ProgressSummary } from '#views/components/transfer/progress-summary.jsx'
 import { SessionBanner } from '#views/components/transfer/session-banner.jsx'
 import { TransportNotice } from '#views/components/transfer/transport-notice.jsx'
 import { useTransportProblem } from '#views/components/transfer/use-transport-problem.js'
 import { PageContent } from '#views/layouts/page.jsx'
-import { getDirectoryPath } from '#views/paths.js'
 import { IncomingFilesSection } from './incoming-files-section.jsx'
 import { ViewLimitNotice } from './view-limit-notice.jsx'
 
@@ -48,41 +41,8 @@ export function TransferView ({ session }) {
         <Notice tone='error' text={t('transfer.interrupted', { reason: t(`reasons.${reason}`), context: reason })} />
       )}
       {state !== ReceiverState.DONE && <TransportNotice problem={problem} />}
-      <IncomingFilesSection offer={offer} />
+      <IncomingFilesSection offer={offer} isDone={state === ReceiverState.DONE} />
       <ViewLimitNotice offer={offer} />
     </PageContent>
-  )
-}
-
-export function TransferFooter ({ state }) {
-  const { t } = useTranslation('receive')
-  const dispatch = useDispatch()
-  const navigate = useNavigate()
-  const directoryId = useSelector(selectReceivedDirectory)?.id ?? null
-  const [isDialogOpen, setIsDialogOpen] = useState(false)
-  const closeSession = () => dispatch(receiveSessionClosed())
-
-  if (state === ReceiverState.DONE) {
-    return (
-      <ButtonRow>
-        <Button label={t('done')} onPress={closeSession} />
-        <Button variant='filled' label={t('transfer.showFiles')} onPress={() => navigate(getDirectoryPath(directoryId))} />
-      </ButtonRow>
-    )
-  }
-  return (
-    <>
-      <Button label={t('cancel')} onPress={state === ReceiverState.AWAITING_START ? closeSession : () => setIsDialogOpen(true)} />
-      {isDialogOpen && (
-        <ConfirmDialog
-          title={t('stop.title')}
-          message={t('stop.message')}
-          cancelLabel={t('stop.cancel')}
-          confirmLabel={t('stop.confirm')}
-          onConfirm={closeSession}
-          onClose={() => setIsDialogOpen(false)}
-        />
-      )}
-    </>
   )
 }

@@ -23,7 +23,7 @@ function UnknownHostKeyDialog ({ server, failure: { details: hostKey }, onClose 
       onConfirm={() => dispatch(hostKeyAccepted({ serverId: server.id, hostKey }))}
       onClose={onClose}
     >
-      <Fingerprint label={hostKey.algorithm} fingerprint={hostKey.fingerprint} />
+      <Fingerprint label={t('hostKey.fingerprintOfType', { algorithm: hostKey.algorithm })} fingerprint={hostKey.fingerprint} />
     </ConfirmDialog>
   )
 }

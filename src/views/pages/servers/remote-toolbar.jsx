@@ -26,7 +26,11 @@ export function RemoteToolbar ({ server, listing: { remotePath, entries }, selec
       <ListToolbar trailing={hasEntries && <SortButton sort={sort} onChange={(nextSort) => dispatch(remoteSortChanged(nextSort))} />}>
         {isSelecting && <SelectionButtons onSelectAll={selectAll} onDeselectAll={() => selectKeys([])} />}
         {!isSelecting && (
-          <Breadcrumb names={[server.name, ...remotePath.map(sanitizeName)]} onSelect={(depth) => navigate(getBrowserPath(depth))} />
+          <Breadcrumb
+            names={[server.name, ...remotePath.map(sanitizeName)]}
+            itemCount={entries?.length}
+            onSelect={(depth) => navigate(getBrowserPath(depth))}
+          />
         )}
       </ListToolbar>
       {!isOnline && entries && <Notice icon={WifiOff} text={t('offline')} />}

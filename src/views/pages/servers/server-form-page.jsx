@@ -16,9 +16,8 @@ import {
 } from '#core/servers/index.js'
 import { Button, IconButton } from '#views/components/button.jsx'
 import { ConfirmDialog } from '#views/components/overlay/dialog.jsx'
-import { useBackButton } from '#views/hooks/use-back-button.js'
 import { usePage } from '#views/hooks/use-page.js'
-import { Page, PageContent } from '#views/layouts/page.jsx'
+import { Page, PageContent, useCloseGuard } from '#views/layouts/page.jsx'
 import { Path } from '#views/paths.js'
 import { HostKeySection } from './host-key-section.jsx'
 import { AddressSection, SignInSection } from './server-fields.jsx'
@@ -34,7 +33,7 @@ function GuardedBackButton ({ isDirty }) {
   const { goBack } = usePage()
   const [isConfirming, setIsConfirming] = useState(false)
   const confirmDiscard = () => setIsConfirming(true)
-  useBackButton(isDirty && confirmDiscard)
+  useCloseGuard(isDirty && confirmDiscard)
   return (
     <>
       <IconButton label={t('back')} icon={ChevronLeft} onPress={isDirty ? confirmDiscard : goBack} />

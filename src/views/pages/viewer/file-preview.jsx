@@ -6,6 +6,7 @@ import { selectIsLocked } from '#core/app-lock/index.js'
 import { ViewerStatus } from '#core/viewer/index.js'
 import { PreviewKind } from '#shared/viewer-messages.js'
 import { sizes, spacing } from '#styles/metrics.js'
+import { BottomControls } from '#views/components/toast-placement.jsx'
 import { usePage } from '#views/hooks/use-page.js'
 import { useServices } from '#views/hooks/use-services.js'
 import { createUseStyles } from '#views/hooks/use-theme.js'
@@ -51,12 +52,12 @@ export function FilePreview ({ item, initialPosition, sessionRef, bottomInset, o
           <PasswordPrompt isChecking={state.isCheckingPassword} isWrong={state.isPasswordWrong} onSubmit={submitPassword} />
         </View>
       )}
-      <View style={[styles.controls, { bottom: controlOffset }]}>
+      <BottomControls style={[styles.controls, { paddingBottom: controlOffset }]}>
         {isRendered && state.pageCount > 1 && (
           <PageIndicator pageNumber={state.pageNumber} pageCount={state.pageCount} onPageChosen={goToPage} />
         )}
         {hasEncodingChoice && <EncodingMenu encoding={state.encoding} onChange={setEncoding} />}
-      </View>
+      </BottomControls>
     </View>
   )
 }
@@ -64,5 +65,5 @@ export function FilePreview ({ item, initialPosition, sessionRef, bottomInset, o
 const useStyles = createUseStyles(({ colors }) => ({
   preview: { flex: 1, backgroundColor: colors.navigationBackground },
   cover: { position: 'absolute', inset: 0, backgroundColor: colors.background },
-  controls: { position: 'absolute', alignSelf: 'center' }
+  controls: { position: 'absolute', bottom: 0, alignSelf: 'center' }
 }))

@@ -45,6 +45,7 @@ export function FileViewer ({ itemId, leading, extraAction, onClose, ...previewP
   const errorCode = getPreviewErrorCode(item)
   const hasActionBar = exportActions.length > 0 && height >= MIN_HEIGHT_FOR_ACTION_BAR
   const hasExportMenu = exportActions.length > 0 && !hasActionBar
+  const title = <FileName role='heading' variant='bodyBold' name={item.name} isSingleLine />
   const headerActions = (
     <>
       {hasExportMenu && <IconButton label={t('exportMenu')} icon={Share} onPress={() => setOverlayName(OverlayName.EXPORT_MENU)} />}
@@ -55,7 +56,7 @@ export function FileViewer ({ itemId, leading, extraAction, onClose, ...previewP
   )
 
   return (
-    <Page hidesTabBar title={<FileName role='heading' variant='bodyBold' name={item.name} />} leading={leading} actions={headerActions}>
+    <Page hidesTabBar title={title} leading={leading} actions={headerActions}>
       <ExpiryPanel item={item} />
       {errorCode
         ? <PreviewFailure item={item} errorCode={errorCode} onClose={onClose} />
