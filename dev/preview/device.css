@@ -2,6 +2,7 @@
 
 html, body, #root { height: 100%; margin: 0; overflow: hidden; }
 #root { display: flex; }
+#root:empty::before { content: 'Starting Handout…'; margin: auto; color: #69625a; font: 13px monospace; }
 
 /* A phone's focus skips a transparent view. A browser's Tab key needs this to do the same. */
 [data-testid='hidden-layer'] { visibility: hidden; }
@@ -22,6 +23,7 @@ input { outline: none; }
 }
 
 .system-banner { position: fixed; inset: 8px 8px auto; display: grid; pointer-events: none; }
+.system-banner a { justify-self: start; color: #7db8ff; pointer-events: auto; }
 .system-sheet { width: calc(100% - 16px); max-width: 420px; margin-bottom: 8px; }
 .system-sheet a { display: block; padding: 12px 0; color: #7db8ff; overflow-wrap: anywhere; }
 .system-sheet button { width: 100%; padding: 12px; border: 0; border-radius: 10px; background: #48484a; color: inherit; font: inherit; }

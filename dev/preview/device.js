@@ -1,10 +1,11 @@
-// The entry point of one preview device: device.html?id=<storage id>&name=<device name>[&samples]
+// The entry point of one preview device: device.html?id=<storage id>&name=<device name>[&samples][&alone]
 import { AppRegistry } from 'react-native'
 
 import { createAppStore } from '#core/store.js'
 import { createApp } from '../../src/app.jsx'
 import { createPreviewServices } from './preview-services.js'
 import { connectRelay } from './relay-services.js'
+import { offerSecondDevice } from './second-device-hint.js'
 import { seedSamples } from './seed-samples.js'
 import { convertToExternalFiles } from './system-ui.js'
 
@@ -23,6 +24,7 @@ const needsSamples = parameters.has('samples') && (await services.storage.getAll
 
 const store = createAppStore({ services })
 if (needsSamples) await store.runSaga(seedSamples, { services, samples: await relay.getSamples() })
+if (parameters.has('alone')) store.runSaga(offerSecondDevice)
 
 // Escape is Android's Back, and a dropped file is one that another app shares.
 window.addEventListener('keydown', (event) => event.key === 'Escape' && services.backButton.press(), { capture: true })
@@ -34,6 +36,7 @@ window.addEventListener('drop', (event) => {
 
 // For the controls around the frame, and for Playwright.
 window.handoutDevice = { services, store, eraseDevice: relay.eraseDevice }
+window.frameElement?.dispatchEvent(new Event('deviceready'))
 
 AppRegistry.registerComponent('Handout', () => createApp(services, store))
 AppRegistry.runApplication('Handout', { rootTag: document.getElementById('root') })

@@ -10,24 +10,34 @@
   <body>
     <header>
       <h1>Handout</h1>
-      <p>Import a file and <b>Send</b> it on one device, then open <b>Receive</b> on the other.</p>
+      <p>Two simulated phones. <b>Send</b> a file on the first, accept it in <b>Receive</b> on the second, then press <b>Start</b> on the first.</p>
       <button id="add-device">Add a device</button>
     </header>
     <main></main>
     <template id="device">
       <section>
-        <iframe></iframe>
-        <form>
+        <div class="screen">
+          <iframe></iframe>
+          <p class="background-note">Handout is in the background.<br>Untick “In background” to return.</p>
+        </div>
+        <form inert>
           <h2></h2>
-          <label><input type="checkbox" name="wifi" checked> Wi-Fi</label>
-          <label><input type="checkbox" name="bluetooth" checked> Bluetooth</label>
-          <label><input type="checkbox" name="permissions" checked> Permissions</label>
-          <label><input type="checkbox" name="background"> Background</label>
-          <label><input type="checkbox" name="tablet"> Tablet</label>
-          <button type="button" name="back">Android Back</button>
-          <button type="button" name="relaunch">Relaunch</button>
-          <button type="button" name="reinstall">Reinstall</button>
-          <a>Open alone</a>
+          <fieldset>
+            <legend>Phone</legend>
+            <label><input type="checkbox" name="wifi" checked> Wi-Fi</label>
+            <label><input type="checkbox" name="bluetooth" checked> Bluetooth</label>
+            <label title="Grants or denies all of Handout’s permissions"><input type="checkbox" name="permissions" checked> Permissions</label>
+            <label><input type="checkbox" name="largeText"> Large text</label>
+            <label><input type="checkbox" name="tablet"> Tablet size</label>
+            <button type="button" name="back" title="The Escape key does the same">Android Back</button>
+          </fieldset>
+          <fieldset>
+            <legend>App</legend>
+            <label title="As if you had switched to another app"><input type="checkbox" name="background"> In background</label>
+            <button type="button" name="relaunch" title="Quits and starts Handout. Its files stay.">Restart</button>
+            <button type="button" name="reinstall" title="Deletes this device’s files and settings">Erase data</button>
+          </fieldset>
+          <a title="Shows only this device">Full window</a>
         </form>
       </section>
     </template>

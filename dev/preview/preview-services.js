@@ -5,6 +5,7 @@ import { createMessageBus } from '#dev/stand-ins/message-bus.js'
 import { createSimulatedMdns } from '#dev/stand-ins/simulated-mdns.js'
 import { createSimulatedRadio } from '#dev/stand-ins/simulated-radio/index.js'
 import { createBrowserCrypto } from './browser-crypto.js'
+import { createFontScaleSetter } from './font-scale.js'
 import { createExternalFileReader, createShare, pickFiles, showBanner } from './system-ui.js'
 import { ViewerWebView } from './viewer-frame.jsx'
 
@@ -41,6 +42,7 @@ export function createPreviewServices ({ relayServices, deviceName }) {
   return {
     ...relayServices,
     radio,
+    setFontScale: createFontScaleSetter(),
     crypto: createBrowserCrypto(),
     mdns: createPreviewMdns(bus),
     bluetoothCentral: radio.central,
@@ -51,7 +53,7 @@ export function createPreviewServices ({ relayServices, deviceName }) {
     notifications: { showNotification: async (content) => showBanner(content) },
     permissions: {
       ...createFakePermissions(),
-      openSettings: async () => showBanner({ title: 'System settings', body: 'In the preview, use the switches beside the device.' })
+      openSettings: async () => showBanner({ title: 'System settings', body: 'In the preview, tick Wi-Fi, Bluetooth or Permissions beside the device.' })
     },
     network: createFakeNetwork(),
     appState: createFakeAppState(),

@@ -19,7 +19,8 @@ function * storeSampleFiles ({ services, sampleFiles }) {
       temporaryPath,
       parentId: getDirectoryId(getDirectoryPath(sampleFile)),
       name: sampleFile.relativePath.split('/').at(-1),
-      sizeBytes: sampleFile.bytes.length
+      sizeBytes: sampleFile.bytes.length,
+      modifiedAt: sampleFile.modifiedAt
     }
   }))
   yield call(storeFiles, files)

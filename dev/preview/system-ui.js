@@ -3,16 +3,16 @@ import { AppError, ErrorCode } from '#shared/errors.js'
 
 const BANNER_DURATION_MS = 4000
 
-function createElement (tagName, properties, ...children) {
+export function createElement (tagName, properties, ...children) {
   const element = Object.assign(document.createElement(tagName), properties)
   element.append(...children)
   return element
 }
 
-export function showBanner ({ title, body }) {
+export function showBanner ({ title, body, durationMs = BANNER_DURATION_MS }) {
   const banner = createElement('aside', { className: 'system-banner' }, createElement('b', {}, title), body)
   document.body.append(banner)
-  setTimeout(() => banner.remove(), BANNER_DURATION_MS)
+  setTimeout(() => banner.remove(), durationMs)
 }
 
 export function convertToExternalFiles (fileList) {
