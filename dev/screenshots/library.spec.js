@@ -2,9 +2,9 @@ import { selectItemsById } from '#core/library/index.js'
 import { deleteRequested, itemsSaved, usageStarted } from '#core/library/slice.js'
 import { toastDismissed } from '#core/toasts/index.js'
 import { expect, test } from '#test/e2e/support/fixtures.js'
-import { captureScreen, setFormFactor } from './capture.js'
+import { ALL_FORM_FACTORS, captureScreen, captureWithText, PHONE_FORM_FACTORS, setFormFactor, TABLET_FORM_FACTORS } from './capture.js'
 
-const PHONE_SIZES = { formFactors: ['phone', 'small', 'large-text'] }
+const CONTENT = Buffer.alloc(412_000)
 const VIEW_LIMIT_MS = 10 * 60_000
 
 async function findItem (device, name) {
@@ -23,27 +23,25 @@ async function openSampleLibrary (openDevice) {
 
 test('empty Library and import', async ({ openDevice }) => {
   const device = await openDevice()
-  await captureScreen(device, 'library-empty', { isMainScreen: true })
+  await captureScreen(device, 'library-empty', ALL_FORM_FACTORS)
 
   await device.press('New folder')
   await device.typeText('Folder name', '2026/2027')
   await device.press('Create')
-  await captureScreen(device, 'library-new-directory-invalid', PHONE_SIZES)
+  await captureScreen(device, 'library-new-directory-invalid', PHONE_FORM_FACTORS)
   await device.typeText('Folder name', 'Minutes')
   await device.press('Create')
   await device.press(/^Minutes/)
   await captureScreen(device, 'library-empty-directory')
 
-  await device.importFiles({ 'January.pdf': 'minutes' })
-  await expect(device.findText('Imported')).toBeVisible()
-  await captureScreen(device, 'library-imported')
+  await device.importFiles({ 'January.pdf': CONTENT })
+  await captureWithText(device, 'Imported', 'library-imported')
 
   await device.evaluate(({ services: { externalFiles, fileSystem } }) => {
     externalFiles.copyFile = (uri, path) => fileSystem.copyFile(`${path}.missing`, path)
   })
-  await device.importFiles({ 'February.pdf': 'minutes' })
-  await expect(device.findText('Couldn’t import')).toBeVisible()
-  await captureScreen(device, 'library-import-failed')
+  await device.importFiles({ 'February.pdf': CONTENT })
+  await captureWithText(device, 'Couldn’t import', 'library-import-failed', PHONE_FORM_FACTORS)
   await device.dispatch(toastDismissed())
 
   await device.evaluate(({ services: { externalFiles, fileSystem } }) => {
@@ -52,19 +50,22 @@ test('empty Library and import', async ({ openDevice }) => {
       await fileSystem.writeFile(path, Uint8Array.of(1))
     }
   })
-  await device.importFiles({ 'February.pdf': 'minutes', 'March.pdf': 'minutes', 'April.pdf': 'minutes' })
-  await expect(device.findText('Importing 2 of 3')).toBeVisible()
-  await captureScreen(device, 'library-importing')
+  await device.importFiles({ 'February.pdf': CONTENT, 'March.pdf': CONTENT, 'April.pdf': CONTENT })
+  await captureWithText(device, 'Importing 2 of 3', 'library-importing')
   await device.press('Cancel')
 
   await device.dispatch(deleteRequested({ itemIds: [(await findItem(device, 'Minutes')).id] }))
-  await expect(device.findText('Folder deleted')).toBeVisible()
-  await captureScreen(device, 'library-missing-directory')
+  await captureWithText(device, 'Folder deleted', 'library-missing-directory')
 })
 
 test('list and row menu', async ({ openDevice }) => {
   const device = await openSampleLibrary(openDevice)
-  await captureScreen(device, 'library', { isMainScreen: true })
+  await captureScreen(device, 'library', ALL_FORM_FACTORS)
+
+  await setFormFactor(device, 'small')
+  await device.press('More')
+  await captureScreen(device, 'library-header-menu', ['small'])
+  await device.press('Close')
 
   await device.press(/^Sort by/)
   await captureScreen(device, 'library-sort')
@@ -75,15 +76,14 @@ test('list and row menu', async ({ openDevice }) => {
   await device.press('Close')
 
   await device.press('More actions for Board agenda.pdf')
-  await captureScreen(device, 'library-menu', PHONE_SIZES)
+  await captureScreen(device, 'library-menu', PHONE_FORM_FACTORS)
   await device.press('Rename')
   await captureScreen(device, 'library-rename')
   await device.press('Cancel')
 
   await setFormFactor(device, 'tablet')
   await device.press(/^Salary review/)
-  await expect(device.findText('1 / 6')).toBeVisible()
-  await captureScreen(device, 'library-viewer', { formFactors: ['tablet'] })
+  await captureWithText(device, '1 / 6', 'library-viewer', TABLET_FORM_FACTORS)
 })
 
 test('Edit mode', async ({ openDevice }) => {
@@ -91,10 +91,10 @@ test('Edit mode', async ({ openDevice }) => {
   await device.press('Edit')
   await captureScreen(device, 'library-edit-none')
   for (const name of [/^Minutes/, /^Board agenda/, /^Salary review/]) await device.press(name, 'checkbox')
-  await captureScreen(device, 'library-edit', { isMainScreen: true })
+  await captureScreen(device, 'library-edit', ALL_FORM_FACTORS)
 
   await device.press('Delete')
-  await captureScreen(device, 'library-delete', PHONE_SIZES)
+  await captureScreen(device, 'library-delete', PHONE_FORM_FACTORS)
   await device.dispatch(usageStarted({ usageId: 'session', itemIds: [(await findItem(device, 'Board agenda.pdf')).id] }))
   await captureScreen(device, 'library-delete-in-use')
   await device.press('Close')
@@ -104,10 +104,9 @@ test('Edit mode', async ({ openDevice }) => {
   await device.press('Cancel')
   await device.press(/^Minutes/, 'checkbox')
   await device.press('Move')
-  await captureScreen(device, 'library-move', { isMainScreen: true })
+  await captureScreen(device, 'library-move', ALL_FORM_FACTORS)
   await device.press('2027')
-  await expect(device.findText('Moved 2 items')).toBeVisible()
-  await captureScreen(device, 'library-moved')
+  await captureWithText(device, 'Moved 2 items', 'library-moved')
 })
 
 test('search and long names', async ({ openDevice }) => {
@@ -115,19 +114,19 @@ test('search and long names', async ({ openDevice }) => {
   await device.press(/^Minutes/)
   await device.press(/^2027/)
   await device.importFiles({
-    'Extraordinary general meeting of the shareholders, with all appendices (final).pdf': 'minutes',
-    '第十二回定時株主総会議事録および監査報告書の添付資料一式（最終版）.docx': 'minutes',
-    '見積書 📎.xlsx': 'estimate',
-    README: 'notes'
+    'Extraordinary general meeting of the shareholders, with all appendices (final).pdf': CONTENT,
+    '第十二回定時株主総会議事録および監査報告書の添付資料一式（最終版）.docx': CONTENT,
+    '見積書 📎.xlsx': Buffer.alloc(88_000),
+    README: Buffer.alloc(2000)
   })
   await expect(device.findText('Imported')).toBeVisible()
   await device.dispatch(toastDismissed())
-  await captureScreen(device, 'library-long-names', { isMainScreen: true })
+  await captureScreen(device, 'library-long-names', ALL_FORM_FACTORS)
 
   await device.press('Search')
   await captureScreen(device, 'library-search-prompt')
   await device.typeText('Search all files', 'ary')
-  await captureScreen(device, 'library-search', { isMainScreen: true })
+  await captureScreen(device, 'library-search', ALL_FORM_FACTORS)
   await device.typeText('Search all files', 'holiday')
   await captureScreen(device, 'library-search-empty')
 })
@@ -136,11 +135,11 @@ test('item picker', async ({ openDevice }) => {
   const emptyDevice = await openDevice()
   await emptyDevice.openTab('Send')
   await emptyDevice.press('Add files')
-  await captureScreen(emptyDevice, 'library-item-picker-empty', { formFactors: ['phone', 'small'] })
+  await captureScreen(emptyDevice, 'library-item-picker-empty', PHONE_FORM_FACTORS)
 
   const device = await openSampleLibrary(openDevice)
   await device.openTab('Send')
   await device.press('Add files')
   for (const name of [/^Minutes/, /^Board agenda/]) await device.press(name, 'checkbox')
-  await captureScreen(device, 'library-item-picker', { isMainScreen: true })
+  await captureScreen(device, 'library-item-picker', ALL_FORM_FACTORS)
 })

@@ -1,20 +1,14 @@
 import { mkdirSync, writeFileSync } from 'node:fs'
 
 import { expect, test } from '#test/e2e/support/fixtures.js'
-import { captureScreen } from './capture.js'
+import { ALL_FORM_FACTORS, captureScreen, captureWithText, PHONE_FORM_FACTORS } from './capture.js'
 
-const COMPACT_FORM_FACTORS = { formFactors: ['phone', 'small', 'large-text'] }
 const OTHER_FINGERPRINT = 'SHA256:q1Vd0m7yJxP4c9TzR2bLw8EhK5uNfA3sGo6YiXe+D0k'
 
 async function openServerTab (openDevice, options = { hasSamples: true }) {
   const device = await openDevice(options)
   await device.openTab('Server')
   return device
-}
-
-async function captureText (device, text, name, options) {
-  await expect(device.findText(text).first()).toBeVisible()
-  await captureScreen(device, name, options)
 }
 
 function setOnline (device, isOnline) {
@@ -30,11 +24,11 @@ async function changeRecord (device, key, getNextValue) {
   await device.openTab('Server')
 }
 
-/** From now on, that method of the HTTP service never answers. A download first reports some progress. */
+/** From now on, that method of the HTTP service never answers. A transfer first reports some progress. */
 function stallHttp (device, methodName) {
   return device.evaluate(({ services: { http } }, methodName) => {
     http[methodName] = ({ signal, onProgress }) => new Promise((resolve, reject) => {
-      if (methodName === 'downloadFile') onProgress(1200)
+      if (methodName !== 'sendRequest') onProgress(80_000)
       signal.addEventListener('abort', () => reject(signal.reason))
     })
   }, methodName)
@@ -42,34 +36,34 @@ function stallHttp (device, methodName) {
 
 test('adding a server', async ({ openDevice }) => {
   const device = await openServerTab(openDevice, {})
-  await captureText(device, 'No server yet', 'servers-empty', COMPACT_FORM_FACTORS)
+  await captureWithText(device, 'No server yet', 'servers-empty', PHONE_FORM_FACTORS)
   await device.press('Add server')
-  await captureScreen(device, 'servers-add', { isMainScreen: true })
+  await captureScreen(device, 'servers-add', ALL_FORM_FACTORS)
   await device.typeText('Host', 'http://nas.example.com')
   await device.typeText('Port', '70000')
   await device.press('Save')
-  await captureText(device, 'unencrypted', 'servers-add-invalid')
+  await captureWithText(device, 'unencrypted', 'servers-add-invalid')
   await device.press('Back')
-  await captureText(device, 'Discard changes?', 'servers-add-discard')
+  await captureWithText(device, 'Discard changes?', 'servers-add-discard')
 })
 
 test('host keys and sign-in', async ({ openDevice }) => {
   const device = await openServerTab(openDevice)
   await device.press(/^Head office/)
-  await captureText(device, 'Trust this server?', 'servers-host-key-unknown')
+  await captureWithText(device, 'Trust this server?', 'servers-host-key-unknown')
   await device.press('Trust')
   await device.press('Back')
-  await captureText(device, 'Not allowed', 'servers', { isMainScreen: true })
+  await captureWithText(device, 'Not allowed', 'servers', ALL_FORM_FACTORS)
 
   await changeRecord(device, 'servers', ([sftp, webDav]) => [
     { ...sftp, hostKeyFingerprint: OTHER_FINGERPRINT },
     { ...webDav, username: 'guest' }
   ])
   await device.press(/^Head office/)
-  await captureText(device, 'Connection blocked', 'servers-host-key-changed', COMPACT_FORM_FACTORS)
+  await captureWithText(device, 'Connection blocked', 'servers-host-key-changed', PHONE_FORM_FACTORS)
   await device.press('Close')
   await device.press(/^Branch NAS/)
-  await captureText(device, 'refused the user name', 'servers-sign-in-refused')
+  await captureWithText(device, 'refused the user name', 'servers-sign-in-refused')
   await device.press('Close')
 
   await device.press('More actions for Head office')
@@ -85,16 +79,16 @@ test('no connection', async ({ openDevice }) => {
   const device = await openServerTab(openDevice)
   await stallHttp(device, 'sendRequest')
   await device.press(/^Branch NAS/)
-  await captureText(device, 'Connecting…', 'servers-connecting')
+  await captureWithText(device, 'Connecting…', 'servers-connecting')
   await device.findText('Server unreachable').waitFor()
-  await captureScreen(device, 'servers-unreachable', COMPACT_FORM_FACTORS)
+  await captureScreen(device, 'servers-unreachable', PHONE_FORM_FACTORS)
   await device.evaluate(({ services }) => services.permissions.setStatus('localNetwork', 'denied'))
   await device.press('Try again')
   await device.findText('local network').waitFor()
   await captureScreen(device, 'servers-permission-denied')
   await device.press('Close')
   await setOnline(device, false)
-  await captureText(device, 'offline', 'servers-offline')
+  await captureWithText(device, 'offline', 'servers-offline')
 })
 
 test('remote browser', async ({ openDevice }) => {
@@ -105,17 +99,17 @@ test('remote browser', async ({ openDevice }) => {
 
   const device = await openServerTab(openDevice)
   await device.press(/^Branch NAS/)
-  await captureText(device, 'Phone list.txt', 'servers-browser', { isMainScreen: true })
+  await captureWithText(device, 'Phone list.txt', 'servers-browser', ALL_FORM_FACTORS)
   await device.press(/^Tokyo office/)
-  await captureText(device, 'Drafts', 'servers-browser-long-names')
+  await captureWithText(device, 'Drafts', 'servers-browser-long-names')
   await device.press(/^Drafts/)
-  await captureText(device, 'is empty', 'servers-browser-empty')
+  await captureWithText(device, 'is empty', 'servers-browser-empty')
   await device.press('Branch NAS', 'link')
 
   await setOnline(device, false)
-  await captureText(device, 'offline', 'servers-browser-offline')
+  await captureWithText(device, 'offline', 'servers-browser-offline')
   await device.press(/^Minutes/)
-  await captureText(device, 'You’re offline', 'servers-browser-failed')
+  await captureWithText(device, 'You’re offline', 'servers-browser-failed')
   await stallHttp(device, 'sendRequest')
   await setOnline(device, true)
   await captureScreen(device, 'servers-browser-loading')
@@ -136,16 +130,25 @@ test('download and upload', async ({ openDevice }) => {
   await device.press('Download')
   await captureScreen(device, 'servers-download-picker')
   await device.press('All files')
-  await captureText(device, 'Downloaded 4 files.', 'servers-download-done')
+  await captureWithText(device, 'Downloaded 4 files.', 'servers-download-done', PHONE_FORM_FACTORS)
   await device.press('Show')
   await device.openTab('Server')
 
   await stallHttp(device, 'downloadFile')
   await device.press('Download Board meeting')
   await device.press('All files')
-  await captureText(device, 'Downloading', 'servers-download-running', COMPACT_FORM_FACTORS)
+  await captureWithText(device, 'Downloading', 'servers-download-running', PHONE_FORM_FACTORS)
   await device.openTab('Library')
   await captureScreen(device, 'servers-download-compact')
+  await device.press('Cancel')
+  await device.press('Dismiss')
+
+  await device.openTab('Server')
+  await stallHttp(device, 'uploadFile')
+  await device.press('Upload')
+  await device.press(/^Board agenda/, 'checkbox')
+  await device.press('Upload here')
+  await captureWithText(device, 'Uploading', 'servers-upload-running')
 })
 
 test('office rules', async ({ openDevice }) => {
@@ -163,10 +166,17 @@ test('office rules', async ({ openDevice }) => {
 
   await device.press('More actions for Branch NAS')
   await device.press('Remove')
-  await captureText(device, 'Remove server?', 'servers-remove')
+  await captureWithText(device, 'Remove server?', 'servers-remove')
   await device.press('Remove')
   await device.press('Dismiss')
-  await captureText(device, 'no longer saved', 'servers-rules-problems')
+  await captureWithText(device, 'no longer saved', 'servers-rules-problems')
   await device.press(/^Drop its rules/)
-  await captureText(device, 'deletes the 3 files', 'servers-rules-drop')
+  await captureWithText(device, 'deletes the 3 files', 'servers-rules-drop')
+
+  const strictRules = { allowSend: false, allowReceive: false, allowDelete: false, allowUpload: false }
+  await changeRecord(device, 'policies', (entries) => {
+    const [entry] = Object.values(entries)
+    return { [`${host}:${port}`]: { ...entry, rules: { ...entry.rules, ...strictRules } } }
+  })
+  await captureWithText(device, 'Not allowed', 'servers-rules-strict')
 })

@@ -1,9 +1,5 @@
 import { expect, test } from '#test/e2e/support/fixtures.js'
-import { captureScreen } from './capture.js'
-
-function leaveAndReturn (device) {
-  return device.evaluate(({ services }) => ['background', 'active'].forEach(services.appState.setState))
-}
+import { ALL_FORM_FACTORS, captureScreen, captureWithText, PHONE_FORM_FACTORS } from './capture.js'
 
 test('settings', async ({ openDevice }) => {
   const device = await openDevice({ name: 'Front desk' })
@@ -11,9 +7,9 @@ test('settings', async ({ openDevice }) => {
     permissions.setStatus('bluetooth', 'undetermined')
     permissions.setStatus('notifications', 'denied')
   })
-  await leaveAndReturn(device)
+  await device.leaveAndReturn()
   await device.openTab('Settings')
-  await captureScreen(device, 'settings', { isMainScreen: true })
+  await captureScreen(device, 'settings', ALL_FORM_FACTORS)
 
   await device.press(/Front desk/)
   await device.typeText('Name', '')
@@ -30,7 +26,7 @@ test('settings', async ({ openDevice }) => {
   await device.press('Close')
 
   await device.press(/Viewing limit/)
-  await captureScreen(device, 'settings-view-limit', { formFactors: ['phone', 'small', 'large-text'] })
+  await captureScreen(device, 'settings-view-limit', PHONE_FORM_FACTORS)
   await device.press('Other', 'radio')
   await captureScreen(device, 'settings-view-limit-custom')
 })
@@ -41,10 +37,9 @@ test('lock', async ({ openDevice }) => {
   await device.press('Ask for a password', 'switch')
   await device.typeText('New password', 'office42')
   await device.typeText('New password again', 'office42')
-  await captureScreen(device, 'lock-enable', { formFactors: ['phone', 'small', 'large-text'] })
+  await captureScreen(device, 'lock-enable', PHONE_FORM_FACTORS)
   await device.press('Turn on')
-  await expect(device.findText('The launch lock is on.')).toBeVisible()
-  await captureScreen(device, 'lock-enabled')
+  await captureWithText(device, 'The launch lock is on.', 'lock-enabled')
 
   await device.press('Change password')
   await captureScreen(device, 'lock-change')
@@ -52,8 +47,8 @@ test('lock', async ({ openDevice }) => {
   await device.press('Ask for a password', 'switch')
   await captureScreen(device, 'lock-disable')
 
-  await leaveAndReturn(device)
-  await captureScreen(device, 'lock', { isMainScreen: true })
+  await device.leaveAndReturn()
+  await captureScreen(device, 'lock', ALL_FORM_FACTORS)
   for (const expectedText of ['4 tries', '3 tries', '2 tries', '1 try', 'Five wrong']) {
     await device.typeText('Password', 'wrong')
     await device.press('Unlock')
@@ -67,6 +62,5 @@ test('start-up failure', async ({ openDevice }) => {
   const device = await openDevice()
   await device.evaluate(({ services }) => services.storage.setMany({ schemaVersion: '99' }))
   await device.page.reload()
-  await expect(device.findText('newer version')).toBeVisible()
-  await captureScreen(device, 'startup-failed')
+  await captureWithText(device, 'newer version', 'startup-failed')
 })

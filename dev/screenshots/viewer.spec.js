@@ -1,14 +1,11 @@
-import { readFileSync } from 'node:fs'
-
 import { itemsSaved } from '#core/library/index.js'
 import { toastDismissed } from '#core/toasts/index.js'
-import { createSamplePdf } from '#dev/samples/sample-pdf.js'
-import { getLaunchOptions } from '#test/e2e/support/chromium.js'
+import { createSamplePdf, readWhiteboardImage } from '#dev/samples/sample-pdf.js'
+import { createSeatingPlan } from '#dev/samples/sample-texts.js'
 import { expect, test } from '#test/e2e/support/fixtures.js'
 import { createJapanesePdf, readEncryptedPdf, SHIFT_JIS_MINUTES } from '#test/support/viewer/documents.js'
-import { captureScreen, setFormFactor } from './capture.js'
+import { ALL_FORM_FACTORS, captureScreen, captureWithText, PHONE_FORM_FACTORS, setFormFactor, TABLET_FORM_FACTORS } from './capture.js'
 
-const SEATING_PLAN = 'Meeting room A\n\nWindow side: Amara, Jonas, Mei\nDoor side:   Priya, Tomás, Yuki\n'
 const LONG_JAPANESE_NAME = '2027年度 第1四半期 取締役会 議事録および添付資料一式（最終確定版）.pdf'
 
 async function openFile (device, namePattern) {
@@ -21,16 +18,12 @@ function waitForPreview (device) {
   return expect(device.page.getByRole('progressbar', { name: 'Loading' })).toBeHidden()
 }
 
-// In a process of its own, the viewer's frame would miss the emulated scale factor and paint later than the app.
-const launchOptions = getLaunchOptions()
-test.use({ launchOptions: { ...launchOptions, args: [...launchOptions.args, '--disable-site-isolation-trials'] } })
-
 async function openLibrary (openDevice, extraFiles) {
   const device = await openDevice({ name: 'Front desk' })
   await device.importFiles({
     'Board agenda.pdf': await createSamplePdf({ title: 'Board agenda', pageCount: 6 }),
     'Salary review.pdf': await createSamplePdf({ title: 'Salary review 2027', pageCount: 6 }),
-    'Supplier contract.docx': 'content',
+    'Supplier contract.docx': Buffer.alloc(88_000),
     ...extraFiles
   })
   await expect(device.findText(/^Imported/)).toBeVisible()
@@ -57,7 +50,7 @@ function reportFailure (device, errorCode) {
 test('PDF', async ({ openDevice }) => {
   const device = await openLibrary(openDevice)
   await openFile(device, /^Board agenda/)
-  await captureScreen(device, 'viewer-pdf', { isMainScreen: true })
+  await captureScreen(device, 'viewer-pdf', ALL_FORM_FACTORS)
 
   await device.press(/^Page 1 of/)
   await device.typeText('Page number', '14')
@@ -66,12 +59,12 @@ test('PDF', async ({ openDevice }) => {
   await device.press('Cancel')
 
   await device.press('File details')
-  await captureScreen(device, 'viewer-details', { formFactors: ['phone', 'small', 'large-text'] })
+  await captureScreen(device, 'viewer-details', PHONE_FORM_FACTORS)
   await device.press('Close')
 
   await setFormFactor(device, 'landscape')
   await device.press('Pass on')
-  await captureScreen(device, 'viewer-export-menu', { formFactors: ['landscape'] })
+  await captureScreen(device, 'viewer-export-menu', ['landscape'])
   await device.press('Close')
 
   await reportFailure(device, 'renderer-terminated')
@@ -91,29 +84,28 @@ test('expiring file', async ({ openDevice }) => {
 
   await setViewLimit(device, 'Salary review.pdf')
   await openFile(device, /^Salary review/)
-  await captureScreen(device, 'viewer-expiring', { formFactors: ['phone', 'small'] })
+  await captureScreen(device, 'viewer-expiring', PHONE_FORM_FACTORS)
   await device.press('File details')
   await captureScreen(device, 'viewer-expiring-details')
 
   await device.evaluate(({ services }) => services.clock.advanceTime(600_000))
-  await expect(device.findText('was closed and deleted')).toBeVisible()
-  await captureScreen(device, 'viewer-expired')
+  await captureWithText(device, 'was closed and deleted', 'viewer-expired')
 })
 
 test('tablet pane', async ({ openDevice }) => {
   const device = await openLibrary(openDevice)
   await setFormFactor(device, 'tablet')
   await openFile(device, /^Board agenda/)
-  await captureScreen(device, 'viewer-pane', { formFactors: ['tablet'] })
+  await captureScreen(device, 'viewer-pane', TABLET_FORM_FACTORS)
   await setViewLimit(device, 'Salary review.pdf')
   await openFile(device, /^Salary review/)
-  await captureScreen(device, 'viewer-pane-expiring', { formFactors: ['tablet'] })
+  await captureScreen(device, 'viewer-pane-expiring', TABLET_FORM_FACTORS)
 })
 
 test('other files', async ({ openDevice }) => {
   const device = await openLibrary(openDevice, {
-    'Whiteboard.jpg': readFileSync('dev/samples/whiteboard.jpg'),
-    'Seating plan.txt': SEATING_PLAN,
+    'Whiteboard.jpg': await readWhiteboardImage(),
+    'Seating plan.txt': createSeatingPlan(),
     'Access log.txt': Buffer.alloc(12_400_000, 'a'),
     'Broken scan.pdf': '%PDF-1.7',
     'Draft.txt': '',
@@ -146,8 +138,7 @@ test('encrypted PDF', async ({ openDevice }) => {
   await device.press(/^Payslip/)
   await device.typeText('PDF password', 'wrong1')
   await device.press('Open')
-  await expect(device.findText('Wrong password')).toBeVisible()
-  await captureScreen(device, 'viewer-password')
+  await captureWithText(device, 'Wrong password', 'viewer-password')
   await device.press('Cancel')
   await captureScreen(device, 'viewer-protected')
 })

@@ -39,7 +39,7 @@ test('returns to the same page after the lock', async ({ openDevice }) => {
   await expect.poll(() => device.evaluate(({ store }) => store.getState().appLock.isEnabled)).toBe(true)
   await goToPage(device, 17)
 
-  await device.evaluate(({ services }) => ['background', 'active'].forEach(services.appState.setState))
+  await device.leaveAndReturn()
   await device.typeText('Password', 'office42')
   await device.press('Unlock')
 
@@ -53,6 +53,17 @@ test('keeps the page when the tablet pane goes full screen', async ({ openDevice
   await goToPage(device, 17)
 
   await device.press('Full screen')
+
+  await expect(device.page.getByRole('button', { name: 'Back' })).toBeVisible()
+  await expect(frame.getByText('Agenda item 17')).toBeInViewport()
+})
+
+test('keeps the file open at its page when a rotation leaves no room for the tablet pane', async ({ openDevice }) => {
+  const viewport = { width: 1133, height: 744 }
+  const { device, frame } = await openFile(openDevice, { name: 'a.pdf', content: await createTextPdf(30), viewport })
+  await goToPage(device, 17)
+
+  await device.page.setViewportSize({ width: viewport.height, height: viewport.width })
 
   await expect(device.page.getByRole('button', { name: 'Back' })).toBeVisible()
   await expect(frame.getByText('Agenda item 17')).toBeInViewport()
@@ -78,7 +89,7 @@ test('says that a truncated PDF is damaged', async ({ openDevice }) => {
 
 test('decodes Shift_JIS once it is chosen in the Encoding menu', async ({ openDevice }) => {
   const { device, frame } = await openFile(openDevice, { name: 'a.txt', content: SHIFT_JIS_MINUTES })
-  await expect(device.findText('Some characters aren’t UTF-8')).toBeVisible()
+  await expect(device.findText('Some characters can’t be shown')).toBeVisible()
 
   await device.press('Encoding: UTF-8')
   await device.press('Japanese (Shift_JIS)', 'radio')

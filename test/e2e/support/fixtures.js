@@ -3,7 +3,12 @@ import { test as baseTest, expect } from '@playwright/test'
 
 /** The gestures of a user on one device. `root` is its page, or its frame in the two-device preview. */
 export function createGestures ({ page, root = page }) {
-  const press = (name, role = 'button') => root.getByRole(role, { name, exact: true }).last().click()
+  async function press (name, role = 'button') {
+    // A click waits for animation frames, which Chromium throttles in a background tab.
+    await page.bringToFront()
+    await root.getByRole(role, { name, exact: true }).last().click()
+  }
+
   return {
     press,
     openTab: (name) => press(name, 'tab'),
@@ -36,7 +41,9 @@ async function openDevice (context, { name = 'Meeting room A', hasSamples = fals
     ...createGestures({ page }),
     page,
     evaluate,
-    dispatch: (action) => evaluate(({ store }, plainAction) => { store.dispatch(plainAction) }, action),
+    // Playwright's own serialization takes seconds for a large action.
+    dispatch: (action) => evaluate(({ store }, json) => { store.dispatch(JSON.parse(json)) }, JSON.stringify(action)),
+    leaveAndReturn: () => evaluate(({ services }) => ['background', 'active'].forEach(services.appState.setState)),
     contentDirectory: `${process.env.PREVIEW_DATA_DIRECTORY}/devices/${deviceId}/content`
   }
 }
