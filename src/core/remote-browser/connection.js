@@ -64,7 +64,9 @@ export function createConnection ({ server, runSaga, signal }) {
 
   async function openConnection () {
     remoteFs = null
-    pendingRemoteFs ??= runSaga(openRemoteFs, { server, signal }).catch(recordAuthenticationError).finally(() => { pendingRemoteFs = null })
+    pendingRemoteFs ??= runSaga(openRemoteFs, { server, signal })
+      .catch(recordAuthenticationError)
+      .finally(() => { pendingRemoteFs = null })
     remoteFs = await pendingRemoteFs
     return remoteFs
   }

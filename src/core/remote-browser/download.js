@@ -3,7 +3,9 @@ import { sumBy } from 'es-toolkit'
 import { call } from 'redux-saga/effects'
 
 import { getSagaRunner, getServices } from '#core/effects.js'
-import { createDirectories, createTemporaryPath, discardFiles, ItemSource, removeMatchingItems, storeFiles } from '#core/library/index.js'
+import {
+  createDirectories, createTemporaryPath, discardFiles, ItemSource, removeMatchingItems, storeFiles
+} from '#core/library/index.js'
 import { formatServerAddress } from '#core/servers/index.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { runConcurrently } from './concurrency.js'

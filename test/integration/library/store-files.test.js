@@ -102,6 +102,13 @@ describe('createDirectories', () => {
     expect(readLibraryTree(device)).toEqual({ Minutes: {}, 'Minutes (2)': { 2027: {} } })
   })
 
+  test('keeps each row under 1 KB at 32 levels of long names', async () => {
+    await runSaga(createDirectories, { parentId: null, directoryPaths: [Array(32).fill('a'.repeat(255))] })
+
+    const rowLengths = [...device.services.storage.values.values()].map((json) => json.length)
+    expect(Math.max(...rowLengths)).toBeLessThan(1000)
+  })
+
   test('keeps a path with ".." below its parent', async () => {
     const items = await storeItems(device, { Inbox: {} })
 

@@ -10,7 +10,9 @@ import { holdNextCall } from '#test/support/hold-call.js'
 import { getTestCertificate } from '#test/support/https-server.js'
 import { expectConsistentLibrary } from '#test/support/kill-harness.js'
 import { readLibraryTree, storeItems } from '#test/support/library.js'
-import { addServer, connectServer, downloadAll, HOST_KEY, listDirectory, startConnectedDevice, uploadItems } from '#test/support/servers.js'
+import {
+  addServer, connectServer, downloadAll, HOST_KEY, listDirectory, startConnectedDevice, uploadItems
+} from '#test/support/servers.js'
 import { startDevelopmentSftpServer } from '#test/support/ssh/development-server.js'
 import { cutAfter, startTcpProxy } from '#test/support/tcp-proxy.js'
 import { startDevice } from '#test/support/test-device.js'

@@ -1,4 +1,6 @@
-import { saveServer, selectServer, selectServers, serverRemovalRequested, serverSaveRequested, updateServer } from '#core/servers/index.js'
+import {
+  saveServer, selectServer, selectServers, serverRemovalRequested, serverSaveRequested, updateServer
+} from '#core/servers/index.js'
 import { selectToast } from '#core/toasts/index.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { killAtEveryWrite } from '#test/support/kill-harness.js'

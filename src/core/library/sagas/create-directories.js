@@ -36,10 +36,6 @@ export function * ensureReceivedDirectory () {
   })
 }
 
-function getSourcePath (directoryPath) {
-  return directoryPath.map(sanitizeName).join('/')
-}
-
 function findSessionDirectories (tree, sessionId) {
   return sessionId ? Object.values(tree.itemsById).filter((item) => item.sessionId === sessionId && isDirectory(item)) : []
 }
@@ -49,14 +45,16 @@ function * addDirectories ({ parentId: rootId, directoryPaths, fields = {} }) {
   const tree = yield select(selectTree)
   const allocateName = createTreeNameAllocator(tree)
   const idsBySourcePath = new Map(findSessionDirectories(tree, fields.sessionId).map(({ sourcePath, id }) => [sourcePath, id]))
-  idsBySourcePath.set(getSourcePath([]), hasDirectory(tree, rootId) ? rootId : null)
   const newDirectories = []
 
   function resolveDirectoryId (directoryPath) {
-    const sourcePath = getSourcePath(directoryPath)
+    if (directoryPath.length === 0) return hasDirectory(tree, rootId) ? rootId : null
+    const parentId = resolveDirectoryId(directoryPath.slice(0, -1))
+    const sourceName = sanitizeName(directoryPath.at(-1))
+    // The parent's id stands for the rest of the path, which a sender or server could make 8 KB long in every row.
+    const sourcePath = `${parentId}/${sourceName}`
     if (!idsBySourcePath.has(sourcePath)) {
-      const parentId = resolveDirectoryId(directoryPath.slice(0, -1))
-      const name = allocateName({ parentId, name: sanitizeName(directoryPath.at(-1)), isDirectory: true })
+      const name = allocateName({ parentId, name: sourceName, isDirectory: true })
       const directory = createDirectoryItem(services, { ...fields, parentId, name, sourcePath })
       newDirectories.push(directory)
       idsBySourcePath.set(sourcePath, directory.id)
@@ -66,11 +64,11 @@ function * addDirectories ({ parentId: rootId, directoryPaths, fields = {} }) {
 
   directoryPaths.forEach(resolveDirectoryId)
   yield call(saveRows, newDirectories)
-  return (directoryPath) => idsBySourcePath.get(getSourcePath(directoryPath))
+  return resolveDirectoryId
 }
 
 /**
- * Creates `directoryPaths` and their ancestors below `parentId`, and returns `getDirectoryId(directoryPath)`.
+ * Creates `directoryPaths` and their ancestors below `parentId`, and returns `getDirectoryId(directoryPath)` for them.
  * A directory that an earlier call created with the same `fields.sessionId` is reused. No other is merged into.
  * @param {{ parentId: string | null, directoryPaths: string[][], fields?: Partial<import('#core/library/item.js').Item> }} options
  */
