@@ -16,7 +16,7 @@ export function formatBytes (sizeBytes) {
 
 /** "Jan 8" in the current year, and "Dec 18, 2026" in any other. */
 export function formatDate (date) {
-  return format(date, isSameYear(date, Date.now()) ? 'MMM d' : 'MMM d, yyyy')
+  return format(date, isSameYear(date, Date.now()) ? 'MMM\u00a0d' : 'MMM\u00a0d, yyyy')
 }
 
 /** The two largest units, such as "30 min", "24 h", "1 h 30 min" or "2 d 4 h". */

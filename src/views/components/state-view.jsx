@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native'
 
 import { sizes, spacing } from '#styles/metrics.js'
+import { useLayout } from '#views/hooks/use-layout.js'
 import { createUseStyles } from '#views/hooks/use-theme.js'
 import { ButtonRow } from './button.jsx'
 import { Icon } from './icon.jsx'
@@ -8,16 +9,16 @@ import { Text } from './text.jsx'
 
 /**
  * A screen's empty, error, offline or denied state: what happened, and as `children` the buttons for the next step.
- * It shows `illustration`, or else `icon` in a dashed frame.
+ * It shows `illustration`, or else `icon` in a dashed frame. A short window leaves them out.
  */
 export function StateView ({ icon, illustration, title, message, children }) {
   const styles = useStyles()
+  const { isShort } = useLayout()
+  const figure = illustration ?? <View style={styles.iconFrame}><Icon icon={icon} size={40} /></View>
   return (
     <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps='handled'>
       <View style={styles.content}>
-        <View aria-hidden style={styles.figure}>
-          {illustration ?? <View style={styles.iconFrame}><Icon icon={icon} size={40} /></View>}
-        </View>
+        {!isShort && <View aria-hidden style={styles.figure}>{figure}</View>}
         <Text role='heading' variant='title'>{title}</Text>
         <Text color='secondaryText'>{message}</Text>
         <View style={styles.actions}><ButtonRow>{children}</ButtonRow></View>

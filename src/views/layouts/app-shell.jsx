@@ -1,11 +1,13 @@
 import { useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useMatch } from 'react-router-native'
 
 import { BottomControls } from '#views/components/toast-placement.jsx'
 import { useIsKeyboardVisible } from '#views/hooks/use-is-keyboard-visible.js'
 import { useLayout } from '#views/hooks/use-layout.js'
 import { useTotal } from '#views/hooks/use-total.js'
+import { Path } from '#views/paths.js'
 import { ActivityPanels } from './activity-panels.jsx'
 import { TabBar } from './bottom-bar.jsx'
 import { ShellContext } from './page.jsx'
@@ -19,12 +21,14 @@ export function AppShell () {
   const insets = useSafeAreaInsets()
   const { isTablet } = useLayout()
   const isKeyboardVisible = useIsKeyboardVisible()
+  const isViewerPageOpen = useMatch(Path.VIEWER) !== null
   const pageStacks = usePageStacks()
   const closeGuardRef = useRef(null)
   const tabs = useTabs({ ...pageStacks, closeGuardRef })
   const [hideRequestCount, hideTabBar] = useTotal()
   const [hasActivityPanel, setHasActivityPanel] = useState(false)
 
+  const hasSidebar = isTablet && !isViewerPageOpen
   const hasTabBar = !isTablet && !isKeyboardVisible && hideRequestCount === 0
   const remainingInset = hasTabBar || isKeyboardVisible ? 0 : insets.bottom
   const bottomInset = hasActivityPanel ? 0 : remainingInset
@@ -32,8 +36,8 @@ export function AppShell () {
 
   return (
     <ShellContext value={shell}>
-      <View style={[styles.shell, { paddingLeft: isTablet ? 0 : insets.left, paddingRight: insets.right }]}>
-        {isTablet && <Sidebar tabs={tabs} />}
+      <View style={[styles.shell, { paddingLeft: hasSidebar ? 0 : insets.left, paddingRight: insets.right }]}>
+        {hasSidebar && <Sidebar tabs={tabs} />}
         <View style={styles.column}>
           <View style={styles.column}><PageStacks {...pageStacks} /></View>
           <BottomControls>

@@ -3,9 +3,10 @@ import { range } from 'es-toolkit'
 import { selectChildItems } from '#core/library/index.js'
 import { selectSendSession, sendItemsAdded, sendItemsChosen } from '#core/send-session/index.js'
 import { WIFI_DISCONNECTED } from '#dev/stand-ins/device-state.js'
+import { Permission, PermissionStatus } from '#shared/services.js'
 import { storeItems } from '#test/support/library.js'
 import { renderApp } from '#test/support/render-app.jsx'
-import { startDevice } from '#test/support/test-device.js'
+import { createDevice, startDevice } from '#test/support/test-device.js'
 
 const EXPIRING = { expiresAt: '2099-01-01T00:00:00.000Z' }
 
@@ -109,4 +110,18 @@ test('replaces an open session after a confirmation', async () => {
 
   await app.findByText('Visible nearby as')
   expect(app.device.select(selectSendSession).id).not.toBe(firstSessionId)
+})
+
+test.each([
+  [Permission.LOCAL_NETWORK, 'Wi-Fi', /In Settings, turn on Local Network/],
+  [Permission.BLUETOOTH, 'Bluetooth', /In Settings, turn on Bluetooth/]
+])('says how to grant the denied permission %s', async (permission, transportName, expectedText) => {
+  const device = createDevice()
+  device.services.permissions.setStatus(permission, PermissionStatus.DENIED)
+  const app = await renderApp(device)
+
+  await app.openTab('Send')
+  await app.press(transportName, 'radio')
+
+  await app.findByText(expectedText)
 })

@@ -66,6 +66,15 @@ test('holds the fourth Bluetooth peer until the warning is confirmed', async () 
   await app.findByLabelText('Sent to 4 devices')
 })
 
+test('warns when a sixth Wi-Fi peer joins', async () => {
+  const { app, bus, sender } = await renderSender()
+  await openSession(sender)
+
+  for (const index of range(6)) await joinAndAccept({ sender, receiver: await startDevice({ bus, deviceName: `Phone ${index}` }) })
+
+  await app.findByText(/^1 more device wants to join\. Wi-Fi works best with up to 5/)
+})
+
 test('serves a late joiner with one tap', async () => {
   const { app, bus, sender, receiver } = await renderSender()
   await completeTransfer({ sender, receiver })

@@ -1,3 +1,6 @@
+import { act } from '@testing-library/react-native'
+
+import { toastShown } from '#core/toasts/index.js'
 import { AppState } from '#shared/services.js'
 import { LOCK_PASSWORD, startDeviceWithLock, startLockedDevice } from '#test/support/app-lock.js'
 import { renderApp } from '#test/support/render-app.jsx'
@@ -110,4 +113,14 @@ test('unlocks with a changed password', async () => {
   await enterPassword(app, 'changed1')
 
   expect(await app.findByRole('tab', { name: 'Library' })).toBeOnTheScreen()
+})
+
+test('a toast waits for the unlock', async () => {
+  const app = await renderApp(await startLockedDevice())
+
+  await act(async () => app.device.dispatch(toastShown({ textKey: 'library:imported', values: { count: 1, name: 'a.pdf' } })))
+  expect(app.queryByText(/a\.pdf/, { includeHiddenElements: true })).toBeNull()
+  await enterPassword(app, LOCK_PASSWORD)
+
+  await app.findByText('Imported “a.pdf”.')
 })

@@ -1,6 +1,7 @@
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { Permission, PermissionStatus, SystemSettingsPage } from '#shared/services.js'
 import { darkTheme } from '#styles/themes.js'
+import { applyPolicy } from '#test/support/policy.js'
 import { renderApp } from '#test/support/render-app.jsx'
 import { createDevice } from '#test/support/test-device.js'
 
@@ -103,4 +104,13 @@ test('opens the system settings for a denied permission', async () => {
   await app.press(/Denied/)
 
   expect(app.device.services.permissions.openedSettingsPages).toEqual([SystemSettingsPage.APP])
+})
+
+test('offers no default viewing limit above maxViewLimitSeconds', async () => {
+  const app = await openSettings()
+  await applyPolicy(app.device, { maxViewLimitSeconds: 1800 })
+
+  await app.press(/Viewing limit/)
+
+  expect(app.getAllByRole('radio').map(({ props }) => props.accessibilityLabel)).toEqual(['Off', '10 min', '30 min', 'Other'])
 })

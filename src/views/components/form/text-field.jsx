@@ -108,5 +108,5 @@ const useStyles = createUseStyles(({ colors }) => ({
     color: colors.text
   },
   error: { flexDirection: 'row', gap: spacing.sm },
-  errorText: { flex: 1 }
+  errorText: { flex: 1, minWidth: 0 }
 }))

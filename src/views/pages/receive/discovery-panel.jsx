@@ -60,10 +60,11 @@ function Rings ({ sessionCount }) {
   )
 }
 
-/** On a phone in landscape the rings give way to the list. */
+/** On a phone in landscape or with large text, the rings give way to the list. */
 export function DiscoveryPanel ({ label, sessionCount }) {
   const { deviceName } = useSelector(selectSettings)
-  const hasRings = useWindowDimensions().height >= MIN_WINDOW_HEIGHT
+  const { height, fontScale } = useWindowDimensions()
+  const hasRings = height / fontScale >= MIN_WINDOW_HEIGHT
   return (
     <StatusPanel>
       {hasRings && <Rings sessionCount={sessionCount} />}

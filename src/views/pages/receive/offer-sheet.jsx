@@ -9,29 +9,28 @@ import { Button, ButtonRow } from '#views/components/button.jsx'
 import { Identicon } from '#views/components/identicon.jsx'
 import { Sheet, SheetSubject } from '#views/components/overlay/sheet.jsx'
 import { describeContent } from '#views/components/transfer/describe-content.js'
+import { useLayout } from '#views/hooks/use-layout.js'
 import { OfferRow } from './offer-row.jsx'
 import { ViewLimitNotice } from './view-limit-notice.jsx'
 
-// In a lower window, measured in unscaled text, a notice in the footer would push the buttons off the screen.
-const MIN_HEIGHT_FOR_FOOTER_NOTICE = 380
-
 const renderEntry = ({ item }) => <OfferRow entry={item} />
 
+/** In a short window the notice scrolls with the list, because in the footer it would push the buttons off the screen. */
 export function OfferSheet ({ session: { senderName, offer } }) {
   const { t } = useTranslation('receive')
   const dispatch = useDispatch()
   const { height, fontScale } = useWindowDimensions()
+  const { isShort } = useLayout()
   const subtitle = t('offer.subtitle', { count: offer.fileCount, content: describeContent(offer) })
   const notice = <ViewLimitNotice offer={offer} />
-  const isNoticeInFooter = height / fontScale >= MIN_HEIGHT_FOR_FOOTER_NOTICE
   return (
     <Sheet
       title={t('offer.title', { name: senderName })}
       header={<SheetSubject leading={<Identicon name={senderName} />} title={senderName} subtitle={subtitle} />}
-      listHeight={isNoticeInFooter ? offer.entries.length * sizes.row * Math.max(fontScale, 1) : height}
+      listHeight={isShort ? height : offer.entries.length * sizes.row * Math.max(fontScale, 1)}
       footer={
         <>
-          {isNoticeInFooter && notice}
+          {!isShort && notice}
           <ButtonRow>
             <Button label={t('offer.decline')} onPress={() => dispatch(offerDeclined())} />
             <Button variant='filled' label={t('offer.accept')} onPress={() => dispatch(offerAccepted())} />
@@ -40,7 +39,7 @@ export function OfferSheet ({ session: { senderName, offer } }) {
       }
       onClose={() => dispatch(receiveSessionClosed())}
     >
-      <FlashList data={offer.entries} renderItem={renderEntry} ListHeaderComponent={isNoticeInFooter ? null : notice} />
+      <FlashList data={offer.entries} renderItem={renderEntry} ListHeaderComponent={isShort ? notice : null} />
     </Sheet>
   )
 }
