@@ -35,7 +35,7 @@ window.addEventListener('drop', (event) => {
 })
 
 // For the controls around the frame, and for Playwright.
-window.handoutDevice = { services, store, eraseDevice: relay.eraseDevice }
+window.handoutDevice = { services, store, eraseDevice: relay.eraseDevice, getSamples: relay.getSamples }
 window.frameElement?.dispatchEvent(new Event('deviceready'))
 
 AppRegistry.registerComponent('Handout', () => createApp(services, store))

@@ -14,6 +14,9 @@ header p { flex: 1 1 300px; margin: 0; }
 h1 { margin: 0; font: 22px 'DepartureMono-Regular'; text-transform: uppercase; }
 h2, b { margin: 0; font: 13px 'CommitMono-700Regular'; }
 
+aside { inset: 52px 24px auto auto; width: 340px; padding: 16px; border: 1px solid light-dark(#948b7e, #413930); background: light-dark(#fdfcf9, #211d18); }
+pre { margin: 0; font: inherit; }
+
 /* The devices stay in one row, because the mouse wheel over a device scrolls the app and not this page. */
 main { display: flex; justify-content: safe center; gap: 32px; padding: 0 16px 12px; overflow-x: auto; }
 section { display: flex; flex: none; border: 1px solid light-dark(#948b7e, #413930); background: light-dark(#e5e0d5, #14110e); }

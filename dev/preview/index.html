@@ -10,9 +10,15 @@
   <body>
     <header>
       <h1>Handout</h1>
-      <p>Two simulated phones. <b>Send</b> a file on the first, accept it in <b>Receive</b> on the second, then press <b>Start</b> on the first.</p>
+      <p>Two simulated phones. <b>Send</b> a file on the first, accept it in <b>Receive</b> on the second, then press <b>Start</b>.</p>
+      <button popovertarget="office-servers">Server logins</button>
       <button id="add-device">Add a device</button>
     </header>
+    <aside id="office-servers" popover>
+      <h2>Office file servers</h2>
+      <p>Both run on this computer, and the first phone has them saved. On another phone, choose <b>Server</b>, then <b>Add server</b>.</p>
+      <pre>Starting…</pre>
+    </aside>
     <main></main>
     <template id="device">
       <section>

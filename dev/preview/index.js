@@ -49,10 +49,21 @@ function addDevice () {
   return main.appendChild(section)
 }
 
+function describeServer ({ name, protocol, host, port, username, password }) {
+  const scheme = protocol === 'ssh' ? 'sftp' : 'https'
+  return `${name}\n  Host       ${scheme}://${host}:${port}\n  User name  ${username}\n  Password   ${password}`
+}
+
+async function showServerLogins ({ target: frame }) {
+  const { servers } = await frame.contentWindow.handoutDevice.getSamples()
+  document.querySelector('#office-servers pre').textContent = servers.map(describeServer).join('\n\n')
+}
+
 if (window.innerWidth < MIN_TWO_DEVICE_WIDTH) {
   location.replace(`${getDeviceUrl(0)}&alone`)
 } else {
   document.getElementById('add-device').onclick = () => addDevice().scrollIntoView({ behavior: 'smooth', inline: 'end', block: 'nearest' })
   addDevice()
   addDevice()
+  document.querySelector('iframe').addEventListener('deviceready', showServerLogins, { once: true })
 }
