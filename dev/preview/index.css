@@ -38,7 +38,7 @@ a { color: inherit; }
 
 @media (width < 1150px) {
   section { flex-direction: column; }
-  .screen { height: clamp(500px, 100vh - 240px, 844px); }
+  .screen { height: clamp(480px, 100vh - 290px, 844px); }
   form { width: 366px; gap: 12px; }
   fieldset { flex-flow: row wrap; column-gap: 16px; }
 }

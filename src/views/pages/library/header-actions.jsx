@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 import { useNavigate } from 'react-router-native'
 
-import { sizes } from '#styles/metrics.js'
+import { sizes, spacing } from '#styles/metrics.js'
 import { IconButton } from '#views/components/button.jsx'
 import { NewDirectoryDialog } from '#views/components/library/new-directory-dialog.jsx'
 import { MenuSheet } from '#views/components/overlay/menu-sheet.jsx'
@@ -23,8 +23,8 @@ function useHasRoomForIcons () {
   const { width, fontScale } = useWindowDimensions()
   const listPaneWidth = useListPaneWidth()
   const headerWidth = useIsSplitLayout() ? listPaneWidth : width
-  const backButtonWidth = usePage().goBack ? sizes.touchTarget : 0
-  return headerWidth >= backButtonWidth + FIXED_WIDTH + TEXT_WIDTH * fontScale
+  const leadingWidth = usePage().goBack ? sizes.touchTarget : spacing.md
+  return headerWidth >= leadingWidth + FIXED_WIDTH + TEXT_WIDTH * fontScale
 }
 
 /** Search, New folder and Edit: as icons, or in a menu where the icons would cut the title off. */

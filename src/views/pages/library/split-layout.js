@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native'
 import { useLayout } from '#views/hooks/use-layout.js'
 
 const MAX_LIST_PANE_WIDTH = 384
-const MAX_LIST_PANE_FRACTION = 0.44
+const MAX_LIST_PANE_FRACTION = 0.42
 
 // A phone in landscape is as wide as a small tablet, but a page beside its list would be too small to read.
 const MIN_SPLIT_HEIGHT = 500
