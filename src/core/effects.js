@@ -2,7 +2,7 @@
 import { memoize } from 'es-toolkit'
 import pLimit from 'p-limit'
 import { buffers, eventChannel } from 'redux-saga'
-import { call, getContext, select, take } from 'redux-saga/effects'
+import { call, getContext, put, select, take } from 'redux-saga/effects'
 
 import { AppError, ErrorCode } from '#shared/errors.js'
 
@@ -33,6 +33,13 @@ export function consumeSubscription (subscribe, worker) {
     } finally {
       channel.close()
     }
+  })
+}
+
+/** Dispatches `createAction(value)` for each value of `channel`, until the caller is cancelled. */
+export function forwardChannel (channel, createAction) {
+  return call(function * () {
+    while (true) yield put(createAction(yield take(channel)))
   })
 }
 

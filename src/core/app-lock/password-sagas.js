@@ -41,7 +41,8 @@ function * createEnabledLock (password) {
 
 function * changeLock ({ currentPassword = '', newPassword }) {
   if (yield select(selectIsLockEnabled)) yield call(assertPassword, currentPassword)
-  yield call(updateLockRecord, newPassword === null ? DISABLED_LOCK : yield call(createEnabledLock, newPassword))
+  const lockRecord = newPassword === null ? DISABLED_LOCK : yield call(createEnabledLock, newPassword)
+  yield call(updateLockRecord, lockRecord)
 }
 
 /** The date can be changed, so `lockedUntil` is not trusted: a relaunch during the block starts it again. */
@@ -61,8 +62,11 @@ function * handleNextRequest () {
   const backgroundEvents = yield actionChannel(appBackgrounded.type)
   try {
     const isUnlockRequest = unlockRequested.match(action)
-    yield isUnlockRequest ? call(assertPassword, action.payload.currentPassword) : call(changeLock, action.payload)
-    if ((yield flush(backgroundEvents)).length > 0) yield put(lockEngaged())
+    if (isUnlockRequest) yield call(assertPassword, action.payload.currentPassword)
+    else yield call(changeLock, action.payload)
+
+    const wasBackgrounded = (yield flush(backgroundEvents)).length > 0
+    if (wasBackgrounded) yield put(lockEngaged())
     else if (isUnlockRequest) yield put(lockReleased())
   } finally {
     backgroundEvents.close()
@@ -73,7 +77,8 @@ function * handleNextRequest () {
 export function * watchPasswordRequests () {
   while (true) {
     try {
-      yield call((yield select(selectFailedCount)) < MAX_FAILED_COUNT ? handleNextRequest : blockInput)
+      if ((yield select(selectFailedCount)) < MAX_FAILED_COUNT) yield call(handleNextRequest)
+      else yield call(blockInput)
     } catch (error) {
       yield put(lockRequestChanged({ status: LockRequestStatus.FAILED, errorCode: getErrorCode(error) }))
     }

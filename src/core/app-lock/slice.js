@@ -52,5 +52,19 @@ const slice = createSlice({
 })
 
 export const appLockReducer = slice.reducer
-export const { lockRecordChanged, lockEngaged, lockReleased, blockStarted, blockEnded, lockRequestChanged, lockRequestCleared } = slice.actions
-export const { selectIsLockEnabled, selectIsLocked, selectFailedCount, selectBlockEndMonotonicTimeMs, selectLockRequest } = slice.selectors
+export const {
+  blockEnded,
+  blockStarted,
+  lockEngaged,
+  lockRecordChanged,
+  lockReleased,
+  lockRequestChanged,
+  lockRequestCleared
+} = slice.actions
+export const {
+  selectBlockEndMonotonicTimeMs,
+  selectFailedCount,
+  selectIsLocked,
+  selectIsLockEnabled,
+  selectLockRequest
+} = slice.selectors

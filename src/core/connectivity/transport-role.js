@@ -1,4 +1,4 @@
-// Advertising and discovery run whenever their transport is usable, so each recovers by itself when a cause is gone.
+// A role is advertising or discovery. It stops while its transport is unusable, and restarts without user action.
 import { buffers, channel } from 'redux-saga'
 import { call, delay, race, select, take } from 'redux-saga/effects'
 
@@ -27,7 +27,8 @@ function * runUntilError ({ transportKind, startRole }, signal) {
 function * runUntilRestart (role, signal) {
   const errorCode = getErrorCode(yield call(runUntilError, role, signal))
   yield call(role.reportError, errorCode)
-  yield race([delay(errorCode === BluetoothErrorCode.BUSY ? BUSY_RESTART_DELAY_MS : RESTART_DELAY_MS), take(transportRequested.type)])
+  const restartDelayMs = errorCode === BluetoothErrorCode.BUSY ? BUSY_RESTART_DELAY_MS : RESTART_DELAY_MS
+  yield race([delay(restartDelayMs), take(transportRequested.type)])
   yield waitForState((state) => !role.selectIsTransferring(state))
 }
 

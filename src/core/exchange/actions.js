@@ -1,10 +1,10 @@
 import { createAction } from '@reduxjs/toolkit'
 
-/** Takes `{ itemIds }`. A directory stands for every file inside it. */
+/** The payload is `{ itemIds }`. A directory stands for every file inside it. */
 export const shareRequested = createAction('exchange/shareRequested')
 
-/** Takes `{ itemId }`. */
+/** The payload is `{ itemId }`. */
 export const emailRequested = createAction('exchange/emailRequested')
 
-/** Takes `{ itemId }`. */
+/** The payload is `{ itemId }`. */
 export const openInRequested = createAction('exchange/openInRequested')

@@ -20,7 +20,7 @@ function * shareItems ({ itemIds }) {
   const { share } = yield getServices()
   const { files, excludedCount } = yield call(createExportCopies, Operation.SHARE, itemIds)
   yield call(share.shareFiles, { files })
-  // Any earlier, the share sheet would cover the toast.
+  // The toast follows `shareFiles`, because the share sheet would cover it.
   if (excludedCount > 0) {
     yield put(toastShown({ textKey: 'viewer:exchange.excluded', values: { count: excludedCount }, tone: ToastTone.INFO }))
   }

@@ -16,7 +16,7 @@ const MAX_OBSERVED_TIME_KEY = 'maxObservedTimeMs'
 const CHECK_INTERVAL_MS = 30_000
 const MAX_CLOCK_ROLLBACK_MS = 5 * 60_000
 
-function * observeTime (maxObservedTimeMs) {
+function * setObservedTime (maxObservedTimeMs) {
   const { clock } = yield getServices()
   yield put(timeObserved({ maxObservedTimeMs, monotonicTimeMs: clock.getMonotonicTimeMs() }))
 }
@@ -27,7 +27,7 @@ function * saveObservedTime () {
 }
 
 export function * loadExpiry () {
-  yield call(observeTime, (yield call(readRecord, { key: MAX_OBSERVED_TIME_KEY, schema: z.number() })) ?? 0)
+  yield call(setObservedTime, (yield call(readRecord, { key: MAX_OBSERVED_TIME_KEY, schema: z.number() })) ?? 0)
 }
 
 /** After a large rollback of the wall clock no remaining time can be trusted, so every expiring file is removed. */
@@ -35,24 +35,24 @@ export function * removeExpiredItems () {
   const { clock } = yield getServices()
   const expiryTimeMs = yield select(getExpiryTimeMs, clock)
   const isClockRolledBack = expiryTimeMs - clock.getWallTimeMs() > MAX_CLOCK_ROLLBACK_MS
-  yield call(observeTime, expiryTimeMs)
+  yield call(setObservedTime, expiryTimeMs)
 
   const expiredIds = (yield select(selectExpiringItems))
     .filter(({ expiresAt }) => isClockRolledBack || Date.parse(expiresAt) <= expiryTimeMs)
     .map(({ id }) => id)
   if (expiredIds.length > 0) {
     yield call(removeItems, expiredIds)
-    const count = expiredIds.length
-    yield call(showNotification, { title: i18n.t('expiry.notificationTitle'), body: i18n.t('expiry.notificationBody', { count }) })
+    const body = i18n.t('common:expiry.notificationBody', { count: expiredIds.length })
+    yield call(showNotification, { title: i18n.t('common:expiry.notificationTitle'), body })
   }
-  if (isClockRolledBack) yield call(observeTime, clock.getWallTimeMs())
+  if (isClockRolledBack) yield call(setObservedTime, clock.getWallTimeMs())
 }
 
 /** Returns the `expiresAt` of a file that arrives now. */
 export function * computeExpiresAt (viewLimitSeconds) {
   if (viewLimitSeconds === null) return null
   const { clock } = yield getServices()
-  // Settles an earlier rollback first, so that it neither extends nor removes the new file.
+  // An earlier clock rollback is handled first, so that it neither extends the new file's limit nor removes that file.
   yield call(removeExpiredItems)
   yield call(saveObservedTime)
   return addSeconds(yield select(getExpiryTimeMs, clock), viewLimitSeconds).toISOString()
@@ -64,7 +64,8 @@ function * checkExpiry () {
 }
 
 function * watchExpiry () {
-  const triggers = yield actionChannel([expiryCheckRequested.type, appForegrounded.type, appBackgrounded.type], buffers.sliding(1))
+  const triggerTypes = [expiryCheckRequested.type, appForegrounded.type, appBackgrounded.type]
+  const triggers = yield actionChannel(triggerTypes, buffers.sliding(1))
   while (true) {
     yield call(reportErrors(checkExpiry, 'common:expiry.checkFailed'))
     yield race([take(triggers), delay(CHECK_INTERVAL_MS)])

@@ -1,6 +1,6 @@
 import { createAction, createSlice } from '@reduxjs/toolkit'
 
-export const expiryCheckRequested = createAction('expiry/checkRequested')
+export const expiryCheckRequested = createAction('expiry/expiryCheckRequested')
 
 const slice = createSlice({
   name: 'expiry',
@@ -14,7 +14,8 @@ const slice = createSlice({
 export const expiryReducer = slice.reducer
 export const { timeObserved } = slice.actions
 
-/** The time that viewing limits run on. It follows the wall clock forward, and never back. */
+/** Returns the time that `expiresAt` is compared with. It advances with the wall clock, and never decreases. */
 export function getExpiryTimeMs ({ expiry }, clock) {
-  return Math.max(clock.getWallTimeMs(), Math.floor(expiry.maxObservedTimeMs + clock.getMonotonicTimeMs() - expiry.monotonicTimeMs))
+  const elapsedMs = clock.getMonotonicTimeMs() - expiry.monotonicTimeMs
+  return Math.max(clock.getWallTimeMs(), Math.floor(expiry.maxObservedTimeMs + elapsedMs))
 }

@@ -14,8 +14,8 @@ export function createTemporaryPath ({ crypto, fileSystem }) {
 }
 
 function settleFileOperations (inputs, operation) {
-  const limit = pLimit(MAX_CONCURRENT_FILE_OPERATIONS)
-  return Promise.allSettled(inputs.map((input) => limit(operation, input)))
+  const limitConcurrency = pLimit(MAX_CONCURRENT_FILE_OPERATIONS)
+  return Promise.allSettled(inputs.map((input) => limitConcurrency(operation, input)))
 }
 
 /** Rejects only after every move has settled, so that the caller's clean-up misses no file. */

@@ -9,19 +9,19 @@ const MAX_NAME_BYTES = 255
 // A code point together with the accents, skin tones and joined emoji that belong to it.
 const CHARACTER_PATTERN = /.(?:\p{M}|[\u{1F3FB}-\u{1F3FF}]|\u200D.)*/gsu
 
-function exceedsLimit (name) {
+function exceedsByteLimit (name) {
   return utf8fromString(name).length > MAX_NAME_BYTES
 }
 
-/** Cuts `stem` at a character boundary, so that the name fits MAX_NAME_BYTES with all of `ending`. */
-function fitExportName (stem, ending) {
-  if (!exceedsLimit(stem + ending)) return stem + ending
+/** Truncates `stem` at a character boundary, so that the name fits MAX_NAME_BYTES with all of `suffix`. */
+function truncateExportName (stem, suffix) {
+  if (!exceedsByteLimit(stem + suffix)) return stem + suffix
   const characters = stem.match(CHARACTER_PATTERN)
-  while (exceedsLimit(characters.join('') + ending)) characters.pop()
-  return (characters.join('') || '_') + ending
+  while (exceedsByteLimit(characters.join('') + suffix)) characters.pop()
+  return (characters.join('') || '_') + suffix
 }
 
 /** Like `createNameAllocator`, for names in another app or on a server. */
 export function createExportNameAllocator (existingNames) {
-  return createNameAllocator(existingNames, { fitName: fitExportName })
+  return createNameAllocator(existingNames, { truncateName: truncateExportName })
 }

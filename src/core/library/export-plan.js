@@ -1,7 +1,7 @@
-// Every route out of the app takes its files from an export plan, which never holds an expiring file.
+// Sending, uploading and sharing take their files from an export plan, which never contains an expiring file.
 import { sumBy } from 'es-toolkit'
 
-import { isDirectory } from './item.js'
+import { isDirectory, isExpiring } from './item.js'
 import { createNameAllocator } from './names.js'
 import { getChildren, getOutermostItems } from './tree.js'
 
@@ -20,15 +20,19 @@ export function createExportPlan (tree, itemIds) {
   let excludedCount = 0
 
   function addItems (items, directoryPath) {
-    const exportableItems = items.filter(({ expiresAt }) => expiresAt === null)
+    const exportableItems = items.filter((item) => !isExpiring(item))
     excludedCount += items.length - exportableItems.length
     if (exportableItems.length === 0 && directoryPath.length > 0) emptyDirectories.push(directoryPath)
 
     // Directories chosen from different parents may share a name, and must not merge at the destination.
     const allocateName = createNameAllocator([])
     for (const item of exportableItems) {
-      if (isDirectory(item)) addItems(getChildren(tree, item.id), [...directoryPath, allocateName(item.name, { isDirectory: true })])
-      else files.push({ item, directoryPath })
+      if (isDirectory(item)) {
+        const directoryName = allocateName(item.name, { isDirectory: true })
+        addItems(getChildren(tree, item.id), [...directoryPath, directoryName])
+      } else {
+        files.push({ item, directoryPath })
+      }
     }
   }
 

@@ -5,8 +5,9 @@ export { createNameAllocator, sanitizeName, splitName, typedNameSchema } from '.
 export { createDirectories, ensureReceivedDirectory } from './sagas/create-directories.js'
 export { importExternalFiles } from './sagas/import-files.js'
 export { librarySagas } from './sagas/index.js'
+export { assertItemsNotInUse, callWithItemsInUse } from './sagas/item-usage.js'
 export { loadLibrary, removeOrphanedContent } from './sagas/persistence.js'
-export { assertItemsNotInUse, callWithItemsInUse, removeItems, removeMatchingItems } from './sagas/remove-items.js'
+export { removeItems, removeMatchingItems } from './sagas/remove-items.js'
 export { storeFiles } from './sagas/store-files.js'
 export {
   selectChildCount,

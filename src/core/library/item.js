@@ -2,6 +2,7 @@ import mime from 'mime'
 import { z } from 'zod'
 
 import { createId } from '#shared/create-id.js'
+import { createTimestamp } from '#shared/create-timestamp.js'
 import { splitName } from './names.js'
 
 export const ItemKind = Object.freeze({ FILE: 'file', DIRECTORY: 'folder' })
@@ -45,13 +46,17 @@ export function isDirectory (item) {
   return item.kind === ItemKind.DIRECTORY
 }
 
+export function isExpiring (item) {
+  return item.expiresAt !== null
+}
+
 export function getMimeType (name, fallbackMimeType = UNKNOWN_MIME_TYPE) {
   return mime.getType(splitName(name).extension) ?? fallbackMimeType
 }
 
 /** The schema drops unknown fields, and refuses a row that the next start-up could not read. */
 function createItem ({ clock }, fields) {
-  const createdAt = new Date(clock.getWallTimeMs()).toISOString()
+  const createdAt = createTimestamp(clock)
   return itemSchema.parse({ source: ItemSource.IMPORT, ...fields, createdAt, modifiedAt: fields.modifiedAt ?? createdAt })
 }
 

@@ -12,14 +12,14 @@ const NameErrorCode = Object.freeze({
 
 const MAX_NAME_LENGTH = 255
 const RESERVED_NAMES = ['.', '..']
-const EXTENSION = /\.[^.\s]{1,16}$/
+const EXTENSION_PATTERN = /\.[^.\s]{1,16}$/
 // "/", control characters and unpaired surrogates.
-const FORBIDDEN_CHARACTERS = /[/\p{Cc}\p{Cs}]/gu
+const FORBIDDEN_CHARACTER_PATTERN = /[/\p{Cc}\p{Cs}]/gu
 // These can make "fdp.exe" read as "exe.pdf".
-const BIDIRECTIONAL_OVERRIDES = /[\u202a-\u202e\u2066-\u2069]/g
+const BIDIRECTIONAL_OVERRIDE_PATTERN = /[\u202a-\u202e\u2066-\u2069]/g
 
 function trimName (name) {
-  return name.replace(BIDIRECTIONAL_OVERRIDES, '').trim()
+  return name.replace(BIDIRECTIONAL_OVERRIDE_PATTERN, '').trim()
 }
 
 /** The message of each issue is a NameErrorCode. */
@@ -27,7 +27,7 @@ export const typedNameSchema = z.string()
   .overwrite(trimName)
   .min(1, NameErrorCode.EMPTY)
   .refine((name) => !RESERVED_NAMES.includes(name), NameErrorCode.RESERVED)
-  .refine((name) => !name.match(FORBIDDEN_CHARACTERS), NameErrorCode.FORBIDDEN_CHARACTER)
+  .refine((name) => !name.match(FORBIDDEN_CHARACTER_PATTERN), NameErrorCode.FORBIDDEN_CHARACTER)
   .refine((name) => [...name].length <= MAX_NAME_LENGTH, NameErrorCode.TOO_LONG)
 
 /** Two names are the same when their keys are equal. */
@@ -37,43 +37,43 @@ export function getNameKey (name) {
 
 /** `extension` includes its dot. A directory has none, and neither has a name such as ".profile". */
 export function splitName (name, { isDirectory = false } = {}) {
-  const dotIndex = isDirectory ? -1 : name.search(EXTENSION)
+  const dotIndex = isDirectory ? -1 : name.search(EXTENSION_PATTERN)
   return dotIndex > 0 ? { stem: name.slice(0, dotIndex), extension: name.slice(dotIndex) } : { stem: name, extension: '' }
 }
 
-/** Cuts `stem` at a character boundary, so that the name fits MAX_NAME_LENGTH with all of `ending`. */
-function fitItemName (stem, ending) {
-  if (stem.length + ending.length <= MAX_NAME_LENGTH) return stem + ending
-  return [...stem].slice(0, MAX_NAME_LENGTH - [...ending].length).join('').trimEnd() + ending
+/** Truncates `stem` at a character boundary, so that the name fits MAX_NAME_LENGTH with all of `suffix`. */
+function truncateItemName (stem, suffix) {
+  if (stem.length + suffix.length <= MAX_NAME_LENGTH) return stem + suffix
+  return [...stem].slice(0, MAX_NAME_LENGTH - [...suffix].length).join('').trimEnd() + suffix
 }
 
 export function sanitizeName (untrustedName) {
-  const name = trimName(untrustedName.replace(FORBIDDEN_CHARACTERS, '_'))
+  const name = trimName(untrustedName.replace(FORBIDDEN_CHARACTER_PATTERN, '_'))
   const { stem, extension } = splitName(name)
-  const shortenedName = fitItemName(stem, extension)
+  const shortenedName = truncateItemName(stem, extension)
   return shortenedName === '' || RESERVED_NAMES.includes(shortenedName) ? i18n.t('library:untitled') : shortenedName
 }
 
 /**
  * Returns `allocateName(name, { isDirectory })`, which adds " (2)", " (3)" and so on to a name that is taken.
- * `fitName(stem, ending)` joins the parts of a name within its length limit.
+ * `truncateName(stem, suffix)` joins the parts of a name within its length limit.
  */
-export function createNameAllocator (existingNames, { fitName = fitItemName } = {}) {
-  const takenKeys = new Set(Array.from(existingNames, getNameKey))
+export function createNameAllocator (existingNames, { truncateName = truncateItemName } = {}) {
+  const usedKeys = new Set(Array.from(existingNames, getNameKey))
   // Each name resumes at its last number. Counting from 2 every time would be quadratic for many equal names.
   const lastNumberByKey = new Map()
 
   return function allocateName (name, options) {
     const { stem, extension } = splitName(name, options)
-    let uniqueName = fitName(stem, extension)
+    let uniqueName = truncateName(stem, extension)
     const key = getNameKey(uniqueName)
-    let number = lastNumberByKey.get(key) ?? 1
-    while (takenKeys.has(getNameKey(uniqueName))) {
-      number += 1
-      uniqueName = fitName(stem, ` (${number})${extension}`)
+    let copyNumber = lastNumberByKey.get(key) ?? 1
+    while (usedKeys.has(getNameKey(uniqueName))) {
+      copyNumber += 1
+      uniqueName = truncateName(stem, ` (${copyNumber})${extension}`)
     }
-    lastNumberByKey.set(key, number)
-    takenKeys.add(getNameKey(uniqueName))
+    lastNumberByKey.set(key, copyNumber)
+    usedKeys.add(getNameKey(uniqueName))
     return uniqueName
   }
 }

@@ -2,7 +2,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 
 import { createExportPlan } from './export-plan.js'
-import { isDirectory } from './item.js'
+import { isDirectory, isExpiring } from './item.js'
 import { getNameKey } from './names.js'
 import { DEFAULT_SORT, sortEntries } from './sort.js'
 import { getChildren, getPathItems, getSubtreeItems, hasDirectory } from './tree.js'
@@ -27,7 +27,7 @@ export const selectChildCount = (state, parentId) => selectUnsortedChildItems(st
 /** `(state, parentId)` */
 export const selectChildItems = createSelector([selectUnsortedChildItems, selectSort], sortEntries)
 
-export const selectExpiringItems = createSelector([selectAllItems], (items) => items.filter(({ expiresAt }) => expiresAt !== null))
+export const selectExpiringItems = createSelector([selectAllItems], (items) => items.filter(isExpiring))
 
 /** `(state, itemId)`: the items from the top level down to that item. */
 export const selectPathItems = createSelector([selectTree, selectParameter], getPathItems)

@@ -3,18 +3,18 @@ import { createAction, createSlice, original } from '@reduxjs/toolkit'
 import { DEFAULT_SORT } from './sort.js'
 import { EMPTY_TREE, updateTree } from './tree.js'
 
-/** `{ parentId }`. Opens the system's picker. */
+/** The payload is `{ parentId }`. Opens the system's picker. */
 export const importRequested = createAction('library/importRequested')
 export const importCancelled = createAction('library/importCancelled')
-/** `{ parentId, name }` */
+/** The payload is `{ parentId, name }`. */
 export const newDirectoryRequested = createAction('library/newDirectoryRequested')
-/** `{ itemId, name }` */
+/** The payload is `{ itemId, name }`. */
 export const renameRequested = createAction('library/renameRequested')
-/** `{ itemIds, parentId }` */
+/** The payload is `{ itemIds, parentId }`. */
 export const moveRequested = createAction('library/moveRequested')
 /** The payload lists the `{ id, parentId, name }` that the items had before the move. */
 export const moveUndoRequested = createAction('library/moveUndoRequested')
-/** `{ itemIds }` */
+/** The payload is `{ itemIds }`. */
 export const deleteRequested = createAction('library/deleteRequested')
 
 const slice = createSlice({

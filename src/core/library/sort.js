@@ -11,8 +11,8 @@ const SortDirection = Object.freeze({ ASCENDING: 'asc', DESCENDING: 'desc' })
 export const DEFAULT_SORT = Object.freeze({ field: SortField.NAME, direction: SortDirection.ASCENDING })
 export const sortSchema = z.object({ field: z.enum(SortField), direction: z.enum(SortDirection) })
 
-const DIACRITICS = /[\u0300-\u036f]/g
-const NUMBERS = /0*(\d+)/g
+const DIACRITIC_PATTERN = /[\u0300-\u036f]/g
+const NUMBER_PATTERN = /0*(\d+)/g
 
 function isDirectoryEntry (entry) {
   return entry.isDirectory ?? isDirectory(entry)
@@ -20,8 +20,8 @@ function isDirectoryEntry (entry) {
 
 /** Puts each number's length before it, so that "2" precedes "10". */
 function getNaturalKey (text) {
-  const baseLetters = text.normalize('NFKD').toLowerCase().replace(DIACRITICS, '')
-  return baseLetters.replace(NUMBERS, (match, digits) => `0${String.fromCharCode(digits.length)}${digits}`)
+  const baseLetters = text.normalize('NFKD').toLowerCase().replace(DIACRITIC_PATTERN, '')
+  return baseLetters.replace(NUMBER_PATTERN, (match, digits) => `0${String.fromCharCode(digits.length)}${digits}`)
 }
 
 const getSortKeys = memoize((entry) => {
@@ -43,7 +43,7 @@ export function sortEntries (entries, { field, direction }) {
 
   function compareKeys (left, right) {
     if (left[field] !== right[field]) return left[field] < right[field] ? -sign : sign
-    if (left.name !== right.name) return left.name < right.name ? -1 : 1
+    if (left[SortField.NAME] !== right[SortField.NAME]) return left[SortField.NAME] < right[SortField.NAME] ? -1 : 1
     return 0
   }
 

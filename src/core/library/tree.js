@@ -49,12 +49,12 @@ export function getSubtreeItems (tree, itemIds) {
   return items
 }
 
-/** Returns the items that match `predicate` together with all their descendants. */
+/** Returns each item that matches `predicate` and whose descendants all match it too. */
 export function findMatchingSubtrees (tree, predicate) {
   return Object.values(tree.itemsById).filter((item) => predicate(item) && getSubtreeItems(tree, [item.id]).every(predicate))
 }
 
-/** Returns `allocateName({ parentId, name, isDirectory })`. The items of `ignoredIds` give their names up. */
+/** Returns `allocateName({ parentId, name, isDirectory })`. The names of `ignoredIds` count as unused. */
 export function createTreeNameAllocator (tree, ignoredIds = new Set()) {
   const allocatorsByParentId = new Map()
   return function allocateName ({ parentId, name, isDirectory }) {

@@ -1,1 +1,1 @@
-export { showNotification } from './sagas.js'
+export { requestNotificationPermission, showNotification } from './sagas.js'

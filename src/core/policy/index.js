@@ -1,5 +1,5 @@
-export { selectDownloadedFileCount, selectPolicySources } from './office-rules.js'
 export { getRestrictedKeys, isPolicyFileName } from './policy-file.js'
 export { loadPolicies, policySagas, refreshPolicy } from './sagas.js'
 export { selectEffectivePolicy } from './selectors.js'
 export { policyReducer, policyRemovalRequested } from './slice.js'
+export { selectDownloadedFileCount, selectPolicySources } from './source-selectors.js'

@@ -1,4 +1,4 @@
-// An omitted key allows, an unknown key is ignored, and an invalid value gets the strictest reading.
+// An omitted key allows, an unknown key is ignored, and an invalid value is replaced by the strictest one.
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js'
 import { attempt, escapeRegExp, isPlainObject, mapValues } from 'es-toolkit'
 import { z } from 'zod'
@@ -31,8 +31,10 @@ export const rulesSchema = z.object(mapValues(RULE_DEFINITIONS, ({ schema }) => 
 
 /** @returns {{ rules: PolicyRules, invalidKeys: string[], unknownKeys: string[] }} */
 export function parsePolicyFile (bytes) {
-  const [cause, values] = attempt(() => JSON.parse(legacyHookDecode(bytes)))
-  if (!isPlainObject(values)) throw new AppError(PolicyProblem.INVALID_JSON, `${POLICY_FILE_NAME} is not a JSON object`, { cause })
+  const [parseError, values] = attempt(() => JSON.parse(legacyHookDecode(bytes)))
+  if (!isPlainObject(values)) {
+    throw new AppError(PolicyProblem.INVALID_JSON, `${POLICY_FILE_NAME} is not a JSON object`, { cause: parseError })
+  }
 
   const results = mapValues(RULE_DEFINITIONS, ({ schema }, key) => schema.safeParse(values[key]))
   return {
@@ -57,10 +59,10 @@ export function getRestrictedKeys (rules) {
 }
 
 // macOS ignores format characters in a name. Windows ignores trailing dots and spaces, and a stream suffix.
-const FORMAT_CHARACTERS = /\p{Cf}/gu
-const UPPERCASE_POLICY_NAME = new RegExp(`^${escapeRegExp(POLICY_FILE_NAME.toUpperCase())}[. ]*(:|$)`)
+const FORMAT_CHARACTER_PATTERN = /\p{Cf}/gu
+const UPPERCASE_POLICY_NAME_PATTERN = new RegExp(`^${escapeRegExp(POLICY_FILE_NAME.toUpperCase())}[. ]*(:|$)`)
 
-/** Whether some server's file system would take `name` for the policy file. */
+/** Whether some server's file system would resolve `name` to the policy file. */
 export function isPolicyFileName (name) {
-  return UPPERCASE_POLICY_NAME.test(name.normalize('NFKC').replace(FORMAT_CHARACTERS, '').toUpperCase())
+  return UPPERCASE_POLICY_NAME_PATTERN.test(name.normalize('NFKC').replace(FORMAT_CHARACTER_PATTERN, '').toUpperCase())
 }

@@ -5,14 +5,16 @@ import { z } from 'zod'
 
 import { getServices } from '#core/effects.js'
 import { assertItemsNotInUse, removeMatchingItems } from '#core/library/index.js'
-import { formatServerAddress, selectIsAddressSaved } from '#core/servers/index.js'
+import { selectIsAddressSaved } from '#core/servers/index.js'
 import { readRecord, writeRecord } from '#core/storage/index.js'
 import { reportErrors, toastShown } from '#core/toasts/index.js'
 import { PolicyLocation, RemoteErrorCode } from '#protocols/remote-fs.js'
-import { selectDownloadedItems } from './office-rules.js'
+import { formatAddress } from '#shared/address.js'
+import { createTimestamp } from '#shared/create-timestamp.js'
 import { getRestrictedKeys, parsePolicyFile, PolicyProblem, rulesSchema } from './policy-file.js'
 import { selectPolicyEntries } from './selectors.js'
 import { policiesChanged, policyRemovalRequested } from './slice.js'
+import { selectDownloadedItems } from './source-selectors.js'
 
 const POLICIES_KEY = 'policies'
 
@@ -44,7 +46,8 @@ function * savePolicies (entriesByAddress) {
 /** Returns the fields of `cachedEntry` that the fetched `file`, which may be null, replaces. */
 function getEntryChanges ({ cachedEntry, file, fetchedAt }) {
   if (!file) return { problem: getRestrictedKeys(cachedEntry.rules).length > 0 ? PolicyProblem.MISSING : null }
-  if (cachedEntry.location === PolicyLocation.ROOT && file.location !== PolicyLocation.ROOT) return { problem: PolicyProblem.MISSING }
+  const isRootFileMissing = cachedEntry.location === PolicyLocation.ROOT && file.location !== PolicyLocation.ROOT
+  if (isRootFileMissing) return { problem: PolicyProblem.MISSING }
   const [parseError, policy] = attempt(() => parsePolicyFile(file.bytes))
   return parseError ? { problem: PolicyProblem.INVALID_JSON } : { ...policy, location: file.location, fetchedAt, problem: null }
 }
@@ -61,14 +64,14 @@ export function * refreshPolicy ({ server, remoteFs, signal }) {
 
   // Read only now, because another connection to this address may have cached rules during the fetch.
   const entriesByAddress = yield select(selectPolicyEntries)
-  const address = formatServerAddress(server)
+  const address = formatAddress(server)
   const cachedEntry = entriesByAddress[address] ?? EMPTY_ENTRY
-  const fetchedAt = new Date(clock.getWallTimeMs()).toISOString()
+  const fetchedAt = createTimestamp(clock)
   const changes = fetchError ? { problem: getFetchProblem(fetchError) } : getEntryChanges({ cachedEntry, file, fetchedAt })
   yield call(savePolicies, { ...entriesByAddress, [address]: { ...cachedEntry, ...changes, serverName: server.name } })
 }
 
-/** The files go first, so that a kill leaves none of them without its rules. */
+/** The files are removed first, so that a kill leaves none of them without its rules. */
 function * removePolicy ({ payload: address }) {
   const entry = (yield select(selectPolicyEntries))[address]
   if (!entry || (yield select(selectIsAddressSaved, address))) return

@@ -5,6 +5,7 @@ export const policyRemovalRequested = createAction('policy/policyRemovalRequeste
 
 const slice = createSlice({
   name: 'policy',
+  // The key is a server's "host:port", which is also the `serverAddress` of the items downloaded from it.
   initialState: { entriesByAddress: {} },
   reducers: {
     policiesChanged: (state, { payload: entriesByAddress }) => ({ entriesByAddress })

@@ -1,10 +1,10 @@
 import { buffers, channel } from 'redux-saga'
-import { call, put, race, select, take } from 'redux-saga/effects'
+import { call, put, race, select } from 'redux-saga/effects'
 
 import { selectIsLocked } from '#core/app-lock/index.js'
 import { Operation, selectIsOperationAllowed } from '#core/authorization/index.js'
 import { runTransportRole, transportRequested } from '#core/connectivity/index.js'
-import { waitForState } from '#core/effects.js'
+import { forwardChannel, waitForState } from '#core/effects.js'
 import { ReceiverState } from '#protocols/transfer/index.js'
 import { selectOpenReceiver, selectReceiveSession, selectRequestedTransport } from './selectors.js'
 import { discoveryErrorChanged, nearbySessionsChanged } from './slice.js'
@@ -14,10 +14,6 @@ function selectDiscoveryTransport (state) {
   const openReceiver = selectOpenReceiver(state)
   if (openReceiver) return openReceiver.transport
   return selectIsOperationAllowed(state, Operation.RECEIVE) && !selectIsLocked(state) ? selectRequestedTransport(state) : null
-}
-
-function * forwardSessionLists (sessionLists) {
-  while (true) yield put(nearbySessionsChanged(yield take(sessionLists)))
 }
 
 function * discoverSessions (transportKind) {
@@ -38,14 +34,15 @@ function * discoverSessions (transportKind) {
     selectIsTransferring: (state) => selectReceiveSession(state)?.state === ReceiverState.RECEIVING
   }
   yield put(transportRequested(transportKind))
-  yield race([call(forwardSessionLists, sessionLists), call(runTransportRole, role)])
+  yield race([forwardChannel(sessionLists, nearbySessionsChanged), call(runTransportRole, role)])
 }
 
 export function * watchDiscovery () {
   while (true) {
     yield waitForState(selectDiscoveryTransport)
     const transportKind = yield select(selectDiscoveryTransport)
-    yield race([call(discoverSessions, transportKind), waitForState((state) => selectDiscoveryTransport(state) !== transportKind)])
+    const selectHasTransportChanged = (state) => selectDiscoveryTransport(state) !== transportKind
+    yield race([call(discoverSessions, transportKind), waitForState(selectHasTransportChanged)])
     yield put(nearbySessionsChanged([]))
     yield put(discoveryErrorChanged(null))
   }

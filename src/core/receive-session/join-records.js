@@ -81,7 +81,8 @@ export async function openJoinRecord ({ keychain, crypto }, target) {
   }
 
   function addExpiringFileIndexes (qualifiedSessionId, fileIndexes) {
-    return updateRecord({ qualifiedSessionId, expiringFileIndexes: [...getExpiringFileIndexes(qualifiedSessionId), ...fileIndexes] })
+    const expiringFileIndexes = [...getExpiringFileIndexes(qualifiedSessionId), ...fileIndexes]
+    return updateRecord({ qualifiedSessionId, expiringFileIndexes })
   }
 
   await updateRecord({ endpoint: target.endpoint })

@@ -58,7 +58,8 @@ export function * runReceiver ({ joinId, target }) {
   const joinRecord = yield call(openJoinRecord, yield getServices(), target)
   const receiver = yield call(startReceiver, { joinId, joinRecord, target })
   try {
-    yield race([receiver.result, call(interruptInBackground, receiver), waitForState((state) => selectCancelReason(state, joinId))])
+    const cancellation = waitForState((state) => selectCancelReason(state, joinId))
+    yield race([receiver.result, call(interruptInBackground, receiver), cancellation])
   } finally {
     // Without a reason the receiver has finished already, or the app is shutting down.
     receiver.cancel((yield select(selectCancelReason, joinId)) ?? TransferReason.CONNECTION_LOST)

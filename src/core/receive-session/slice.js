@@ -8,7 +8,8 @@ import { ReceiverState } from '#protocols/transfer/index.js'
  *
  * @typedef {object} Offer
  * @property {string} sessionId From `qualifyManifest`, as in the stored items.
- * @property {{ name: string, directoryPath: string[], sizeBytes: number | null }[]} entries The files in order, then the empty directories.
+ * @property {{ name: string, directoryPath: string[], sizeBytes: number | null }[]} entries
+ *   The files in order, then the empty directories.
  * @property {number} fileCount
  * @property {number} totalBytes
  * @property {number | null} viewLimitSeconds As the sender set it, before the policy's cap.
@@ -48,7 +49,7 @@ const slice = createSlice({
     discoveryErrorCode: null,
     addressPrompt: null,
     session: null,
-    // Beside `session`, so that progress does not change the session object.
+    // Separate from `session`, so that progress does not change the session object.
     progress: INITIAL_PROGRESS,
     // `{ joinId, transport }` until the receiver's connection has closed, which may be after `session` is gone.
     openReceiver: null

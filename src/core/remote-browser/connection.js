@@ -8,6 +8,7 @@ import { getProtocols, getServices } from '#core/effects.js'
 import { refreshPolicy } from '#core/policy/index.js'
 import { RemoteErrorCode, ServerErrorCode, updateServer } from '#core/servers/index.js'
 import { addAbortListener } from '#shared/abort.js'
+import { createTimestamp } from '#shared/create-timestamp.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { Permission, PermissionStatus } from '#shared/services.js'
 import { BrowserErrorCode } from './errors.js'
@@ -16,11 +17,11 @@ export function * assertOnline () {
   if (!(yield select(selectIsOnline))) throw new AppError(AuthorizationErrorCode.OFFLINE, 'the device has no network link')
 }
 
-function * signIn ({ server, remoteFs, signal }) {
+function * authenticateUser ({ server, remoteFs, signal }) {
   const { keychain } = yield getServices()
   const { host, port, basePath, username, credentialRef, hostKeyAlgorithm, hostKeyFingerprint } = server
   const password = yield call(keychain.getSecret, credentialRef)
-  // A removal that was cut short leaves the server without its password.
+  // An interrupted `removeServer` leaves the server without its password.
   if (password === null) throw new AppError(ServerErrorCode.PASSWORD_MISSING, `the keychain lacks credentialRef ${credentialRef}`)
 
   // A server on the internet needs no such permission, so a denial only explains a failure.
@@ -30,7 +31,8 @@ function * signIn ({ server, remoteFs, signal }) {
     yield call(remoteFs.connectServer, { host, port, basePath, username, password, hostKey, signal })
   } catch (error) {
     if (error.code !== ErrorCode.UNREACHABLE || permissionStatus !== PermissionStatus.DENIED) throw error
-    throw new AppError(BrowserErrorCode.LOCAL_NETWORK_DENIED, `host ${host} is unreachable without LOCAL_NETWORK`, { cause: error })
+    const message = `host ${host} is unreachable without the LOCAL_NETWORK permission`
+    throw new AppError(BrowserErrorCode.LOCAL_NETWORK_DENIED, message, { cause: error })
   }
 }
 
@@ -40,9 +42,9 @@ function * openRemoteFs ({ server, signal }) {
   const removeAbortListener = addAbortListener(signal, remoteFs.closeConnection)
   try {
     yield call(assertOnline)
-    yield call(signIn, { server, remoteFs, signal })
+    yield call(authenticateUser, { server, remoteFs, signal })
     yield call(refreshPolicy, { server, remoteFs, signal })
-    yield call(updateServer, server.id, { lastConnectedAt: new Date(clock.getWallTimeMs()).toISOString() })
+    yield call(updateServer, server.id, { lastConnectedAt: createTimestamp(clock) })
     return remoteFs
   } catch (error) {
     removeAbortListener()
@@ -72,11 +74,11 @@ export function createConnection ({ server, runSaga, signal }) {
   }
 
   /** Servers drop idle connections, so after a lost one this connects and calls `operation` once more. */
-  async function callWithReconnect (operation, { signal: callSignal, canRepeat = () => true }) {
+  async function callWithReconnect (operation, { signal: callSignal, canRetry = () => true }) {
     try {
       if (remoteFs) return await operation(remoteFs)
     } catch (error) {
-      if (error.code !== ErrorCode.CONNECTION_LOST || signal.aborted || !canRepeat()) throw error
+      if (error.code !== ErrorCode.CONNECTION_LOST || signal.aborted || !canRetry()) throw error
     }
     return operation(await pTimeout(openConnection(), { milliseconds: Infinity, signal: callSignal }))
   }

@@ -1,4 +1,4 @@
-// A server's tree may be endless, through links or on purpose, so the walk is bounded in depth and in size.
+// A server's tree may be infinite, through links or on purpose, so the traversal is bounded in depth and in size.
 import { RemoteErrorCode } from '#protocols/remote-fs.js'
 import { AppError } from '#shared/errors.js'
 import { runConcurrently } from './concurrency.js'

@@ -6,7 +6,7 @@ import { getSagaRunner, getServices } from '#core/effects.js'
 import {
   createDirectories, createTemporaryPath, discardFiles, ItemSource, removeMatchingItems, storeFiles
 } from '#core/library/index.js'
-import { formatServerAddress } from '#core/servers/index.js'
+import { formatAddress } from '#shared/address.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { runConcurrently } from './concurrency.js'
 import { createDownloadPlan, isEntryUnreadable } from './download-plan.js'
@@ -66,7 +66,8 @@ async function downloadFiles ({ services, runSaga, remoteFs, files, progress, si
     onProgress(sizeBytes)
   }
 
-  await runConcurrently({ inputs: files, concurrency: remoteFs.maxConcurrentTransfers, signal }, downloadFile).finally(batch.storeBatch)
+  const concurrency = remoteFs.maxConcurrentTransfers
+  await runConcurrently({ inputs: files, concurrency, signal }, downloadFile).finally(batch.storeBatch)
   return errors
 }
 
@@ -83,7 +84,7 @@ export function * downloadEntries ({ server, remoteFs, request: { remotePath, en
   yield call(assertFreeSpace, services.fileSystem, progress.totalBytes)
   signal.throwIfAborted()
 
-  const fields = { source: ItemSource.SERVER, serverAddress: formatServerAddress(server) }
+  const fields = { source: ItemSource.SERVER, serverAddress: formatAddress(server) }
   const getDirectoryId = yield call(createDirectories, { parentId, directoryPaths: plan.directoryPaths, fields })
   report.hasCreatedDirectory = plan.directoryPaths.length > 0
   const files = plan.files.map(({ entry: { name, sizeBytes }, directoryPath }) => ({

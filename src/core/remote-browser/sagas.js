@@ -33,7 +33,7 @@ function * browseServer (connection) {
   yield put(connectSucceeded())
 }
 
-/** Returns, and so closes the connection, when browsing has ended and so has the transfer that it forked. */
+/** Returns once both browsing and any forked transfer have ended. `signal` then aborts, which closes the connection. */
 function * runSession (server, signal) {
   const connection = createConnection({ server, runSaga: yield getSagaRunner(), signal })
   const browseTask = yield fork(browseServer, connection)
@@ -50,7 +50,7 @@ function * connectServer ({ payload: serverId }) {
   if (server) yield callWithSignal((signal) => runSession(server, signal))
 }
 
-/** Only a first key can be accepted. A changed one stays blocked until the saved key is forgotten. */
+/** Only a first key can be accepted. A changed one stays blocked until the saved key is removed. */
 function * trustHostKey ({ payload: { serverId, hostKey } }) {
   if ((yield select(selectServer, serverId))?.hostKeyFingerprint) return
   yield call(saveHostKey, serverId, hostKey)

@@ -4,14 +4,16 @@ import { call, cancel, delay, fork, put, race, select, take } from 'redux-saga/e
 import { assertOperationAllowed, Operation, selectDenialCode } from '#core/authorization/index.js'
 import { getSagaRunner, waitForState } from '#core/effects.js'
 import { callWithItemsInUse } from '#core/library/index.js'
-import { formatServerAddress, selectIsAddressSaved } from '#core/servers/index.js'
+import { selectIsAddressSaved } from '#core/servers/index.js'
+import { formatAddress } from '#shared/address.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { PROGRESS_INTERVAL_MS } from '#shared/limits.js'
 import { downloadEntries } from './download.js'
 import { BrowserErrorCode } from './errors.js'
-import { createTransferReport, hasTransferBegun, showTransferFailure, showTransferResult } from './report.js'
+import { createTransferReport, hasTransferStarted } from './report.js'
 import { selectIsServerTransferRunning } from './selectors.js'
 import { directoryChanged, transferCancelled, transferEnded, transferProgressed } from './slice.js'
+import { showTransferFailure, showTransferResult } from './transfer-toasts.js'
 import { uploadItems } from './upload.js'
 
 function * publishProgress ({ direction, server, report }) {
@@ -23,7 +25,8 @@ function * publishProgress ({ direction, server, report }) {
 
 /** Aborts when the user cancels or removes the server, the device goes offline, or a new policy forbids the transfer. */
 function * abortOnInterruption ({ direction, server, controller }) {
-  const selectIsInterrupted = (state) => selectDenialCode(state, direction) || !selectIsAddressSaved(state, formatServerAddress(server))
+  const address = formatAddress(server)
+  const selectIsInterrupted = (state) => selectDenialCode(state, direction) || !selectIsAddressSaved(state, address)
   yield race([take(transferCancelled.type), waitForState(selectIsInterrupted)])
   const code = (yield select(selectDenialCode, direction)) ?? ErrorCode.CANCELLED
   controller.abort(new AppError(code, `the ${direction} was interrupted: ${code}`))
@@ -40,7 +43,7 @@ function * superviseTransfer ({ connection, direction, transferFiles, request, r
   ]
   try {
     const operation = (remoteFs) => runSaga(transferFiles, { server, remoteFs, request, report, signal })
-    yield call(connection.callServer, operation, { signal, canRepeat: () => !hasTransferBegun(report) })
+    yield call(connection.callServer, operation, { signal, canRetry: () => !hasTransferStarted(report) })
   } finally {
     yield cancel(tasks)
     yield put(transferEnded())
@@ -61,12 +64,12 @@ function * runTransfer ({ button, ...transfer }) {
     return true
   } catch (error) {
     yield call(showTransferFailure, { direction, report, error })
-    return hasTransferBegun(report)
+    return hasTransferStarted(report)
   }
 }
 
 export function * runDownload (connection, request) {
-  const button = { labelKey: 'show', directoryId: request.parentId }
+  const button = { labelKey: 'common:show', directoryId: request.parentId }
   yield call(runTransfer, { connection, request, button, direction: Operation.DOWNLOAD, transferFiles: downloadEntries })
 }
 

@@ -16,5 +16,6 @@ export function findExceededPlanLimit ({ files, emptyDirectories }) {
 
 /** Converts an export plan to the protocol's TransferContent. */
 export function createTransferContent ({ files, emptyDirectories }, fileSystem) {
-  return { files: files.map((file) => ({ ...describeFile(file), path: getContentPath(fileSystem, file.item) })), emptyDirectories }
+  const transferFiles = files.map((file) => ({ ...describeFile(file), path: getContentPath(fileSystem, file.item) }))
+  return { files: transferFiles, emptyDirectories }
 }

@@ -2,7 +2,7 @@ import { buffers, channel } from 'redux-saga'
 import { call, cancel, fork, put, race, select, take } from 'redux-saga/effects'
 
 import { runTransportRole } from '#core/connectivity/index.js'
-import { callWithSignal, getServices, waitForState } from '#core/effects.js'
+import { callWithSignal, forwardChannel, getServices, waitForState } from '#core/effects.js'
 import { createSender } from '#protocols/transfer/index.js'
 import { RECOMMENDED_LIMITS } from './recommendations.js'
 import { PeerStatus, selectPeerCount, selectSendSession } from './selectors.js'
@@ -49,11 +49,7 @@ function * forwardCommands (sender) {
   }
 }
 
-function * forwardSnapshots (snapshots) {
-  while (true) yield put(peersChanged(yield take(snapshots)))
-}
-
-/** Runs the protocol's Sender until `session` leaves the store, and returns when its peers have been told. */
+/** Runs the protocol's Sender until `session` leaves the store, and returns when its peers have been notified. */
 export function * hostSession ({ session, content, password }) {
   const snapshots = channel(buffers.sliding(1))
   const sessionEnd = waitForState((state) => selectSendSession(state)?.id !== session.id)
@@ -74,7 +70,7 @@ export function * hostSession ({ session, content, password }) {
   yield put(sendSessionUpdated({ id: session.id, isPrepared: true }))
   const advertisingTask = yield fork(advertiseSession, session, sender)
   try {
-    yield race([call(forwardSnapshots, snapshots), call(forwardCommands, sender), sessionEnd])
+    yield race([forwardChannel(snapshots, peersChanged), call(forwardCommands, sender), sessionEnd])
   } finally {
     yield call(sender.close)
     yield cancel(advertisingTask)

@@ -9,7 +9,7 @@ export const RECOMMENDED_LIMITS = Object.freeze({
 // Published figures for Bluetooth LE accessories range from 10 to 40 kB/s.
 const BLUETOOTH_BYTES_PER_SECOND = 20_000
 
-/** The estimate for one receiver. Receivers share the radio, so each adds as much again. */
+/** The estimate for one receiver. Receivers share the radio, so the total is this times their count. */
 export function estimateBluetoothSeconds (totalBytes) {
   return totalBytes / BLUETOOTH_BYTES_PER_SECOND
 }

@@ -1,24 +1,19 @@
 import { all, call, fork, put, select, takeEvery } from 'redux-saga/effects'
 
 import { assertOperationAllowed, Operation, selectIsOperationAllowed } from '#core/authorization/index.js'
-import { permissionRequested, transportRequested } from '#core/connectivity/index.js'
+import { transportRequested } from '#core/connectivity/index.js'
 import { getServices, waitForState } from '#core/effects.js'
 import { selectCappedViewLimit } from '#core/expiry/index.js'
-import { selectIsAnyTransferActive } from '#core/keep-awake/index.js'
 import { callWithItemsInUse, selectExportPlan } from '#core/library/index.js'
-import { showNotification } from '#core/notifications/index.js'
 import { selectSettings } from '#core/settings/index.js'
 import { reportErrors, toastShown, ToastTone } from '#core/toasts/index.js'
-import { i18n } from '#locales/index.js'
 import { createId } from '#shared/create-id.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
-import { Permission } from '#shared/services.js'
 import { createTransferContent, isPlanEmpty } from './content.js'
 import { hostSession } from './host-session.js'
-import { PeerStatus, selectPeerCount, selectSendDraft, selectSendSession, selectSendState, SendState } from './selectors.js'
+import { watchDeliveries } from './report-deliveries.js'
+import { selectSendDraft, selectSendSession } from './selectors.js'
 import { sendSessionCreated, sendSessionEnded, sendSessionRequested } from './slice.js'
-
-const selectDoneCount = (state) => selectPeerCount(state, [PeerStatus.DONE])
 
 function * runSession ({ payload: { transport, password = null, viewLimitSeconds = null } }) {
   if (yield select(selectSendSession)) return
@@ -48,7 +43,7 @@ function * runSession ({ payload: { transport, password = null, viewLimitSeconds
 }
 
 /** Peers may have accepted the session's viewing limit already, so a lower cap ends the session too. */
-function selectViolatesPolicy (state) {
+function selectIsPolicyViolated (state) {
   const session = selectSendSession(state)
   if (!session) return false
   const exceedsCap = selectCappedViewLimit(state, session.viewLimitSeconds) !== session.viewLimitSeconds
@@ -57,30 +52,9 @@ function selectViolatesPolicy (state) {
 
 function * enforcePolicy () {
   while (true) {
-    yield waitForState(selectViolatesPolicy)
+    yield waitForState(selectIsPolicyViolated)
     yield put(sendSessionEnded())
     yield put(toastShown({ textKey: 'send:endedByPolicy', tone: ToastTone.ERROR }))
-  }
-}
-
-/** Notifies each time that sending comes to rest with more peers done, until the session ends. */
-function * notifyDeliveries () {
-  let notifiedCount = 0
-  while (true) {
-    yield waitForState((state) => selectSendState(state) !== SendState.TRANSFERRING && selectDoneCount(state) !== notifiedCount)
-    const count = yield select(selectDoneCount)
-    if (count === 0) return
-    const content = { title: i18n.t('send:notification.title'), body: i18n.t('send:notification.body', { count }) }
-    if (count > notifiedCount) yield call(showNotification, content)
-    notifiedCount = count
-  }
-}
-
-/** The permission prompt follows a session that delivered files, when it interrupts nothing. */
-function * watchDeliveries () {
-  while (true) {
-    yield call(notifyDeliveries)
-    if (!(yield select(selectIsAnyTransferActive))) yield put(permissionRequested(Permission.NOTIFICATIONS))
   }
 }
 

@@ -33,7 +33,7 @@ const INITIAL_SESSION_STATUS = { isPrepared: false, hasStarted: false, isLocked:
 const slice = createSlice({
   name: 'sendSession',
   // `draft` is the content of Send setup, and its `revision` changes when the form is to be reset.
-  // `peers` lies beside `session`, so that progress does not change the session object.
+  // `peers` is separate from `session`, so that progress does not change the session object.
   initialState: { draft: { revision: 0, itemIds: [] }, session: null, peers: [] },
   reducers: {
     sendItemsChosen (state, { payload: itemIds }) {
@@ -60,7 +60,7 @@ const slice = createSlice({
     transferStarted (state) {
       if (state.session?.isPrepared) state.session.hasStarted = true
     },
-    // A draft that reached no one is kept for another attempt.
+    // A draft that no peer received is kept for another attempt.
     sendSessionEnded (state, { payload: { keepsDraft = false } = {} }) {
       const wasDelivered = state.peers.some((peer) => peer.state === PeerState.DONE)
       if (wasDelivered && !keepsDraft && xor(state.draft.itemIds, state.session.itemIds).length === 0) {

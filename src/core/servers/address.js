@@ -2,7 +2,6 @@ import ipaddr from 'ipaddr.js'
 import { URL } from 'whatwg-url-minimum'
 
 import { ServerProtocol } from '#protocols/remote-fs.js'
-import { formatAddress } from '#shared/address.js'
 import { AppError } from '#shared/errors.js'
 
 export const DEFAULT_PORTS = Object.freeze({ [ServerProtocol.SSH]: 22, [ServerProtocol.WEBDAV]: 443 })
@@ -22,11 +21,8 @@ const PROTOCOLS_BY_SCHEME = new Map([
 ])
 const INSECURE_SCHEMES = ['http', 'dav', 'webdav']
 
-const SCHEME_AUTHORITY_PATH = /^(?:([a-z]+):\/\/)?([^/]*)(.*)$/is
-const LITERAL_PERCENT_SIGNS = /%(?![0-9a-f]{2})/gi
-
-/** "host:port", which keys a server's policy and marks the files downloaded from it. */
-export const formatServerAddress = formatAddress
+const HOST_FIELD_PATTERN = /^(?:([a-z]+):\/\/)?([^/]*)(.*)$/is
+const LITERAL_PERCENT_PATTERN = /%(?![0-9a-f]{2})/gi
 
 /** A saved password and host key belong to one endpoint. */
 export function isSameEndpoint (left, right) {
@@ -43,7 +39,7 @@ function parseAuthorityAndPath (authority, path) {
   const bracketedAuthority = ipaddr.IPv6.isValid(authority) ? `[${authority}]` : authority
   try {
     // A URL keeps every port under "sftp:", and normalizes its host only under "https:".
-    const url = new URL(`sftp://${bracketedAuthority}${path.replace(LITERAL_PERCENT_SIGNS, '%25')}`)
+    const url = new URL(`sftp://${bracketedAuthority}${path.replace(LITERAL_PERCENT_PATTERN, '%25')}`)
     return {
       host: new URL(`https://${url.hostname}`).hostname.replace(/[[\]]/g, ''),
       port: url.port,
@@ -57,7 +53,7 @@ function parseAuthorityAndPath (authority, path) {
 
 /** Returns the form fields that the text of the host field determines: a bare `host`, and whatever else it names. */
 export function parseHostField (text) {
-  const [, scheme, authority, path] = text.trim().match(SCHEME_AUTHORITY_PATH)
+  const [, scheme, authority, path] = text.trim().match(HOST_FIELD_PATTERN)
   const protocol = scheme && getSchemeProtocol(scheme.toLowerCase())
   const { host, port, basePath, username } = parseAuthorityAndPath(authority.replace(/\s/g, ''), path)
   return {

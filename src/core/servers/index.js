@@ -1,4 +1,4 @@
-export { DEFAULT_PORTS, formatServerAddress, parseHostField } from './address.js'
+export { DEFAULT_PORTS, parseHostField } from './address.js'
 export { loadServers, saveHostKey, saveServer, serversSagas, updateServer } from './sagas.js'
 export { createServerFormSchema, ServerErrorCode } from './schema.js'
 export {

@@ -39,25 +39,29 @@ export function * updateServer (serverId, changes) {
   yield call(changeServers, (servers) => servers.map((server) => server.id === serverId ? { ...server, ...changes } : server))
 }
 
-/** A `hostKey` of null forgets the saved one. */
+/** A `hostKey` of null removes the saved one. */
 export function * saveHostKey (serverId, hostKey) {
-  yield call(updateServer, serverId, { hostKeyAlgorithm: hostKey?.algorithm ?? null, hostKeyFingerprint: hostKey?.fingerprint ?? null })
+  const changes = { hostKeyAlgorithm: hostKey?.algorithm ?? null, hostKeyFingerprint: hostKey?.fingerprint ?? null }
+  yield call(updateServer, serverId, changes)
 }
 
 /** Adds a server or edits `serverId`, and returns its ServerConnection. An empty `password` keeps the saved one. */
 export function * saveServer ({ serverId, password, ...fields }) {
   const { crypto, keychain } = yield getServices()
   const savedServer = yield select(selectServer, serverId)
-  const keepsEndpoint = Boolean(savedServer) && isSameEndpoint(savedServer, fields)
-  if (!password && !keepsEndpoint) throw new AppError(ServerErrorCode.PASSWORD_EMPTY, `password is empty for new host ${fields.host}`)
+  const isEndpointUnchanged = Boolean(savedServer) && isSameEndpoint(savedServer, fields)
+  if (!password && !isEndpointUnchanged) {
+    throw new AppError(ServerErrorCode.PASSWORD_EMPTY, `password is empty for new host ${fields.host}`)
+  }
 
   // A new password gets a new credentialRef, so a kill between the two writes pairs no password with the wrong host.
   const credentialRef = password ? createId(crypto) : savedServer.credentialRef
   const id = savedServer?.id ?? createId(crypto)
-  const server = serverSchema.parse({ ...(keepsEndpoint && savedServer), ...fields, id, credentialRef })
+  const server = serverSchema.parse({ ...(isEndpointUnchanged && savedServer), ...fields, id, credentialRef })
   if (password) yield call(keychain.setSecret, credentialRef, password)
   try {
-    yield savedServer ? call(updateServer, id, server) : call(changeServers, (servers) => [...servers, server])
+    if (savedServer) yield call(updateServer, id, server)
+    else yield call(changeServers, (servers) => [...servers, server])
   } catch (error) {
     if (password) yield call(keychain.removeSecret, credentialRef)
     throw error
@@ -76,7 +80,7 @@ function * removeServer ({ payload: serverId }) {
   const { keychain } = yield getServices()
   const server = yield select(selectServer, serverId)
   if (!server) return
-  // The password goes first, because nothing would refer to it after a kill in between.
+  // The password is removed first, because nothing would refer to it after a kill in between.
   yield call(keychain.removeSecret, server.credentialRef)
   yield call(changeServers, (servers) => servers.filter(({ id }) => id !== serverId))
   yield put(toastShown({ textKey: 'servers:removal.done', values: { name: server.name } }))

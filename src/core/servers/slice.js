@@ -1,6 +1,6 @@
 import { createAction, createSlice } from '@reduxjs/toolkit'
 
-import { formatServerAddress } from './address.js'
+import { formatAddress } from '#shared/address.js'
 
 /** The payload is the argument of `saveServer`, and a `formId` for `selectIsFormSaved`. */
 export const serverSaveRequested = createAction('servers/serverSaveRequested')
@@ -23,7 +23,7 @@ const slice = createSlice({
   selectors: {
     selectServers: (state) => state.servers,
     selectServer: (state, serverId) => state.servers.find(({ id }) => id === serverId),
-    selectIsAddressSaved: (state, address) => state.servers.some((server) => formatServerAddress(server) === address),
+    selectIsAddressSaved: (state, address) => state.servers.some((server) => formatAddress(server) === address),
     selectIsFormSaved: (state, formId) => state.savedFormId === formId
   }
 })

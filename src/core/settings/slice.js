@@ -4,7 +4,7 @@ import { TransportKind } from '#protocols/transport.js'
 import { Appearance } from './schema.js'
 
 /** The payload holds the settings to change. */
-export const settingsChangeRequested = createAction('settings/changeRequested')
+export const settingsChangeRequested = createAction('settings/settingsChangeRequested')
 
 const slice = createSlice({
   name: 'settings',

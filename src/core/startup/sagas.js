@@ -17,7 +17,8 @@ function * assertNoContent () {
   const { fileSystem } = yield getServices()
   const fileNames = yield call(fileSystem.listDirectory, fileSystem.contentDirectory)
   if (fileNames.length > 0) {
-    throw new AppError(ErrorCode.STORAGE_UNREADABLE, `schemaVersion is missing, but contentDirectory has ${fileNames.length} files`)
+    const message = `schemaVersion is missing, but contentDirectory has ${fileNames.length} files`
+    throw new AppError(ErrorCode.STORAGE_UNREADABLE, message)
   }
 }
 

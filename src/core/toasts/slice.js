@@ -8,7 +8,8 @@ export const ToastTone = Object.freeze({ SUCCESS: 'success', INFO: 'info', ERROR
  * @property {object} [values] Interpolation values.
  * @property {string} [errorCode] Translated in the namespace of `textKey`, and interpolated as `reason`.
  * @property {string} [tone] A ToastTone; SUCCESS by default.
- * @property {{ labelKey: string, action?: object, directoryId?: string | null }} [button] Dispatches `action`, or else opens the Library directory.
+ * @property {{ labelKey: string, action?: object, directoryId?: string | null }} [button]
+ *   Dispatches `action`, or else opens the Library directory.
  */
 
 const slice = createSlice({

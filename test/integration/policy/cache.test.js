@@ -1,8 +1,9 @@
 import { LibraryErrorCode, moveRequested, selectChildItems } from '#core/library/index.js'
 import { policyRemovalRequested, refreshPolicy, selectEffectivePolicy, selectPolicySources } from '#core/policy/index.js'
-import { formatServerAddress, saveServer, serverRemovalRequested } from '#core/servers/index.js'
+import { saveServer, serverRemovalRequested } from '#core/servers/index.js'
 import { selectStartupErrorCode } from '#core/startup/index.js'
 import { MAX_POLICY_BYTES, POLICY_FILE_NAME, RemoteErrorCode } from '#protocols/remote-fs.js'
+import { formatAddress } from '#shared/address.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { holdNextCall } from '#test/support/hold-call.js'
 import { dispatchChange, readLibraryTree, storeItems } from '#test/support/library.js'
@@ -20,7 +21,7 @@ import { startDevice } from '#test/support/test-device.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const NO_EMAIL_POLICY = '{ "allowEmail": false }'
-const ADDRESS = formatServerAddress(SERVER_FIELDS)
+const ADDRESS = formatAddress(SERVER_FIELDS)
 
 const isEmailAllowed = (device) => device.select(selectEffectivePolicy).allowEmail
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 
-import { formatServerAddress, parseHostField } from '#core/servers/address.js'
+import { parseHostField } from '#core/servers/address.js'
+import { formatAddress } from '#shared/address.js'
 import { AppError } from '#shared/errors.js'
 import { getPropertyOptions } from '#test/support/property-options.js'
 
@@ -45,5 +46,5 @@ test('returns a bare host or throws an AppError for any text', () => {
 })
 
 test('brackets an IPv6 host in a server address', () => {
-  expect(formatServerAddress({ host: 'fd00::1', port: 22 })).toBe('[fd00::1]:22')
+  expect(formatAddress({ host: 'fd00::1', port: 22 })).toBe('[fd00::1]:22')
 })

@@ -28,8 +28,9 @@ export function * ensureReceivedDirectory () {
     const existingDirectory = yield select(selectReceivedDirectory)
     if (existingDirectory) return existingDirectory.id
 
-    const directory = yield call(prepareDirectory, { parentId: null, name: i18n.t('library:received'), source: ItemSource.RECEIVED })
-    // The id goes first. After a kill in between it names no row, whereas a row without it would lead to "Received (2)".
+    const name = i18n.t('library:received')
+    const directory = yield call(prepareDirectory, { parentId: null, name, source: ItemSource.RECEIVED })
+    // The id is saved before the row. After a kill in between, a row without the id would lead to a "Received (2)".
     yield call(saveReceivedDirectoryId, directory.id)
     yield call(saveRows, [directory])
     return directory.id
@@ -51,7 +52,7 @@ function * addDirectories ({ parentId: rootId, directoryPaths, fields = {} }) {
     if (directoryPath.length === 0) return hasDirectory(tree, rootId) ? rootId : null
     const parentId = resolveDirectoryId(directoryPath.slice(0, -1))
     const sourceName = sanitizeName(directoryPath.at(-1))
-    // The parent's id stands for the rest of the path, which a sender or server could make 8 KB long in every row.
+    // `parentId` replaces the ancestors' names, with which a sender or server could add 8 KB to every row.
     const sourcePath = `${parentId}/${sourceName}`
     if (!idsBySourcePath.has(sourcePath)) {
       const name = allocateName({ parentId, name: sourceName, isDirectory: true })
@@ -70,7 +71,10 @@ function * addDirectories ({ parentId: rootId, directoryPaths, fields = {} }) {
 /**
  * Creates `directoryPaths` and their ancestors below `parentId`, and returns `getDirectoryId(directoryPath)` for them.
  * A directory that an earlier call created with the same `fields.sessionId` is reused. No other is merged into.
- * @param {{ parentId: string | null, directoryPaths: string[][], fields?: Partial<import('#core/library/item.js').Item> }} options
+ * @param {object} options
+ * @param {string | null} options.parentId
+ * @param {string[][]} options.directoryPaths
+ * @param {Partial<import('#core/library/item.js').Item>} [options.fields]
  */
 export function * createDirectories (options) {
   return yield callExclusively(addDirectories, options)

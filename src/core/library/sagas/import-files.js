@@ -33,7 +33,7 @@ async function copyExternalFiles ({ services, files, signal, onFileCopied }) {
   return copies
 }
 
-function * reportProgress (progress) {
+function * publishProgress (progress) {
   while (true) {
     yield put(importProgressed({ ...progress }))
     yield delay(PROGRESS_INTERVAL_MS)
@@ -50,7 +50,7 @@ export function * importExternalFiles ({ files, parentId }) {
     const [copies] = yield race([
       callWithSignal((signal) => copyExternalFiles({ services, files, signal, onFileCopied })),
       take(importCancelled.type),
-      call(reportProgress, progress)
+      call(publishProgress, progress)
     ])
     if (!copies) throw new AppError(ErrorCode.CANCELLED, `cancelled at copiedCount ${progress.copiedCount}`)
     return yield call(storeFiles, copies.map((copy) => ({ ...copy, parentId, source: ItemSource.IMPORT })))
@@ -90,7 +90,7 @@ export function * importPickedFiles ({ payload: { parentId } }) {
 function * importIncomingFiles (files) {
   try {
     const items = yield call(importExternalFiles, { files, parentId: null })
-    yield call(showImportResult, { items, button: { labelKey: 'show', directoryId: null } })
+    yield call(showImportResult, { items, button: { labelKey: 'common:show', directoryId: null } })
   } catch (error) {
     yield call(showImportFailure, error)
   }

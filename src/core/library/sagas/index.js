@@ -16,8 +16,8 @@ import { moveItems, renameItem, undoMove } from './move-items.js'
 import { saveSort } from './persistence.js'
 import { deleteItems } from './remove-items.js'
 
-/** Like `reportErrors`, for an action that holds a typed name. The toast offers it again, so the name is not lost. */
-function offerRetry (worker, textKey) {
+/** Like `reportErrors`, but the toast's button dispatches the action again, so a typed name is not lost. */
+function reportErrorsWithRetry (worker, textKey) {
   return function * (action) {
     try {
       yield call(worker, action)
@@ -30,8 +30,8 @@ function offerRetry (worker, textKey) {
 export const librarySagas = [
   fork(watchIncomingFiles),
   takeEvery(importRequested.type, importPickedFiles),
-  takeEvery(newDirectoryRequested.type, offerRetry(createDirectory, 'library:newDirectoryFailed')),
-  takeEvery(renameRequested.type, offerRetry(renameItem, 'library:renameFailed')),
+  takeEvery(newDirectoryRequested.type, reportErrorsWithRetry(createDirectory, 'library:newDirectoryFailed')),
+  takeEvery(renameRequested.type, reportErrorsWithRetry(renameItem, 'library:renameFailed')),
   takeEvery(moveRequested.type, reportErrors(moveItems, 'library:moveFailed')),
   takeEvery(moveUndoRequested.type, reportErrors(undoMove, 'library:undoFailed')),
   takeEvery(deleteRequested.type, reportErrors(deleteItems, 'library:deleteFailed')),

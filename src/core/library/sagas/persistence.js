@@ -1,4 +1,4 @@
-// Storage holds one key per item. The store learns of a change only after storage has it.
+// Storage holds one key per item. The store is updated only after the write to storage has succeeded.
 import { all, call, put, select } from 'redux-saga/effects'
 import { z } from 'zod'
 
@@ -46,7 +46,7 @@ function * readRows () {
   const jsonByKey = yield call(storage.getMany, keys)
   return keys.map((key) => {
     const item = parseRecord({ key, json: jsonByKey[key], schema: itemSchema })
-    // A deletion that storage carried out only in part leaves a directory on screen, and files may have been put into it.
+    // After a partly failed `removeMany`, a directory stays in the store without its row, and can still gain children.
     const hasParent = item.parentId === null || (ITEM_KEY_PREFIX + item.parentId) in jsonByKey
     return hasParent ? item : { ...item, parentId: null }
   })

@@ -1,16 +1,14 @@
-// Rows are removed before their content, and children before their parents, so a kill leaves every row whole.
-import { nanoid } from '@reduxjs/toolkit'
+// Rows are removed before their content, and children before their parents, so after a kill every row has both.
 import { call, put, select } from 'redux-saga/effects'
 
 import { assertOperationAllowed, Operation } from '#core/authorization/index.js'
 import { getServices } from '#core/effects.js'
 import { discardFiles, getContentPath } from '#core/library/content.js'
-import { isDirectory, LibraryErrorCode } from '#core/library/item.js'
-import { selectHasItemsInUse, selectSubtreeItems, selectTree } from '#core/library/selectors.js'
-import { usageEnded, usageStarted } from '#core/library/slice.js'
+import { isDirectory } from '#core/library/item.js'
+import { selectSubtreeItems, selectTree } from '#core/library/selectors.js'
 import { findMatchingSubtrees } from '#core/library/tree.js'
 import { toastShown } from '#core/toasts/index.js'
-import { AppError } from '#shared/errors.js'
+import { assertItemsNotInUse } from './item-usage.js'
 import { callExclusively, removeRows } from './persistence.js'
 
 function * removeSubtrees (itemIds) {
@@ -34,31 +32,13 @@ export function * removeMatchingItems (predicate) {
   })
 }
 
-export function * assertItemsNotInUse (itemIds) {
-  if (yield select(selectHasItemsInUse, itemIds)) {
-    throw new AppError(LibraryErrorCode.ITEM_IN_USE, `one of ${itemIds.length} itemIds or its descendant is in use`)
-  }
-}
-
 export function * deleteItems ({ payload: { itemIds } }) {
   const items = yield callExclusively(function * () {
     yield call(assertOperationAllowed, Operation.DELETE, itemIds)
     yield call(assertItemsNotInUse, itemIds)
     return yield call(removeSubtrees, itemIds)
   })
-  if (items.length > 0) yield put(toastShown({ textKey: 'library:deleted', values: { count: items.length, name: items[0].name } }))
-}
+  if (items.length === 0) return
 
-/** Calls `saga`. Until it ends, the user cannot delete `itemIds`, their descendants or a directory that holds one. */
-export function callWithItemsInUse (itemIds, saga, ...parameters) {
-  return call(function * () {
-    const usageId = nanoid()
-    const items = yield select(selectSubtreeItems, itemIds)
-    try {
-      yield put(usageStarted({ usageId, itemIds: items.map(({ id }) => id) }))
-      return yield call(saga, ...parameters)
-    } finally {
-      yield put(usageEnded(usageId))
-    }
-  })
+  yield put(toastShown({ textKey: 'library:deleted', values: { count: items.length, name: items[0].name } }))
 }

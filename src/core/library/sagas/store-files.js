@@ -1,4 +1,4 @@
-// Content is moved into place before its row is written, so no row ever lacks its content.
+// Content is moved to `contentDirectory` before its row is written, so no row ever lacks its content.
 import { call, select } from 'redux-saga/effects'
 
 import { getServices } from '#core/effects.js'

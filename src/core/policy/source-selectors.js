@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { isDirectory, selectItemsById } from '#core/library/index.js'
-import { formatServerAddress, selectServers } from '#core/servers/index.js'
+import { selectServers } from '#core/servers/index.js'
+import { formatAddress } from '#shared/address.js'
 import { getRestrictedKeys } from './policy-file.js'
 import { selectPolicyEntries } from './selectors.js'
 
@@ -12,7 +13,7 @@ function isReportable ({ isSaved, restrictedKeys, problem, unknownKeys }) {
 /** Each PolicyEntry that restricts something or has a problem, with its `address`, `isSaved` and `restrictedKeys`. */
 export const selectPolicySources = createSelector([selectPolicyEntries, selectServers], (entriesByAddress, servers) => (
   Object.entries(entriesByAddress).map(([address, entry]) => {
-    const server = servers.find((candidate) => formatServerAddress(candidate) === address)
+    const server = servers.find((candidate) => formatAddress(candidate) === address)
     const serverName = server?.name ?? entry.serverName
     return { ...entry, address, serverName, isSaved: Boolean(server), restrictedKeys: getRestrictedKeys(entry.rules) }
   }).filter(isReportable)
