@@ -19,7 +19,11 @@ const BLUETOOTH_STATES = {
 }
 
 // The scan reports these too, possibly before `subscribeToState` does.
-const RADIO_OFF_ERROR_CODES = [BleErrorCode.BluetoothPoweredOff, BleErrorCode.BluetoothResetting, BleErrorCode.BluetoothInUnknownState]
+const RADIO_OFF_ERROR_CODES = [
+  BleErrorCode.BluetoothPoweredOff,
+  BleErrorCode.BluetoothResetting,
+  BleErrorCode.BluetoothInUnknownState
+]
 
 const SCAN_ERROR_CODES = {
   [BleErrorCode.BluetoothUnauthorized]: ErrorCode.PERMISSION_DENIED,
@@ -64,7 +68,8 @@ export function createBluetoothCentral () {
     // On Android, the library would disconnect the existing link.
     if (linkedDeviceIds.has(deviceId)) throw new AppError(ErrorCode.UNREACHABLE, `deviceId ${deviceId} is already linked`)
     linkedDeviceIds.add(deviceId)
-    return openGattLink({ manager: getManager(), deviceId, onPacket, onDisconnect, onRelease: () => linkedDeviceIds.delete(deviceId) })
+    const onRelease = () => linkedDeviceIds.delete(deviceId)
+    return openGattLink({ manager: getManager(), deviceId, onPacket, onDisconnect, onRelease })
   }
 
   return { subscribeToState, connectDevice, startScan: (options) => startScan({ manager: getManager(), ...options }) }

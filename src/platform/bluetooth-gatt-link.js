@@ -30,8 +30,9 @@ function createPacketWriter ({ manager, deviceId, isClosed }) {
   async function writeCharacteristic (packet) {
     if (isClosed()) throw new AppError(BluetoothErrorCode.PACKET_NOT_SENT, `link to deviceId ${deviceId} is closed`)
     const { SERVICE, WRITE_CHARACTERISTIC } = GattUuid
-    const written = manager.writeCharacteristicWithoutResponseForDevice(deviceId, SERVICE, WRITE_CHARACTERISTIC, fromByteArray(packet))
-    await pTimeout(written, { milliseconds: WRITE_TIMEOUT_MS })
+    const base64 = fromByteArray(packet)
+    const pendingWrite = manager.writeCharacteristicWithoutResponseForDevice(deviceId, SERVICE, WRITE_CHARACTERISTIC, base64)
+    await pTimeout(pendingWrite, { milliseconds: WRITE_TIMEOUT_MS })
   }
 
   const writePacket = (packet) => runExclusively(writeCharacteristic, packet)

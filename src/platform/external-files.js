@@ -47,7 +47,7 @@ function parseIosUrl (url) {
   return isInboxDirectory(segments.join('/')) && !['', '.', '..'].includes(name) ? [{ uri: url, name }] : null
 }
 
-/** iOS hands over a copy as a `file:` URI. Android lends the original as a `content:` URI, which react-native-fs can read. */
+/** iOS passes a copy as a `file:` URI. Android passes the original as a `content:` URI, which react-native-fs can read. */
 export function createExternalFiles ({ fileSystem }) {
   return {
     ...createIncomingUrlSource(Platform.OS === 'ios' ? parseIosUrl : parseAndroidUrl),

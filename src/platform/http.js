@@ -19,14 +19,15 @@ const ERROR_PATTERNS = [
   [/certificate for this server|secure connection/, ErrorCode.UNTRUSTED_CERTIFICATE],
   [/java\.security\.cert|not verified|Chain validation failed|Unacceptable certificate/, ErrorCode.UNTRUSTED_CERTIFICATE],
   [/connection was lost/, ErrorCode.CONNECTION_LOST],
-  [/Download interrupted|unexpected end of stream|Connection reset|was reset|Broken pipe|connection abort/, ErrorCode.CONNECTION_LOST]
+  [/Download interrupted|unexpected end of stream/, ErrorCode.CONNECTION_LOST],
+  [/Connection reset|was reset|Broken pipe|connection abort/, ErrorCode.CONNECTION_LOST]
 ]
 
 function getNetworkErrorCode (message) {
   return ERROR_PATTERNS.find(([pattern]) => pattern.test(message))?.[1] ?? ErrorCode.UNREACHABLE
 }
 
-async function runTask ({ method, url, headers, body, destinationPath, signal, onDownloadProgress, onUploadProgress }) {
+async function sendNativeRequest ({ method, url, headers, body, destinationPath, signal, onDownloadProgress, onUploadProgress }) {
   signal.throwIfAborted()
   const options = { followRedirect: false, ...(destinationPath && { path: destinationPath }) }
   const task = BlobUtil.config(options).fetch(method, url, headers, body)
@@ -68,7 +69,7 @@ async function sendRequest ({ url, method, headers, body, signal }) {
     return { status: response.status, url: response.url, headers: Object.fromEntries(response.headers), body: responseBody }
   } catch (error) {
     // fetch hides the cause. A request without credentials meets the same network or certificate error, and rejects with it.
-    await runTask({ method: 'HEAD', url, signal })
+    await sendNativeRequest({ method: 'HEAD', url, signal })
     throw new AppError(ErrorCode.CONNECTION_LOST, `${method} ${url} failed: ${error.message}`, { cause: error })
   }
 }
@@ -77,7 +78,8 @@ async function sendRequest ({ url, method, headers, body, signal }) {
 export function createHttp ({ fileSystem }) {
   async function downloadFile ({ url, headers, path, signal, onProgress }) {
     try {
-      const response = await runTask({ method: 'GET', url, headers, destinationPath: path, signal, onDownloadProgress: onProgress })
+      const request = { method: 'GET', url, headers, destinationPath: path, signal, onDownloadProgress: onProgress }
+      const response = await sendNativeRequest(request)
       const storedBytes = await fileSystem.getFileSize(path)
       if (!response.headers['content-encoding'] && storedBytes < Number(response.headers['content-length'])) {
         throw new AppError(ErrorCode.CONNECTION_LOST, `storedBytes ${storedBytes} of ${url} is less than its Content-Length`)
@@ -105,7 +107,8 @@ export function createHttp ({ fileSystem }) {
     const encodingHeaders = isIos && sizeBytes > MAX_IOS_BUFFERED_BYTES ? { 'Transfer-Encoding': 'chunked' } : {}
     // iOS parses the path as a URL.
     const body = BlobUtil.wrap(isIos ? encodeURI(path) : path)
-    return runTask({ method: 'PUT', url, headers: { ...headers, ...encodingHeaders }, body, signal, onUploadProgress: onProgress })
+    const uploadHeaders = { ...headers, ...encodingHeaders }
+    return sendNativeRequest({ method: 'PUT', url, headers: uploadHeaders, body, signal, onUploadProgress: onProgress })
   }
 
   return { sendRequest, downloadFile, uploadFile }

@@ -21,12 +21,12 @@ function getRuntimePermissions (permission) {
     : ['android.permission.ACCESS_FINE_LOCATION']
 }
 
-async function checkResults (permission) {
+async function checkNativePermissions (permission) {
   if (permission === Permission.NOTIFICATIONS) return [(await checkNotifications()).status]
   return Object.values(await checkMultiple(getRuntimePermissions(permission)))
 }
 
-async function requestResults (permission) {
+async function requestNativePermissions (permission) {
   if (permission === Permission.NOTIFICATIONS) return [(await requestNotifications()).status]
   return Object.values(await requestMultiple(getRuntimePermissions(permission)))
 }
@@ -41,13 +41,13 @@ export function createAndroidPermissions () {
   let pendingPrompt = null
 
   async function getStatus (permission) {
-    const results = await checkResults(permission)
+    const results = await checkNativePermissions(permission)
     if (results.every((result) => result === RESULTS.GRANTED)) return PermissionStatus.GRANTED
     return blockedPermissions.has(permission) ? PermissionStatus.DENIED : PermissionStatus.UNDETERMINED
   }
 
   async function showPrompt (permission) {
-    const results = await requestResults(permission)
+    const results = await requestNativePermissions(permission)
     if (results.includes(RESULTS.BLOCKED)) blockedPermissions.add(permission)
   }
 

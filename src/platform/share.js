@@ -42,8 +42,9 @@ async function emailFile ({ file, subject }) {
   }
   // iOS appends the extension to `filename`, and without that option it shows the percent-encoded name.
   const filename = /([^/]+)\.[^./]+$/.exec(file.path)?.[1]
+  const fileOptions = { ...getFileOptions(file), ...(filename && { filename }) }
   // Without `message`, the call never settles on iOS.
-  await Share.shareSingle({ ...getFileOptions(file), ...(filename && { filename }), social: Share.Social.EMAIL, subject, message: '' })
+  await Share.shareSingle({ ...fileOptions, social: Share.Social.EMAIL, subject, message: '' })
 }
 
 export function createShare () {

@@ -23,7 +23,7 @@ function createConnection (socket) {
     if (closedError) return
     closedError = new AppError(ErrorCode.CONNECTION_LOST, 'socket is closed', { cause })
     socket.destroy()
-    // Once destroyed, `resume` only emits the chunks that the library held back while paused.
+    // Once destroyed, `resume` only emits the chunks that the library buffered while paused.
     socket.resume()
     queue.end(closedError)
     pendingWriteRejections.forEach((reject) => reject(closedError))
@@ -84,7 +84,7 @@ function startServer ({ port = 0, onConnection }) {
   // The library closes a failed server itself, and a second close throws natively on Android.
   const close = () => { if (server.listening) server.close() }
   return new Promise((resolve, reject) => {
-    server.once('error', (error) => reject(new AppError(ErrorCode.UNREACHABLE, `cannot listen on port ${port}`, { cause: error })))
+    server.once('error', (cause) => reject(new AppError(ErrorCode.UNREACHABLE, `cannot listen on port ${port}`, { cause })))
     server.listen({ port }, () => resolve({ port: server.address().port, close }))
   })
 }

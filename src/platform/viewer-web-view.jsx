@@ -12,7 +12,7 @@ function getAndroidProps () {
     source: { uri: `file:///android_asset${PAGE_PATH}` },
     // Android does not ask about the first load.
     onShouldStartLoadWithRequest: () => false,
-    // A new window would get a WebView of its own, which asks nobody before it navigates.
+    // A new window would get a WebView of its own, which navigates without `onShouldStartLoadWithRequest`.
     setSupportMultipleWindows: false,
     setBuiltInZoomControls: false,
     // The page applies the font scale itself. The WebView's would misplace a PDF's text layer.
@@ -20,13 +20,17 @@ function getAndroidProps () {
   }
 }
 
+/** iOS asks about the first load too, and may report /private/var as /var, so only the end of `url` is compared. */
+function isInitialPageLoad ({ url, navigationType }) {
+  return navigationType === 'other' && isFileUri(url) && url.endsWith(PAGE_PATH)
+}
+
 function getIosProps () {
   const bundleUri = convertPathToUri(MainBundlePath)
   return {
     source: { uri: bundleUri + PAGE_PATH },
     allowingReadAccessToURL: `${bundleUri}/viewer/`,
-    // iOS asks about the first load too, and may report /private/var as /var.
-    onShouldStartLoadWithRequest: ({ url, navigationType }) => navigationType === 'other' && isFileUri(url) && url.endsWith(PAGE_PATH),
+    onShouldStartLoadWithRequest: isInitialPageLoad,
     allowsLinkPreview: false,
     dataDetectorTypes: 'none',
     fraudulentWebsiteWarningEnabled: false,

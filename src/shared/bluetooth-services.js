@@ -59,5 +59,6 @@ export function getMaxPacketBytes (mtu) {
  *   Serves and advertises the service until `signal` aborts or the radio turns off. Rejects with ADVERTISING_FAILED.
  *
  * @typedef {object} GattServer
- * @property {(packet: Uint8Array) => Promise<void>} notifySubscribers Every linked central gets the packet. Rejects with PACKET_NOT_SENT.
+ * @property {(packet: Uint8Array) => Promise<void>} notifySubscribers
+ *   Every linked central gets the packet. Rejects with PACKET_NOT_SENT.
  */

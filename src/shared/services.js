@@ -48,7 +48,8 @@ export const SystemSettingsPage = Object.freeze({ APP: 'app', WIFI: 'wifi', BLUE
  * @property {{ getState: () => string, subscribe: Subscribe<string>, reportsDialogAsBackground: boolean }} appState
  *   Values of AppState. `reportsDialogAsBackground`: the system's picker or permission dialog causes BACKGROUND.
  * @property {{ subscribe: Subscribe<string> }} links `handout://join` URLs, including the one that launched the app.
- * @property {{ subscribe: (handler: () => boolean) => () => void }} backButton Android Back. The newest handler is asked first, and returns true to consume it.
+ * @property {{ subscribe: (handler: () => boolean) => () => void }} backButton
+ *   Android Back. The newest handler is asked first, and returns true to consume it.
  * @property {{ getWallTimeMs: () => number, getMonotonicTimeMs: () => number }} clock
  * @property {{ getDeviceName: () => Promise<string> }} deviceInfo
  * @property {{ setEnabled: (isEnabled: boolean) => void }} keepAwake
@@ -73,7 +74,8 @@ export const SystemSettingsPage = Object.freeze({ APP: 'app', WIFI: 'wifi', BLUE
  * @typedef {object} KeyValueStorage Each write is atomic.
  * @property {() => Promise<string[]>} getAllKeys
  * @property {(keys: string[]) => Promise<Record<string, string | null>>} getMany
- * @property {(entries: Record<string, string>) => Promise<void>} setMany Up to Android 11, a kill can leave part of more than 900 entries.
+ * @property {(entries: Record<string, string>) => Promise<void>} setMany
+ *   Up to Android 11, a kill can leave part of more than 900 entries.
  * @property {(keys: string[]) => Promise<void>} removeMany A long list is removed in several writes, in its order.
  */
 
@@ -90,11 +92,12 @@ export const SystemSettingsPage = Object.freeze({ APP: 'app', WIFI: 'wifi', BLUE
  * @property {string} contentDirectory Library content, excluded from backups.
  * @property {string} temporaryDirectory Files that are still arriving, on the volume of `contentDirectory`.
  * @property {string} exportDirectory Copies that other apps may read.
- * @property {(path: string) => Promise<void>} createDirectory Creates parents too; an existing directory is fine.
+ * @property {(path: string) => Promise<void>} createDirectory Creates parents too; an existing directory is not an error.
  * @property {(path: string) => Promise<string[]>} listDirectory Resolves to entry names.
- * @property {(path: string) => Promise<void>} removePath Recursive; a missing path is fine.
+ * @property {(path: string) => Promise<void>} removePath Recursive; a missing path is not an error.
  * @property {(path: string) => Promise<number>} getFileSize
- * @property {(range: { path: string, offset: number, length: number }) => Promise<Uint8Array>} readRange The range must lie inside the file.
+ * @property {(range: { path: string, offset: number, length: number }) => Promise<Uint8Array>} readRange
+ *   The range must lie inside the file.
  * @property {(path: string, bytes: Uint8Array) => Promise<void>} writeFile
  * @property {(path: string, bytes: Uint8Array) => Promise<void>} appendFile The file must exist.
  * @property {(sourcePath: string, destinationPath: string) => Promise<void>} moveFile The destination must not exist.
@@ -107,22 +110,33 @@ export const SystemSettingsPage = Object.freeze({ APP: 'app', WIFI: 'wifi', BLUE
 /**
  * The `node:crypto` members in use: SHA-256 and SHA-512 digests, AES-GCM and AES-CTR ciphers, all on
  * Uint8Array with no encoding argument, and `subtle` to verify RSA signatures.
- * @typedef {Pick<import('node:crypto'), 'randomBytes' | 'createHash' | 'createHmac' | 'createCipheriv' | 'createDecipheriv' | 'subtle'>} Crypto
+ * @typedef {'randomBytes' | 'createHash' | 'createHmac' | 'createCipheriv' | 'createDecipheriv' | 'subtle'} CryptoMember
+ * @typedef {Pick<import('node:crypto'), CryptoMember>} Crypto
  */
 
 /**
  * @typedef {object} Tcp
- * @property {(options: { host: string, port: number, timeoutMs: number, signal?: AbortSignal }) => Promise<Connection>} openConnection Rejects with UNREACHABLE.
- * @property {(options: { port?: number, onConnection: (connection: Connection) => void }) => Promise<{ port: number, close: () => void }>} startServer
+ * @property {(options: TcpConnectOptions) => Promise<Connection>} openConnection Rejects with UNREACHABLE.
+ * @property {(options: TcpServerOptions) => Promise<{ port: number, close: () => void }>} startServer
  *   Listens on an ephemeral port by default. `close` leaves accepted connections open.
+ *
+ * @typedef {{ host: string, port: number, timeoutMs: number, signal?: AbortSignal }} TcpConnectOptions
+ * @typedef {{ port?: number, onConnection: (connection: Connection) => void }} TcpServerOptions
  */
 
 /**
  * `type` is the bare service name: "handout" stands for `_handout._tcp`.
  * @typedef {object} Mdns
- * @property {(service: { type: string, name: string, port: number, txt: Record<string, string> }) => Promise<() => void>} publishService Resolves to the function that unpublishes.
- * @property {(options: { type: string, onResolved: (service: MdnsService) => void, onRemoved: (name: string) => void, onError: (error: Error) => void }) => () => void} browseServices Returns the function that stops browsing.
+ * @property {(options: MdnsPublishOptions) => Promise<() => void>} publishService Resolves to the function that unpublishes.
+ * @property {(options: MdnsBrowseOptions) => () => void} browseServices Returns the function that stops browsing.
  *
+ * @typedef {object} MdnsBrowseOptions
+ * @property {string} type
+ * @property {(service: MdnsService) => void} onResolved
+ * @property {(name: string) => void} onRemoved
+ * @property {(error: Error) => void} onError
+ *
+ * @typedef {{ type: string, name: string, port: number, txt: Record<string, string> }} MdnsPublishOptions
  * @typedef {{ name: string, addresses: string[], port: number, txt: Record<string, string> }} MdnsService
  */
 
@@ -131,11 +145,13 @@ export const SystemSettingsPage = Object.freeze({ APP: 'app', WIFI: 'wifi', BLUE
  * Rejects with UNREACHABLE, UNTRUSTED_CERTIFICATE, CONNECTION_LOST or DISK_FULL.
  * `sendRequest` may follow a redirect, so it reports the final `url`. The file calls follow none.
  * @typedef {object} Http
- * @property {(request: { url: string, method: string, headers: object, body?: string, signal: AbortSignal }) => Promise<{ status: number, url: string, headers: object, body: Uint8Array }>} sendRequest
+ * @property {(request: HttpRequest) => Promise<{ status: number, url: string, headers: object, body: Uint8Array }>} sendRequest
  * @property {(request: HttpFileRequest) => Promise<{ status: number, headers: object }>} downloadFile GET into `path`.
  * @property {(request: HttpFileRequest) => Promise<{ status: number, headers: object }>} uploadFile PUT from `path`.
  *
- * @typedef {{ url: string, headers: object, path: string, signal: AbortSignal, onProgress: (transferredBytes: number) => void }} HttpFileRequest
+ * @typedef {{ url: string, method: string, headers: object, body?: string, signal: AbortSignal }} HttpRequest
+ * @typedef {{ url: string, headers: object, path: string, signal: AbortSignal, onProgress: ProgressListener }} HttpFileRequest
+ * @typedef {(transferredBytes: number) => void} ProgressListener
  */
 
 /**
@@ -161,7 +177,8 @@ export const SystemSettingsPage = Object.freeze({ APP: 'app', WIFI: 'wifi', BLUE
  * @typedef {object} Permissions
  * @property {(permission: string) => Promise<string>} getStatus Resolves to a PermissionStatus without a prompt.
  * @property {(permission: string) => Promise<string>} requestPermission
- * @property {(page: string) => Promise<void>} openSettings Opens a SystemSettingsPage, or the nearest one that the platform allows.
+ * @property {(page: string) => Promise<void>} openSettings
+ *   Opens a SystemSettingsPage, or the nearest one that the platform allows.
  */
 
 /**
