@@ -3,8 +3,7 @@ import { importRequested } from '#core/library/index.js'
 import { PeerStatus, selectPeer, selectPeerIds } from '#core/send-session/index.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { runCleanups } from '#test/support/cleanup.js'
-import { expectConsistentLibrary } from '#test/support/kill-harness.js'
-import { readLibraryTree } from '#test/support/library.js'
+import { expectConsistentLibrary, readLibraryTree } from '#test/support/library.js'
 import { dispatchUntilToast, downloadAll, startConnectedDevice } from '#test/support/servers.js'
 import { listTemporaryFiles, startDevicePair, startTransfer } from '#test/support/sessions.js'
 import { createExternalFiles, startDevice } from '#test/support/test-device.js'
@@ -15,7 +14,7 @@ const WRITE_METHODS_BY_SERVICE = {
   fileSystem: ['createDirectory', 'writeFile', 'appendFile', 'moveFile', 'copyFile']
 }
 
-/** Lets `writeCount` more writes succeed. Returns `hasFilled()`. */
+/** Lets `writeCount` more writes succeed. Returns `isDiskFull()`. */
 function fillDiskAfter ({ services }, writeCount) {
   let remainingCount = writeCount
   for (const [serviceName, methodNames] of Object.entries(WRITE_METHODS_BY_SERVICE)) {
@@ -35,12 +34,12 @@ function fillDiskAfter ({ services }, writeCount) {
 async function fillDiskAtEveryWrite ({ setUp, expectedTree }) {
   for (let writeCount = 0; ; writeCount += 1) {
     const { device, runOperation } = await setUp()
-    const hasFilled = fillDiskAfter(device, writeCount)
+    const isDiskFull = fillDiskAfter(device, writeCount)
 
     const errorCode = await runOperation()
 
     await expectConsistentLibrary(device)
-    if (!hasFilled()) return expect(readLibraryTree(device)).toEqual(expectedTree)
+    if (!isDiskFull()) return expect(readLibraryTree(device)).toEqual(expectedTree)
     expect(errorCode).toBe(ErrorCode.DISK_FULL)
     await runCleanups()
   }

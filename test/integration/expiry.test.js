@@ -65,7 +65,7 @@ test('removes an expired file on return to the foreground', async () => {
   await expectOnlyExpiringFileRemoved(device)
 })
 
-test('expires by the monotonic clock when the wall clock is set back a little', async () => {
+test('expires by the monotonic clock when the wall clock is set back 4 minutes', async () => {
   const device = await startDeviceWithExpiringFile(1)
 
   device.services.clock.shiftWallTime(-4 * MINUTE_MS)
@@ -75,7 +75,7 @@ test('expires by the monotonic clock when the wall clock is set back a little', 
   await expectOnlyExpiringFileRemoved(device)
 })
 
-test('does not extend a limit when the wall clock is set back a little between launches', async () => {
+test('does not extend a limit when the wall clock is set back 4 minutes between launches', async () => {
   const device = await startDeviceWithExpiringFile(1)
 
   device.services.clock.shiftWallTime(-4 * MINUTE_MS)
@@ -122,7 +122,8 @@ test('notifies of an expired file without naming it', async () => {
   device.services.clock.advanceTime(2 * MINUTE_MS)
   await device.startApp()
 
-  expect(device.services.notifications.shownNotifications).toEqual([{ title: 'Viewing time is up', body: 'A file was deleted from Handout.' }])
+  const { shownNotifications } = device.services.notifications
+  expect(shownNotifications).toEqual([{ title: 'Viewing time is up', body: 'A file was deleted from Handout.' }])
 })
 
 test('starts although the notification of an expired file never settles', async () => {

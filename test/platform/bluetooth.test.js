@@ -11,7 +11,7 @@ import { describeBluetoothServicesContract } from '#test/contracts/bluetooth-ser
 import { describeTransportContract } from '#test/contracts/transport-contract.js'
 import { createBluetoothDevice } from '#test/support/bluetooth-devices.js'
 import { connectCentral, startPeripheral } from '#test/support/bluetooth-gatt.js'
-import { registerCleanup } from '#test/support/cleanup.js'
+import { createScopedController } from '#test/support/cleanup.js'
 import { PLATFORMS, resetNativeModules } from '#test/support/native-modules/install-native-modules.js'
 
 const createPendingPromise = () => new Promise(() => {})
@@ -57,10 +57,8 @@ describe.each(PLATFORMS)('%s', (platform) => {
     let adapters, radio
 
     function startScan () {
-      const controller = new AbortController()
-      registerCleanup(() => controller.abort())
       const onError = jest.fn()
-      adapters.central.startScan({ onDevice: jest.fn(), onError, signal: controller.signal })
+      adapters.central.startScan({ onDevice: jest.fn(), onError, signal: createScopedController().signal })
       return onError
     }
 
@@ -106,7 +104,8 @@ describe.each(PLATFORMS)('%s', (platform) => {
 
     test('a failed service discovery disconnects the device', async () => {
       await startPeripheral(adapters.peripheral)
-      jest.spyOn(adapters.blePlx, 'discoverAllServicesAndCharacteristicsForDevice').mockRejectedValueOnce(new Error('{"errorCode":300}'))
+      const discoveryError = new Error('{"errorCode":300}')
+      jest.spyOn(adapters.blePlx, 'discoverAllServicesAndCharacteristicsForDevice').mockRejectedValueOnce(discoveryError)
 
       await expect(connectCentral(adapters.central)).rejects.toMatchObject({ code: ErrorCode.UNREACHABLE })
 

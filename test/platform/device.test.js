@@ -15,7 +15,10 @@ test('shows an Android notification in a channel that exists', async () => {
   expect(displayNotification.mock.lastCall[0].android.channelId).toBe(createChannel.mock.lastCall[0].id)
 })
 
-test.each([['Front desk', 'Front desk'], ['unknown', 'Pixel 10']])('maps the device name "%s" to "%s"', async (name, expectedName) => {
+test.each([
+  ['Front desk', 'Front desk'],
+  ['unknown', 'Pixel 10']
+])('maps the device name "%s" to "%s"', async (name, expectedName) => {
   resetNativeModules({ platform: 'android' }).modules.RNDeviceInfo.getDeviceName.mockResolvedValue(name)
   expect(await require('#platform/device-info.js').createDeviceInfo().getDeviceName()).toBe(expectedName)
 })

@@ -1,7 +1,6 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs'
 
-import { ErrorCode } from '#shared/errors.js'
-import { createNativeError, resetNativeModules } from '#test/support/native-modules/install-native-modules.js'
+import { resetNativeModules } from '#test/support/native-modules/install-native-modules.js'
 
 const CONTENT_URI = 'content://com.example.mail/attachments/1'
 
@@ -14,7 +13,6 @@ function loadAdapters ({ platform, initialUrl = null }) {
     ...native,
     externalFiles: require('#platform/external-files.js').createExternalFiles({ fileSystem }),
     links: require('#platform/links.js').createLinks(),
-    picker: require('#platform/picker.js').createPicker(),
     openUrl: (url) => native.Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })),
     async collectValues (source) {
       await initialUrlPromise
@@ -52,7 +50,10 @@ describe('links', () => {
 })
 
 describe('files from other apps on Android', () => {
-  const FILES = [{ uri: CONTENT_URI, name: 'A+B & 100%.pdf' }, { uri: 'content://10@media/external/file/2', name: '議事録.txt' }]
+  const FILES = [
+    { uri: CONTENT_URI, name: 'A+B & 100%.pdf' },
+    { uri: 'content://10@media/external/file/2', name: '議事録.txt' }
+  ]
 
   test('reports the files that launched the app', async () => {
     const { externalFiles, collectValues } = loadAdapters({ platform: 'android', initialUrl: createImportUrl(FILES) })
@@ -73,7 +74,8 @@ describe('files from other apps on Android', () => {
     'content://0@app.handout.mobile.provider/files-path/content/1',
     'content://app%2Ehandout.mobile.provider/files-path/content/1'
   ])('ignores the URI %s', async (uri) => {
-    const { externalFiles, collectValues } = loadAdapters({ platform: 'android', initialUrl: createImportUrl([{ uri, name: 'a' }]) })
+    const initialUrl = createImportUrl([{ uri, name: 'a' }])
+    const { externalFiles, collectValues } = loadAdapters({ platform: 'android', initialUrl })
     expect(await collectValues(externalFiles)).toEqual([])
   })
 
@@ -118,31 +120,5 @@ describe('files from other apps on iOS', () => {
     writeFileSync(`${rootDirectory}/Plan A`, 'text')
     await externalFiles.releaseFile(`file://${rootDirectory}/Plan%20A`)
     expect(existsSync(`${rootDirectory}/Plan A`)).toBe(false)
-  })
-})
-
-describe('the picker', () => {
-  test('returns an empty name for a document that has none', async () => {
-    const { picker, modules } = loadAdapters({ platform: 'android' })
-    modules.RNDocumentPicker.pick.mockResolvedValue([{ uri: CONTENT_URI, name: null, type: null }])
-    expect(await picker.pickFiles()).toEqual([{ uri: CONTENT_URI, name: '' }])
-  })
-
-  test('offers only flat files on iOS', async () => {
-    const { picker, modules } = loadAdapters({ platform: 'ios' })
-    await picker.pickFiles()
-    expect(modules.RNDocumentPicker.pick).toHaveBeenCalledWith(expect.objectContaining({ type: ['public.data'] }))
-  })
-
-  test('rejects a file URI on Android', async () => {
-    const { picker, modules, rootDirectory } = loadAdapters({ platform: 'android' })
-    modules.RNDocumentPicker.pick.mockResolvedValue([{ uri: `file://${rootDirectory}/a.pdf`, name: 'a.pdf', type: null }])
-    await expect(picker.pickFiles()).rejects.toMatchObject({ code: ErrorCode.FILE_SYSTEM_FAILED })
-  })
-
-  test('returns no files when the user cancels', async () => {
-    const { picker, modules } = loadAdapters({ platform: 'ios' })
-    modules.RNDocumentPicker.pick.mockRejectedValue(createNativeError('OPERATION_CANCELED'))
-    expect(await picker.pickFiles()).toEqual([])
   })
 })

@@ -3,7 +3,7 @@ import { DeviceEventEmitter, NativeModules, Platform } from 'react-native'
 
 import { createNodeFileSystem } from '#dev/node/node-file-system.js'
 import { createNodeHttp } from '#dev/node/node-http.js'
-import { AppError, ErrorCode } from '#shared/errors.js'
+import { ErrorCode } from '#shared/errors.js'
 import { describeHttpContract } from '#test/contracts/http-contract.js'
 import { createTemporaryDirectory } from '#test/support/cleanup.js'
 import { getTestCertificate, startHttpsServer } from '#test/support/https-server.js'
@@ -11,6 +11,7 @@ import { createFakeBlobUtilModule } from '#test/support/native-modules/blob-util
 import { createFakeNetworkingModules, installReactNativeFetch } from '#test/support/native-modules/networking.js'
 import { createFakeQuickBase64 } from '#test/support/native-modules/quick-base64.js'
 import { createLocalFile } from '#test/support/remote-files.js'
+import { DISK_FULL_ERROR } from '#test/support/service-errors.js'
 
 const device = { http: null, isDiskFull: false }
 
@@ -25,7 +26,7 @@ function createPlatformHttp ({ platformName, trustedCertificate, isDiskFull = fa
   jest.replaceProperty(Platform, 'OS', platformName)
   Object.assign(device, { http: createNodeHttp({ trustedCertificate }), isDiskFull })
   const fileSystem = createNodeFileSystem(createTemporaryDirectory())
-  if (isDiskFull) fileSystem.appendFile = () => Promise.reject(new AppError(ErrorCode.DISK_FULL, 'the disk is full'))
+  if (isDiskFull) fileSystem.appendFile = () => Promise.reject(DISK_FULL_ERROR)
   return createHttp({ fileSystem })
 }
 
@@ -33,7 +34,8 @@ async function prepareRequest ({ handleRequest = (_request, response) => respons
   const { url, requests } = await startHttpsServer(handleRequest)
   const http = createPlatformHttp({ trustedCertificate: (await getTestCertificate()).certificate, ...options })
   const { signal } = new AbortController()
-  return { http, requests, request: { url, method: 'GET', headers: {}, path: createLocalFile('local'), signal, onProgress: () => {} } }
+  const request = { url, method: 'GET', headers: {}, path: createLocalFile('local'), signal, onProgress: () => {} }
+  return { http, requests, request }
 }
 
 describe.each(['ios', 'android'])('on %s', (platformName) => {

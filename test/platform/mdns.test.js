@@ -33,7 +33,8 @@ describe.each([['ios', -65570], ['android', 7]])('mDNS on %s', (platform, denied
   })
 
   test('rejects a refused publication with PERMISSION_DENIED', async () => {
-    native.modules.RNZeroconf.registerService.mockRejectedValue({ userInfo: { domain: 'DNSSD', code: deniedCode, message: 'denied' } })
+    const nativeError = { userInfo: { domain: 'DNSSD', code: deniedCode, message: 'denied' } }
+    native.modules.RNZeroconf.registerService.mockRejectedValue(nativeError)
     await expect(mdns.publishService(SERVICE)).rejects.toMatchObject({ code: ErrorCode.PERMISSION_DENIED })
   })
 

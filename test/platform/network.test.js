@@ -6,7 +6,8 @@ import { waitUntil } from '#test/support/wait-until.js'
 async function subscribeToNetwork ({ platform, link }) {
   const native = resetNativeModules({ platform })
   native.modules.RNCNetInfo.getCurrentState.mockImplementation(async (type = link.type) => {
-    return { type, isConnected: link.type !== 'none', isWifiEnabled: link.isWifiEnabled, details: { ipAddress: link.addresses[type] } }
+    const details = { ipAddress: link.addresses[type] }
+    return { type, isConnected: link.type !== 'none', isWifiEnabled: link.isWifiEnabled, details }
   })
   const states = []
   registerCleanup(require('#platform/network.js').createNetwork().subscribe((state) => states.push(state)))

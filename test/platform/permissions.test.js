@@ -83,7 +83,9 @@ describe('Android', () => {
 
   test('makes no second request while a prompt is open', async () => {
     const { permissions, RNPermissions } = loadPermissions(37)
-    await Promise.all([permissions.requestPermission(Permission.BLUETOOTH), permissions.requestPermission(Permission.LOCAL_NETWORK)])
+    const firstRequest = permissions.requestPermission(Permission.BLUETOOTH)
+    const secondRequest = permissions.requestPermission(Permission.LOCAL_NETWORK)
+    await Promise.all([firstRequest, secondRequest])
     expect(RNPermissions.requestMultiple).toHaveBeenCalledTimes(1)
   })
 

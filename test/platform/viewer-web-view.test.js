@@ -16,7 +16,8 @@ function renderWebView (platform, props) {
   const { ViewerWebView } = require('#platform/viewer-web-view.jsx')
   const createElement = () => require('react').createElement(ViewerWebView, props)
   const { root, rerender } = require('@testing-library/react-native/pure').render(createElement())
-  return { nativeProps: root.findByType('RNCWebView').props, decideLoad, Linking, rerenderWebView: () => rerender(createElement()) }
+  const rerenderWebView = () => rerender(createElement())
+  return { nativeProps: root.findByType('RNCWebView').props, decideLoad, Linking, rerenderWebView }
 }
 
 function createLoadEvent (url) {

@@ -18,7 +18,7 @@ export function dispatchUntilShared (device, action) {
   return waitUntil(() => device.services.share.requests[0])
 }
 
-/** Resolves to the error code, once it is certain that nothing left the app. */
+/** Resolves to the toast's error code, and asserts that the share service was not called. */
 export async function dispatchUntilRefused (device, action) {
   device.dispatch(action)
   const errorCode = await waitUntil(() => device.select(selectToast)?.errorCode)
@@ -29,5 +29,6 @@ export async function dispatchUntilRefused (device, action) {
 export function listCopiedNames (device) {
   const { exportDirectory } = device.services.fileSystem
   if (!existsSync(exportDirectory)) return []
-  return readdirSync(exportDirectory, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile()).map(({ name }) => name)
+  const entries = readdirSync(exportDirectory, { recursive: true, withFileTypes: true })
+  return entries.filter((entry) => entry.isFile()).map(({ name }) => name)
 }

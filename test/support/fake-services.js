@@ -12,7 +12,12 @@ export function createFakePicker () {
 export function createFakeShare () {
   const requests = []
   const createRecorder = (method) => async (options) => { requests.push({ method, ...options }) }
-  return { requests, shareFiles: createRecorder('shareFiles'), openFile: createRecorder('openFile'), emailFile: createRecorder('emailFile') }
+  return {
+    requests,
+    shareFiles: createRecorder('shareFiles'),
+    openFile: createRecorder('openFile'),
+    emailFile: createRecorder('emailFile')
+  }
 }
 
 export function createFakeNotifications () {

@@ -1,9 +1,11 @@
-// Simulates a kill: from one write on, the services neither write nor answer. Then the app starts again on the same data.
-import { selectItemsById, isDirectory } from '#core/library/index.js'
+// Simulates a kill: from one write on, the services neither write nor resolve. Then the app starts again on the same data.
+import { mapValues, pick } from 'es-toolkit'
+
+import { selectItemsById } from '#core/library/index.js'
 import { selectStartupStatus, StartupStatus } from '#core/startup/index.js'
 import { createAppStore } from '#core/store.js'
 import { createProtocols } from '#protocols/index.js'
-import { readItemContent } from './library.js'
+import { expectConsistentLibrary } from './library.js'
 import { createDevice } from './test-device.js'
 import { waitUntil } from './wait-until.js'
 
@@ -15,8 +17,8 @@ const WRITE_METHODS_BY_SERVICE = {
   http: ['downloadFile']
 }
 
-/** Each write has two kill points: before it takes effect, and after that but before it answers. */
-function createKillSwitch (services) {
+/** Each write has two kill points: before it takes effect, and after that but before it resolves. */
+function createKillSimulator (services) {
   const startedWrites = []
   let remainingPointCount = Infinity
 
@@ -37,68 +39,54 @@ function createKillSwitch (services) {
   const guardedServices = { ...services }
   for (const [serviceName, methodNames] of Object.entries(WRITE_METHODS_BY_SERVICE)) {
     const service = services[serviceName]
-    guardedServices[serviceName] = { ...service, ...Object.fromEntries(methodNames.map((name) => [name, guardWrite(service[name])])) }
+    guardedServices[serviceName] = { ...service, ...mapValues(pick(service, methodNames), guardWrite) }
   }
   return {
     services: guardedServices,
-    armAt: (killPointIndex) => { remainingPointCount = killPointIndex },
-    hasKilled: () => remainingPointCount < 0,
-    settleWrites: () => Promise.allSettled(startedWrites)
+    setKillPoint: (killPointIndex) => { remainingPointCount = killPointIndex },
+    isKilled: () => remainingPointCount < 0,
+    waitForWrites: () => Promise.allSettled(startedWrites)
   }
 }
 
 async function startKillableDevice (deviceOptions) {
   const device = createDevice(deviceOptions)
-  const killSwitch = createKillSwitch(device.services)
-  const protocols = { ...createProtocols(killSwitch.services), ...deviceOptions?.protocols }
-  device.store = createAppStore({ services: killSwitch.services, protocols })
+  const killSimulator = createKillSimulator(device.services)
+  const protocols = { ...createProtocols(killSimulator.services), ...deviceOptions?.protocols }
+  device.store = createAppStore({ services: killSimulator.services, protocols })
   await waitUntil(() => device.select(selectStartupStatus) === StartupStatus.READY)
-  return { device, killSwitch }
-}
-
-/** Every row has its parent and all of its content, and no other file is left. */
-export async function expectConsistentLibrary (device) {
-  const { fileSystem } = device.services
-  const itemsById = device.select(selectItemsById)
-  const items = Object.values(itemsById)
-  const files = items.filter((item) => !isDirectory(item))
-
-  expect(device.select(selectStartupStatus)).toBe(StartupStatus.READY)
-  expect(items.filter(({ parentId }) => parentId !== null && !itemsById[parentId])).toEqual([])
-  expect(files.map((file) => readItemContent(device, file).length)).toEqual(files.map(({ sizeBytes }) => sizeBytes))
-  expect(await fileSystem.listDirectory(fileSystem.contentDirectory)).toHaveLength(files.length)
-  expect(await fileSystem.listDirectory(fileSystem.temporaryDirectory)).toEqual([])
+  return { device, killSimulator }
 }
 
 /**
  * Runs an operation on a new device for each of its kill points, and once to its end. After each run it restarts the
- * app and checks that the Library is consistent. The callbacks after `setUp` get `{ device, ...whatSetUpReturned }`.
+ * app and checks that the Library is consistent. The callbacks after `setUp` get `{ device, ...setUpResult }`.
  * @param {object} scenario
  * @param {() => object} [scenario.getDeviceOptions] Returns the options of `createDevice` for one run.
  * @param {(device: object, deviceOptions: object) => Promise<object | void>} scenario.setUp No kill happens in it.
  * @param {(context: object) => void} scenario.startOperation
  * @param {(context: object) => boolean} scenario.isComplete
- * @param {(context: object) => Promise<void> | void} scenario.verify Runs after the restart. Its context also has
+ * @param {(context: object) => Promise<void> | void} scenario.verifyState Runs after the restart. Its context also has
  *   `reportedItems`, the Items that were in the store at the kill.
  */
-export async function killAtEveryWrite ({ getDeviceOptions, setUp, startOperation, isComplete, verify }) {
+export async function killAtEveryWrite ({ getDeviceOptions, setUp, startOperation, isComplete, verifyState }) {
   for (let killPointIndex = 0; ; killPointIndex += 1) {
     const deviceOptions = getDeviceOptions?.()
-    const { device, killSwitch } = await startKillableDevice(deviceOptions)
+    const { device, killSimulator } = await startKillableDevice(deviceOptions)
     const context = { device, ...await setUp(device, deviceOptions) }
 
-    killSwitch.armAt(killPointIndex)
+    killSimulator.setKillPoint(killPointIndex)
     startOperation(context)
-    await waitUntil(() => killSwitch.hasKilled() || isComplete(context))
-    const wasKilled = killSwitch.hasKilled()
+    await waitUntil(() => killSimulator.isKilled() || isComplete(context))
+    const wasKilled = killSimulator.isKilled()
     const reportedItems = Object.values(device.select(selectItemsById))
 
-    killSwitch.armAt(0)
+    killSimulator.setKillPoint(0)
     device.stopApp()
-    await killSwitch.settleWrites()
+    await killSimulator.waitForWrites()
     await device.startApp()
     await expectConsistentLibrary(device)
-    await verify({ ...context, reportedItems })
+    await verifyState({ ...context, reportedItems })
 
     if (!wasKilled) {
       expect(killPointIndex).toBeGreaterThan(0)

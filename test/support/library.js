@@ -11,10 +11,15 @@ import {
   ItemSource,
   selectChildItems,
   selectItem,
+  selectItemsById,
   storeFiles
 } from '#core/library/index.js'
+import { selectStartupStatus, StartupStatus } from '#core/startup/index.js'
 import { selectToast, toastDismissed } from '#core/toasts/index.js'
 import { createExternalFiles } from './test-device.js'
+
+/** The fields of a file with a viewing limit that no test reaches. */
+export const EXPIRING_FIELDS = Object.freeze({ expiresAt: '2999-01-01T00:00:00.000Z' })
 
 /** Imports `{ name: content }` and resolves to the Items, in that order. */
 export function importFiles (device, contentByName, { parentId = null } = {}) {
@@ -72,4 +77,18 @@ export function readLibraryTree (device, parentId = null) {
   return Object.fromEntries(device.select(selectChildItems, parentId).map((item) => (
     [item.name, isDirectory(item) ? readLibraryTree(device, item.id) : readItemContent(device, item).toString()]
   )))
+}
+
+/** Every row has its parent and all of its content, and no other file is left. */
+export async function expectConsistentLibrary (device) {
+  const { fileSystem } = device.services
+  const itemsById = device.select(selectItemsById)
+  const items = Object.values(itemsById)
+  const files = items.filter((item) => !isDirectory(item))
+
+  expect(device.select(selectStartupStatus)).toBe(StartupStatus.READY)
+  expect(items.filter(({ parentId }) => parentId !== null && !itemsById[parentId])).toEqual([])
+  expect(files.map((file) => readItemContent(device, file).length)).toEqual(files.map(({ sizeBytes }) => sizeBytes))
+  expect(await fileSystem.listDirectory(fileSystem.contentDirectory)).toHaveLength(files.length)
+  expect(await fileSystem.listDirectory(fileSystem.temporaryDirectory)).toEqual([])
 }

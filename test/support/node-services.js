@@ -4,7 +4,14 @@ import { fileURLToPath } from 'node:url'
 import { createNodeFileSystem } from '#dev/node/node-file-system.js'
 import { createNodeHttp } from '#dev/node/node-http.js'
 import { createNodeTcp } from '#dev/node/node-tcp.js'
-import { createAdjustableClock, createFakeAppState, createFakeBackButton, createFakeNetwork, createFakePermissions, createLaunchEventSource } from '#dev/stand-ins/device-state.js'
+import {
+  createAdjustableClock,
+  createFakeAppState,
+  createFakeBackButton,
+  createFakeNetwork,
+  createFakePermissions,
+  createLaunchEventSource
+} from '#dev/stand-ins/device-state.js'
 import { createMemoryKeychain, createMemoryStorage } from '#dev/stand-ins/memory-storage.js'
 import { createMessageBus } from '#dev/stand-ins/message-bus.js'
 import { createSimulatedMdns } from '#dev/stand-ins/simulated-mdns.js'
@@ -15,7 +22,8 @@ import { createFakeKeepAwake, createFakeNotifications, createFakePicker, createF
  * The services of one device in Node: real sockets, files and crypto, and fakes for the rest.
  * Devices that share `bus` discover each other. `radio` controls the simulated Bluetooth radio.
  */
-export function createNodeServices ({ rootDirectory, deviceName = 'Test phone', bus = createMessageBus(), radioOptions, trustedCertificate }) {
+export function createNodeServices (options) {
+  const { rootDirectory, deviceName = 'Test phone', bus = createMessageBus(), radioOptions, trustedCertificate } = options
   const fileSystem = createNodeFileSystem(rootDirectory)
   const radio = createSimulatedRadio({ bus, ...radioOptions })
   return {

@@ -1,10 +1,15 @@
-import { refreshPolicy } from '#core/policy/index.js'
+import { refreshPolicy, selectEffectivePolicy } from '#core/policy/index.js'
 import { createMemoryServer } from '#dev/stand-ins/memory-remote-fs.js'
+import { SERVER_FIELDS } from './servers.js'
 
-const OFFICE_SERVER = Object.freeze({ name: 'Head office', host: 'files.example.com', port: 22 })
+export const NO_EMAIL_POLICY = '{ "allowEmail": false }'
 
 /** Has a started device fetch and cache a policy file with `rules`, such as `{ allowEmail: false }`, as it does on connecting. */
-export function applyPolicy (device, rules, server = OFFICE_SERVER) {
+export function applyPolicy (device, rules, server = SERVER_FIELDS) {
   const remoteFs = createMemoryServer({ rootPolicy: JSON.stringify(rules) }).createRemoteFs(device.services)
   return device.store.runSaga(refreshPolicy, { server, remoteFs })
+}
+
+export function isEmailAllowed (device) {
+  return device.select(selectEffectivePolicy).allowEmail
 }

@@ -34,7 +34,7 @@ export async function addServer (device, { hostKey, ...fields } = {}) {
   return id
 }
 
-export function waitForListing (device, depth = 0) {
+function waitForListing (device, depth = 0) {
   return waitUntil(() => {
     const listing = device.select(selectListing, depth)
     return !listing.isRefreshing && (listing.entries || listing.failure) && listing

@@ -4,7 +4,13 @@ import { readdirSync } from 'node:fs'
 import { TransportKind } from '#core/connectivity/index.js'
 import { isDirectory, selectChildItems, selectItemsById } from '#core/library/index.js'
 import {
-  discoveryRequested, joinRequested, offerAccepted, ReceiverState, selectNearbySessions, selectReceiveProgress, selectReceiveSession
+  discoveryRequested,
+  joinRequested,
+  offerAccepted,
+  ReceiverState,
+  selectNearbySessions,
+  selectReceiveProgress,
+  selectReceiveSession
 } from '#core/receive-session/index.js'
 import {
   PeerStatus, selectPeer, selectPeerIds, selectSendSession, sendItemsChosen, sendSessionRequested, transferStarted
@@ -22,8 +28,12 @@ export async function startDevicePair (tree = { 'a.txt': 'text' }) {
   return { bus, sender, receiver, items: await storeItems(sender, tree) }
 }
 
+function getTopLevelIds (device) {
+  return device.select(selectChildItems, null).map(({ id }) => id)
+}
+
 /** Requests a session for `itemIds`, by default the whole Library. */
-export function requestSession (sender, { itemIds = sender.select(selectChildItems, null).map(({ id }) => id), ...options } = {}) {
+export function requestSession (sender, { itemIds = getTopLevelIds(sender), ...options } = {}) {
   sender.dispatch(sendItemsChosen(itemIds))
   sender.dispatch(sendSessionRequested({ transport: TransportKind.WIFI, ...options }))
 }
@@ -47,7 +57,8 @@ export async function waitForPeer (sender, status) {
 export async function discoverSession ({ sender, receiver }) {
   const { id, transport } = sender.select(selectSendSession)
   receiver.dispatch(discoveryRequested(transport))
-  const { endpoint, ...summary } = await waitUntil(() => receiver.select(selectNearbySessions).find(({ sessionId }) => sessionId === id))
+  const findSession = () => receiver.select(selectNearbySessions).find(({ sessionId }) => sessionId === id)
+  const { endpoint, ...summary } = await waitUntil(findSession)
   return { transport, endpoint, summary }
 }
 
@@ -83,15 +94,15 @@ export async function completeTransfer (devices, options) {
 }
 
 /** Stalls the sender once it has read `afterBytes`. `releaseReads` ends that, and restarts the count of `getReadBytes`. */
-export function holdReads ({ services: { fileSystem } }, { afterBytes }) {
+function stallReads ({ services: { fileSystem } }, { afterBytes }) {
   const { readRange } = fileSystem
   let readBytes = 0
   let resolveRelease
   const released = new Promise((resolve) => { resolveRelease = resolve })
   fileSystem.readRange = async (range) => {
-    const isHeld = readBytes >= afterBytes
+    const isStalled = readBytes >= afterBytes
     readBytes += range.length
-    if (isHeld) await released
+    if (isStalled) await released
     return readRange(range)
   }
   return {
@@ -103,9 +114,9 @@ export function holdReads ({ services: { fileSystem } }, { afterBytes }) {
   }
 }
 
-/** Starts a transfer and resolves, to the controls of `holdReads`, once the receiver has `afterBytes`. */
+/** Starts a transfer and resolves, to the controls of `stallReads`, once the receiver has `afterBytes`. */
 export async function startHeldTransfer (devices, { afterBytes, ...options }) {
-  const reads = holdReads(devices.sender, { afterBytes })
+  const reads = stallReads(devices.sender, { afterBytes })
   await startTransfer(devices, options)
   await waitUntil(() => devices.receiver.select(selectReceiveProgress).transferredBytes >= afterBytes)
   return reads

@@ -4,13 +4,14 @@ import { AuthorizationErrorCode } from '#core/authorization/index.js'
 import { openInRequested, shareRequested } from '#core/exchange/index.js'
 import { deleteRequested } from '#core/library/index.js'
 import { policyRemovalRequested } from '#core/policy/index.js'
-import { AppError, ErrorCode } from '#shared/errors.js'
+import { ErrorCode } from '#shared/errors.js'
 import { AppState } from '#shared/services.js'
 import { startDeviceWithLock } from '#test/support/app-lock.js'
+import { deferNextCall } from '#test/support/defer-call.js'
 import { dispatchUntilRefused, dispatchUntilShared, listCopiedNames, startDeviceWithFile } from '#test/support/exchange.js'
-import { holdNextCall } from '#test/support/hold-call.js'
 import { dispatchChange, storeItems } from '#test/support/library.js'
 import { applyPolicy } from '#test/support/policy.js'
+import { DISK_FULL_ERROR } from '#test/support/service-errors.js'
 import { startDevice } from '#test/support/test-device.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
@@ -42,7 +43,7 @@ describe('a copy', () => {
     const device = await startDevice()
     const items = await storeItems(device, { Minutes: { 'a.txt': '', 'b.txt': '' } })
     const { fileSystem } = device.services
-    fileSystem.copyFile = jest.fn().mockImplementationOnce(fileSystem.copyFile).mockRejectedValue(new AppError(ErrorCode.DISK_FULL, 'ENOSPC'))
+    fileSystem.copyFile = jest.fn().mockImplementationOnce(fileSystem.copyFile).mockRejectedValue(DISK_FULL_ERROR)
 
     expect(await dispatchUntilRefused(device, shareRequested({ itemIds: [items.Minutes.id] }))).toBe(ErrorCode.DISK_FULL)
     expect(listCopiedNames(device)).toEqual([])
@@ -57,7 +58,7 @@ describe('a copy', () => {
     await waitUntil(() => !existsSync(file.path))
   })
 
-  test('is removed when the rules of its server are dropped', async () => {
+  test('is removed when the rules of its server are removed', async () => {
     const serverAddress = 'files.example.com:22'
     const { device, itemId } = await startDeviceWithFile({ serverAddress, policy: { allowEmail: false } })
     const { file } = await dispatchUntilShared(device, openInRequested({ itemId }))
@@ -80,13 +81,13 @@ describe('a copy', () => {
 })
 
 describe('an export whose copy is still being made', () => {
-  async function interruptExport (interrupt) {
+  async function interruptExport (causeInterruption) {
     const device = await startDeviceWithLock()
     const { 'a.txt': item } = await storeItems(device, { 'a.txt': '' })
-    const copy = holdNextCall(device.services.fileSystem, 'copyFile')
+    const copy = deferNextCall(device.services.fileSystem, 'copyFile')
     const refusal = dispatchUntilRefused(device, openInRequested({ itemId: item.id }))
     await copy.waitForCall()
-    await interrupt(device)
+    await causeInterruption(device)
     copy.releaseCall()
     return refusal
   }

@@ -6,11 +6,9 @@ import { emailRequested, ExchangeErrorCode, openInRequested, shareRequested } fr
 import { selectToast } from '#core/toasts/index.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { dispatchUntilRefused, dispatchUntilShared, listCopiedNames, startDeviceWithFile } from '#test/support/exchange.js'
-import { storeItems } from '#test/support/library.js'
+import { EXPIRING_FIELDS, storeItems } from '#test/support/library.js'
 import { startDevice } from '#test/support/test-device.js'
 import { waitUntil } from '#test/support/wait-until.js'
-
-const EXPIRES_AT = '2100-01-01T00:00:00.000Z'
 
 const ACTION_CREATORS = {
   Share: (itemId) => shareRequested({ itemIds: [itemId] }),
@@ -60,13 +58,17 @@ describe('policy', () => {
   ])('refuses %s when %s is false', async (actionName, flag) => {
     const { device, itemId } = await startDeviceWithFile({ policy: { [flag]: false } })
 
-    expect(await dispatchUntilRefused(device, ACTION_CREATORS[actionName](itemId))).toBe(AuthorizationErrorCode.FORBIDDEN_BY_POLICY)
+    const errorCode = await dispatchUntilRefused(device, ACTION_CREATORS[actionName](itemId))
+
+    expect(errorCode).toBe(AuthorizationErrorCode.FORBIDDEN_BY_POLICY)
   })
 
   test.each([true, false])('excludes mail from Open in unless allowEmail, which is %s', async (allowEmail) => {
     const { device, itemId } = await startDeviceWithFile({ policy: { allowEmail } })
 
-    expect(await dispatchUntilShared(device, openInRequested({ itemId }))).toMatchObject({ method: 'openFile', excludeMail: !allowEmail })
+    const shareRequest = await dispatchUntilShared(device, openInRequested({ itemId }))
+
+    expect(shareRequest).toMatchObject({ method: 'openFile', excludeMail: !allowEmail })
   })
 })
 
@@ -74,12 +76,13 @@ describe('an expiring file', () => {
   async function startDeviceWithMixedDirectory () {
     const device = await startDevice()
     const items = await storeItems(device, { Meeting: { 'open.txt': '', Inner: {} } })
-    const expiringItems = await storeItems(device, { 'secret.txt': '' }, { parentId: items['Meeting/Inner'].id, expiresAt: EXPIRES_AT })
+    const parentId = items['Meeting/Inner'].id
+    const expiringItems = await storeItems(device, { 'secret.txt': '' }, { parentId, ...EXPIRING_FIELDS })
     return { device, items: { ...items, ...expiringItems } }
   }
 
   test.each(Object.keys(ACTION_CREATORS))('is refused by a dispatched %s action', async (actionName) => {
-    const { device, itemId } = await startDeviceWithFile({ expiresAt: EXPIRES_AT })
+    const { device, itemId } = await startDeviceWithFile(EXPIRING_FIELDS)
 
     expect(await dispatchUntilRefused(device, ACTION_CREATORS[actionName](itemId))).toBe(AuthorizationErrorCode.EXPORT_BANNED)
     expect(listCopiedNames(device)).toEqual([])
@@ -96,13 +99,14 @@ describe('an expiring file', () => {
   test.each([
     ['a directory', ['Meeting']],
     ['a selection', ['Meeting/open.txt', 'secret.txt']]
-  ])('is left out of %s that is shared, and counted', async (_, paths) => {
+  ])('is left out of %s that is shared, and counted', async (description, paths) => {
     const { device, items } = await startDeviceWithMixedDirectory()
 
     await dispatchUntilShared(device, shareRequested({ itemIds: paths.map((path) => items[path].id) }))
 
     expect(listCopiedNames(device)).toEqual(['open.txt'])
-    expect(await waitUntil(() => device.select(selectToast))).toMatchObject({ textKey: 'viewer:exchange.excluded', values: { count: 1 } })
+    const toast = await waitUntil(() => device.select(selectToast))
+    expect(toast).toMatchObject({ textKey: 'viewer:exchange.excluded', values: { count: 1 } })
   })
 })
 
@@ -135,12 +139,12 @@ describe('Share', () => {
   test.each([
     ['reserved characters unchanged', 'a:b<c>.txt', 'a:b<c>.txt'],
     ['an emoji unchanged', 'Party 🎉.txt', 'Party 🎉.txt'],
-    ['86 CJK characters cut before the extension', `${'議'.repeat(86)}.txt`, `${'議'.repeat(83)}.txt`],
+    ['86 CJK characters truncated before the extension', `${'議'.repeat(86)}.txt`, `${'議'.repeat(83)}.txt`],
     ['86 CJK characters without an extension', '議'.repeat(86), '議'.repeat(85)],
-    ['emoji cut between surrogate pairs', `${'🎉'.repeat(70)}.txt`, `${'🎉'.repeat(62)}.txt`],
-    ['joined emoji cut between sequences', `${'👩‍💻'.repeat(30)}.txt`, `${'👩‍💻'.repeat(22)}.txt`],
+    ['emoji truncated between surrogate pairs', `${'🎉'.repeat(70)}.txt`, `${'🎉'.repeat(62)}.txt`],
+    ['joined emoji truncated between sequences', `${'👩‍💻'.repeat(30)}.txt`, `${'👩‍💻'.repeat(22)}.txt`],
     ['accents kept with their letters', `${'U\u0308'.repeat(90)}.txt`, `${'U\u0308'.repeat(83)}.txt`]
-  ])('names the copy with %s', async (_, name, expectedName) => {
+  ])('names the copy with %s', async (description, name, expectedName) => {
     const { device, itemId } = await startDeviceWithFile({ name })
 
     const { files } = await dispatchUntilShared(device, shareRequested({ itemIds: [itemId] }))

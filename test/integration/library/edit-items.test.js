@@ -4,9 +4,9 @@ import {
   callWithItemsInUse, deleteRequested, LibraryErrorCode, moveRequested, newDirectoryRequested, renameRequested, selectItem
 } from '#core/library/index.js'
 import { WIFI_OFF } from '#dev/stand-ins/device-state.js'
-import { AppError, ErrorCode } from '#shared/errors.js'
-import { expectConsistentLibrary } from '#test/support/kill-harness.js'
-import { dispatchChange, readLibraryTree, storeItems } from '#test/support/library.js'
+import { ErrorCode } from '#shared/errors.js'
+import { dispatchChange, expectConsistentLibrary, readLibraryTree, storeItems } from '#test/support/library.js'
+import { STORAGE_ERROR } from '#test/support/service-errors.js'
 import { startDevice } from '#test/support/test-device.js'
 
 const INITIAL_TREE = { Minutes: { 2026: { 'a.txt': 'nested' } }, Old: {}, 'a.txt': 'top' }
@@ -82,7 +82,7 @@ describe('move', () => {
   })
 
   test('changes nothing when storage fails', async () => {
-    jest.spyOn(device.services.storage, 'setMany').mockRejectedValue(new AppError(ErrorCode.STORAGE_FAILED, 'setMany failed'))
+    jest.spyOn(device.services.storage, 'setMany').mockRejectedValue(STORAGE_ERROR)
 
     const toast = await moveItems(['a.txt'], 'Old')
 
@@ -134,7 +134,7 @@ describe('delete', () => {
   })
 
   test('keeps the content when its row cannot be removed', async () => {
-    jest.spyOn(device.services.storage, 'removeMany').mockRejectedValue(new AppError(ErrorCode.STORAGE_FAILED, 'removeMany failed'))
+    jest.spyOn(device.services.storage, 'removeMany').mockRejectedValue(STORAGE_ERROR)
 
     await deleteItems(['Minutes'])
 

@@ -23,7 +23,7 @@ test('a kill during an import stores all of its files or none, and all once they
       device.dispatch(importRequested({ parentId: null }))
     },
     isComplete: hasToast,
-    verify ({ device, reportedItems }) {
+    verifyState ({ device, reportedItems }) {
       expect([INITIAL_TREE, { ...INITIAL_TREE, ...pickedFiles }]).toContainEqual(readLibraryTree(device))
       expect(Object.values(device.select(selectItemsById))).toEqual(expect.arrayContaining(reportedItems))
     }
@@ -39,7 +39,7 @@ test('a kill during a move leaves all of its items in the source or all in the d
       device.dispatch(moveRequested({ itemIds: [items.Minutes.id, items['a.txt'].id], parentId: items.Old.id }))
     },
     isComplete: hasToast,
-    verify: ({ device }) => expect([INITIAL_TREE, movedTree]).toContainEqual(readLibraryTree(device))
+    verifyState: ({ device }) => expect([INITIAL_TREE, movedTree]).toContainEqual(readLibraryTree(device))
   })
 })
 
@@ -48,7 +48,7 @@ test('a kill during a deletion leaves the directory whole or removes all of it',
     setUp: storeInitialTree,
     startOperation: ({ device, items }) => device.dispatch(deleteRequested({ itemIds: [items.Minutes.id] })),
     isComplete: hasToast,
-    verify: ({ device }) => expect([INITIAL_TREE, { Old: {}, 'a.txt': 'first' }]).toContainEqual(readLibraryTree(device))
+    verifyState: ({ device }) => expect([INITIAL_TREE, { Old: {}, 'a.txt': 'first' }]).toContainEqual(readLibraryTree(device))
   })
 })
 
@@ -58,13 +58,14 @@ test('a kill during expiry leaves no expired file after the restart', async () =
   await killAtEveryWrite({
     async setUp (device) {
       await storeItems(device, INITIAL_TREE)
-      await storeItems(device, { 'b.txt': 'second', 'c.txt': 'third' }, { expiresAt: new Date(Date.now() + viewLimitMs).toISOString() })
+      const expiresAt = new Date(Date.now() + viewLimitMs).toISOString()
+      await storeItems(device, { 'b.txt': 'second', 'c.txt': 'third' }, { expiresAt })
     },
     startOperation ({ device }) {
       device.services.clock.advanceTime(viewLimitMs)
       device.dispatch(expiryCheckRequested())
     },
     isComplete: ({ device }) => device.services.notifications.shownNotifications.length > 0,
-    verify: ({ device }) => expect(readLibraryTree(device)).toEqual(INITIAL_TREE)
+    verifyState: ({ device }) => expect(readLibraryTree(device)).toEqual(INITIAL_TREE)
   })
 })

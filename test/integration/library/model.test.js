@@ -3,8 +3,7 @@ import fc from 'fast-check'
 
 import { deleteRequested, moveRequested, newDirectoryRequested, renameRequested, selectItemsById } from '#core/library/index.js'
 import { runCleanups } from '#test/support/cleanup.js'
-import { expectConsistentLibrary } from '#test/support/kill-harness.js'
-import { dispatchChange, importFiles, readLibraryTree } from '#test/support/library.js'
+import { dispatchChange, expectConsistentLibrary, importFiles, readLibraryTree } from '#test/support/library.js'
 import { getPropertyOptions } from '#test/support/property-options.js'
 import { startDevice } from '#test/support/test-device.js'
 
@@ -52,7 +51,7 @@ const COMMANDS = {
     await dispatchChange(device, moveRequested({ itemIds: [row.id], parentId }))
     return isInside(rows, parentId, row.id) ? rows : saveRow(rows, { ...row, parentId })
   },
-  async moveAndUndo ({ device, rows, row, parentId }) {
+  async moveItemAndUndo ({ device, rows, row, parentId }) {
     const toast = await dispatchChange(device, moveRequested({ itemIds: [row.id], parentId }))
     if (toast?.button) await dispatchChange(device, toast.button.action)
     return rows
@@ -67,7 +66,7 @@ const COMMANDS = {
   }
 }
 
-const step = fc.record({
+const stepArbitrary = fc.record({
   commandName: fc.constantFrom('importFile', 'createDirectory', ...Object.keys(COMMANDS)),
   rowIndex: fc.nat(),
   parentIndex: fc.nat(),
@@ -83,11 +82,11 @@ function runStep (device, rows, { commandName, rowIndex, parentIndex, name, cont
 }
 
 test('the Library equals a simple model after every step of any sequence of changes', async () => {
-  await fc.assert(fc.asyncProperty(fc.array(step, { maxLength: 40, size: 'max' }), async (steps) => {
+  await fc.assert(fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 40, size: 'max' }), async (steps) => {
     const device = await startDevice()
     let rows = []
-    for (const nextStep of steps) {
-      rows = await runStep(device, rows, nextStep)
+    for (const step of steps) {
+      rows = await runStep(device, rows, step)
       expect(readLibraryTree(device)).toEqual(getTree(rows))
     }
     await expectConsistentLibrary(device)

@@ -1,5 +1,5 @@
 import { selectExportPlan, selectSearchResults } from '#core/library/index.js'
-import { storeItems } from '#test/support/library.js'
+import { EXPIRING_FIELDS, storeItems } from '#test/support/library.js'
 import { startDevice } from '#test/support/test-device.js'
 
 let device
@@ -9,16 +9,20 @@ beforeEach(async () => {
 })
 
 describe('selectExportPlan', () => {
+  const NESTED_TREE = { Minutes: { 2026: { 'May.txt': 'may' }, 'June.txt': 'june' }, 'other.txt': 'other' }
   const getPlan = (...items) => device.select(selectExportPlan, items.map(({ id }) => id))
   const getFilePaths = ({ files }) => files.map(({ item, directoryPath }) => [...directoryPath, item.name].join('/')).sort()
 
-  test('lists the files of a directory with their paths and total size', async () => {
-    const items = await storeItems(device, { Minutes: { 2026: { 'May.txt': 'may' }, 'June.txt': 'june' }, 'other.txt': 'other' })
+  test('lists the files of a directory with their paths', async () => {
+    const items = await storeItems(device, NESTED_TREE)
 
-    const plan = getPlan(items.Minutes)
+    expect(getFilePaths(getPlan(items.Minutes))).toEqual(['Minutes/2026/May.txt', 'Minutes/June.txt'])
+  })
 
-    expect(getFilePaths(plan)).toEqual(['Minutes/2026/May.txt', 'Minutes/June.txt'])
-    expect(plan.totalBytes).toBe(7)
+  test('sums the sizes of the files of a directory', async () => {
+    const items = await storeItems(device, NESTED_TREE)
+
+    expect(getPlan(items.Minutes).totalBytes).toBe(7)
   })
 
   test('lists only the innermost of nested empty directories', async () => {
@@ -29,7 +33,7 @@ describe('selectExportPlan', () => {
 
   test('leaves out and counts an expiring file inside a directory', async () => {
     const items = await storeItems(device, { Minutes: { 'June.txt': 'june' } })
-    await storeItems(device, { 'secret.txt': 'secret' }, { parentId: items.Minutes.id, expiresAt: '2999-01-01T00:00:00.000Z' })
+    await storeItems(device, { 'secret.txt': 'secret' }, { parentId: items.Minutes.id, ...EXPIRING_FIELDS })
 
     const plan = getPlan(items.Minutes)
 
@@ -55,13 +59,15 @@ describe('selectExportPlan', () => {
 })
 
 describe('selectSearchResults', () => {
+  const TREE = { Minutes: { 2026: { 'Board minutes May.pdf': '' } }, 'Board agenda.pdf': '', 'U\u0308bersicht.txt': '' }
+
   test.each([
     ['finds files and directories at any depth, without case', 'MINUTES', ['Minutes', 'Board minutes May.pdf']],
     ['requires every word, in any order', 'may board', ['Board minutes May.pdf']],
     ['finds U followed by U+0308 by Ü', 'Über', ['U\u0308bersicht.txt']],
     ['takes a pattern literally', '.*', []]
   ])('%s', async (description, query, expectedNames) => {
-    await storeItems(device, { Minutes: { 2026: { 'Board minutes May.pdf': '' } }, 'Board agenda.pdf': '', 'U\u0308bersicht.txt': '' })
+    await storeItems(device, TREE)
 
     expect(device.select(selectSearchResults, query).map(({ name }) => name)).toEqual(expectedNames)
   })

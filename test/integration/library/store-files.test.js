@@ -1,11 +1,8 @@
-import { renameSync } from 'node:fs'
 import { call, cancel, fork } from 'redux-saga/effects'
 
-import { createDirectories, ensureReceivedDirectory, removeItems, renameRequested, selectItem, storeFiles } from '#core/library/index.js'
-import { selectStartupErrorCode } from '#core/startup/index.js'
+import { removeItems, storeFiles } from '#core/library/index.js'
 import { ErrorCode } from '#shared/errors.js'
-import { expectConsistentLibrary } from '#test/support/kill-harness.js'
-import { createTemporaryFile, readLibraryTree, storeItems } from '#test/support/library.js'
+import { createTemporaryFile, expectConsistentLibrary, readLibraryTree, storeItems } from '#test/support/library.js'
 import { startDevice } from '#test/support/test-device.js'
 
 let device
@@ -70,113 +67,5 @@ describe('storeFiles', () => {
     })
 
     expect(readLibraryTree(device)).toEqual({ 'a.txt': '', 'b.txt': '' })
-  })
-})
-
-describe('createDirectories', () => {
-  function createSessionDirectories (sessionId, directoryPaths) {
-    return runSaga(createDirectories, { parentId: null, directoryPaths, fields: { sessionId } })
-  }
-
-  test('creates each ancestor once', async () => {
-    await createSessionDirectories('first', [['Minutes', '2026'], ['Minutes', '2027'], []])
-
-    expect(readLibraryTree(device)).toEqual({ Minutes: { 2026: {}, 2027: {} } })
-  })
-
-  test('does not merge into the directory of another session', async () => {
-    await createSessionDirectories('first', [['Minutes']])
-
-    await createSessionDirectories('second', [['Minutes', '2027']])
-
-    expect(readLibraryTree(device)).toEqual({ Minutes: {}, 'Minutes (2)': { 2027: {} } })
-  })
-
-  test('reuses the suffixed directory of the same session after a restart', async () => {
-    await storeItems(device, { Minutes: {} })
-    await createSessionDirectories('first', [['Minutes']])
-    await device.startApp()
-
-    await createSessionDirectories('first', [['Minutes', '2027']])
-
-    expect(readLibraryTree(device)).toEqual({ Minutes: {}, 'Minutes (2)': { 2027: {} } })
-  })
-
-  test('keeps each row under 1 KB at 32 levels of long names', async () => {
-    await runSaga(createDirectories, { parentId: null, directoryPaths: [Array(32).fill('a'.repeat(255))] })
-
-    const rowLengths = [...device.services.storage.values.values()].map((json) => json.length)
-    expect(Math.max(...rowLengths)).toBeLessThan(1000)
-  })
-
-  test('keeps a path with ".." below its parent', async () => {
-    const items = await storeItems(device, { Inbox: {} })
-
-    await runSaga(createDirectories, { parentId: items.Inbox.id, directoryPaths: [['..', 'a/b']] })
-
-    expect(readLibraryTree(device)).toEqual({ Inbox: { Untitled: { a_b: {} } } })
-  })
-})
-
-describe('ensureReceivedDirectory', () => {
-  test('creates one directory for concurrent calls', async () => {
-    await Promise.all([runSaga(ensureReceivedDirectory), runSaga(ensureReceivedDirectory)])
-
-    expect(readLibraryTree(device)).toEqual({ Received: {} })
-  })
-
-  test('finds the directory after a restart', async () => {
-    const directoryId = await runSaga(ensureReceivedDirectory)
-    await device.startApp()
-
-    expect(await runSaga(ensureReceivedDirectory)).toBe(directoryId)
-  })
-
-  test('finds the directory after it was renamed', async () => {
-    device.dispatch(renameRequested({ itemId: await runSaga(ensureReceivedDirectory), name: 'Inbox' }))
-
-    expect(device.select(selectItem, await runSaga(ensureReceivedDirectory)).name).toBe('Inbox')
-  })
-
-  test('creates the directory again after it was deleted', async () => {
-    await runSaga(removeItems, [await runSaga(ensureReceivedDirectory)])
-
-    await runSaga(ensureReceivedDirectory)
-
-    expect(readLibraryTree(device)).toEqual({ Received: {} })
-  })
-})
-
-describe('start-up', () => {
-  test('refuses an unreadable row and keeps its content', async () => {
-    const { fileSystem, storage } = device.services
-    const { 'a.txt': item } = await storeItems(device, { 'a.txt': 'first' })
-    storage.values.set(`item:${item.id}`, '{')
-
-    await device.startApp()
-
-    expect(device.select(selectStartupErrorCode)).toBe(ErrorCode.STORAGE_UNREADABLE)
-    expect(await fileSystem.listDirectory(fileSystem.contentDirectory)).toEqual([item.id])
-  })
-
-  test('finds the content after the system has moved contentDirectory', async () => {
-    const { fileSystem } = device.services
-    await storeItems(device, { 'a.txt': 'first' })
-    const movedDirectory = `${fileSystem.contentDirectory}-moved`
-    renameSync(fileSystem.contentDirectory, movedDirectory)
-    fileSystem.contentDirectory = movedDirectory
-
-    await device.startApp()
-
-    expect(readLibraryTree(device)).toEqual({ 'a.txt': 'first' })
-  })
-
-  test('lists an item at the top level when the row of its parent is missing', async () => {
-    const items = await storeItems(device, { Old: { 'a.txt': 'first' } })
-    device.services.storage.values.delete(`item:${items.Old.id}`)
-
-    await device.startApp()
-
-    expect(readLibraryTree(device)).toEqual({ 'a.txt': 'first' })
   })
 })

@@ -5,11 +5,10 @@ import { LOOPBACK_ADDRESS } from '#dev/node/loopback.js'
 import { createMemoryServer } from '#dev/stand-ins/memory-remote-fs.js'
 import { POLICY_FILE_NAME } from '#protocols/remote-fs.js'
 import { ErrorCode } from '#shared/errors.js'
+import { deferNextCall } from '#test/support/defer-call.js'
 import { createDiskTree } from '#test/support/disk-tree.js'
-import { holdNextCall } from '#test/support/hold-call.js'
 import { getTestCertificate } from '#test/support/https-server.js'
-import { expectConsistentLibrary } from '#test/support/kill-harness.js'
-import { readLibraryTree, storeItems } from '#test/support/library.js'
+import { expectConsistentLibrary, readLibraryTree, storeItems } from '#test/support/library.js'
 import {
   addServer, connectServer, downloadAll, HOST_KEY, listDirectory, startConnectedDevice, uploadItems
 } from '#test/support/servers.js'
@@ -74,7 +73,9 @@ describe('after an idle connection is dropped', () => {
     server.tree.writeFile(POLICY_FILE_NAME, '{ "allowDownload": false }')
     dropIdleConnection(proxy)
 
-    expect(await downloadAll(device)).toMatchObject({ errorCode: AuthorizationErrorCode.FORBIDDEN_BY_POLICY, values: { count: 0 } })
+    const toast = await downloadAll(device)
+
+    expect(toast).toMatchObject({ errorCode: AuthorizationErrorCode.FORBIDDEN_BY_POLICY, values: { count: 0 } })
   })
 })
 
@@ -119,7 +120,7 @@ test('sends no further request once the password is refused during a session', a
 
 test('does not send a password again that was refused after its transfer was cancelled', async () => {
   const { device, server } = await startConnectedDevice({ files: { 'a.txt': 'A' } })
-  const login = holdNextCall(device.services.keychain, 'getSecret')
+  const login = deferNextCall(device.services.keychain, 'getSecret')
   server.errorCode = ErrorCode.CONNECTION_LOST
   const download = downloadAll(device)
   await login.waitForCall()

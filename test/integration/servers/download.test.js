@@ -10,8 +10,8 @@ import { createMemoryServer } from '#dev/stand-ins/memory-remote-fs.js'
 import { WIFI_OFF } from '#dev/stand-ins/device-state.js'
 import { addAbortListener } from '#shared/abort.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
-import { expectConsistentLibrary, killAtEveryWrite } from '#test/support/kill-harness.js'
-import { readLibraryTree, storeItems } from '#test/support/library.js'
+import { killAtEveryWrite } from '#test/support/kill-harness.js'
+import { expectConsistentLibrary, readLibraryTree, storeItems } from '#test/support/library.js'
 import {
   addServer,
   connectServer,
@@ -21,6 +21,7 @@ import {
   startConnectedDevice,
   startDeviceWithServer
 } from '#test/support/servers.js'
+import { STORAGE_ERROR } from '#test/support/service-errors.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const FILES = { 'a.txt': 'A', 'Docs/empty.txt': '', 'Docs/2027/b.txt': 'B' }
@@ -149,7 +150,7 @@ test('skips a link cycle', async () => {
 test.each([
   [1, BrowserErrorCode.DOWNLOAD_TOO_DEEP],
   [200, BrowserErrorCode.DOWNLOAD_TOO_LARGE]
-])('ends an endless tree with %d subdirectories each in %s', async (subdirectoryCount, errorCode) => {
+])('ends an infinite tree with %d subdirectories each in %s', async (subdirectoryCount, errorCode) => {
   const entries = range(subdirectoryCount).map((index) => createDirectoryEntry(String(index)))
   const device = await connectWithOverrides(() => ({ listDirectory: async () => entries }))
 
@@ -165,7 +166,7 @@ test('refuses a download that exceeds the free space', async () => {
 
 test('counts no file whose row could not be written', async () => {
   const { device } = await startConnectedDevice({ files: { 'a.txt': 'A' } })
-  jest.spyOn(device.services.storage, 'setMany').mockRejectedValue(new AppError(ErrorCode.STORAGE_FAILED, 'setMany failed'))
+  jest.spyOn(device.services.storage, 'setMany').mockRejectedValue(STORAGE_ERROR)
 
   expect(await downloadAll(device)).toMatchObject({ errorCode: ErrorCode.STORAGE_FAILED, values: { count: 0 } })
 })
@@ -178,7 +179,7 @@ describe('while a download is running', () => {
     return { ...context, result }
   }
 
-  test('cancelling leaves nothing behind', async () => {
+  test('cancelling leaves no temporary file', async () => {
     const { device, result } = await startStalledDownload()
     await waitUntil(() => device.select(selectServerTransfer).fileCount)
 
@@ -233,7 +234,7 @@ test('keeps every reported item after a kill at any write of a download', async 
     },
     startOperation: ({ device }) => device.dispatch(createDownloadAction(device)),
     isComplete: ({ device }) => device.select(selectToast) !== null,
-    verify ({ device, reportedItems }) {
+    verifyState ({ device, reportedItems }) {
       expect(Object.values(device.select(selectItemsById))).toEqual(expect.arrayContaining(reportedItems))
     }
   })

@@ -2,12 +2,10 @@ import {
   saveServer, selectServer, selectServers, serverRemovalRequested, serverSaveRequested, updateServer
 } from '#core/servers/index.js'
 import { selectToast } from '#core/toasts/index.js'
-import { AppError, ErrorCode } from '#shared/errors.js'
 import { killAtEveryWrite } from '#test/support/kill-harness.js'
 import { addServer, dispatchUntilToast, HOST_KEY, SERVER_FIELDS } from '#test/support/servers.js'
+import { STORAGE_ERROR } from '#test/support/service-errors.js'
 import { startDevice } from '#test/support/test-device.js'
-
-const STORAGE_ERROR = new AppError(ErrorCode.STORAGE_FAILED, 'setMany failed')
 
 async function startDeviceWithTrustedServer () {
   const device = await startDevice()
@@ -91,7 +89,8 @@ test('a change that fails does not undo a concurrent one', async () => {
   const { device, savedServer: { id } } = await startDeviceWithTrustedServer()
   jest.spyOn(device.services.storage, 'setMany').mockRejectedValueOnce(STORAGE_ERROR)
 
-  await Promise.allSettled([{ name: 'Renamed' }, { username: 'bob' }].map((changes) => device.store.runSaga(updateServer, id, changes)))
+  const saveChanges = (changes) => device.store.runSaga(updateServer, id, changes)
+  await Promise.allSettled([saveChanges({ name: 'Renamed' }), saveChanges({ username: 'bob' })])
 
   expect(device.select(selectServer, id)).toMatchObject({ name: SERVER_FIELDS.name, username: 'bob' })
 })
@@ -104,7 +103,7 @@ test('pairs each host with its own password after a kill at any write of an edit
       device.dispatch(serverSaveRequested({ ...SERVER_FIELDS, serverId, host: 'nas', password: 'other' }))
     },
     isComplete: ({ device }) => device.select(selectToast) !== null,
-    async verify ({ device }) {
+    async verifyState ({ device }) {
       const [server] = device.select(selectServers)
       expect(await readPassword(device, server)).toBe(passwordsByHost[server.host])
     }

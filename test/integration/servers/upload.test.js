@@ -2,7 +2,7 @@ import { AuthorizationErrorCode } from '#core/authorization/index.js'
 import { deleteRequested, LibraryErrorCode } from '#core/library/index.js'
 import { transferCancelled, uploadRequested } from '#core/remote-browser/index.js'
 import { RemoteErrorCode } from '#core/servers/index.js'
-import { storeItems } from '#test/support/library.js'
+import { EXPIRING_FIELDS, storeItems } from '#test/support/library.js'
 import {
   connectServer,
   dispatchUntilToast,
@@ -11,8 +11,6 @@ import {
   startDeviceWithServer,
   uploadItems
 } from '#test/support/servers.js'
-
-const EXPIRY_FIELDS = { expiresAt: '2999-01-01T00:00:00.000Z' }
 
 const readText = (server, path) => Buffer.from(server.tree.readFile(path)).toString()
 
@@ -54,7 +52,7 @@ test('adds " (2)" to a name that is taken after the listing', async () => {
   expect([readText(server, 'a.txt'), readText(server, 'a (2).txt')]).toEqual(['Theirs', 'Mine'])
 })
 
-test('cuts a name of 86 CJK characters to 255 bytes', async () => {
+test('truncates a name of 86 CJK characters to 255 bytes', async () => {
   const { device, server } = await startConnectedDevice()
 
   await uploadTree(device, { [`${'議'.repeat(86)}.txt`]: '' })
@@ -73,7 +71,7 @@ test('keeps a name within 255 bytes when it adds " (2)"', async () => {
 
 test('refuses an expiring file', async () => {
   const { device, server } = await startConnectedDevice()
-  const items = await storeItems(device, { 'secret.txt': 'S' }, EXPIRY_FIELDS)
+  const items = await storeItems(device, { 'secret.txt': 'S' }, EXPIRING_FIELDS)
 
   expect(await uploadItems(device, Object.values(items))).toMatchObject({ errorCode: AuthorizationErrorCode.EXPORT_BANNED })
   expect(server.tree.listNames('')).toEqual([])
@@ -85,7 +83,7 @@ test.each([
 ])('leaves out and counts an expiring file %s', async (_route, selectedPaths, remoteDirectory) => {
   const { device, server } = await startConnectedDevice()
   const items = await storeItems(device, { Docs: { 'a.txt': 'A' } })
-  Object.assign(items, await storeItems(device, { 'secret.txt': 'S' }, { parentId: items.Docs.id, ...EXPIRY_FIELDS }))
+  Object.assign(items, await storeItems(device, { 'secret.txt': 'S' }, { parentId: items.Docs.id, ...EXPIRING_FIELDS }))
 
   const toast = await uploadItems(device, selectedPaths.map((path) => items[path]))
 
@@ -133,7 +131,9 @@ describe('while an upload is running', () => {
   test('its items cannot be deleted', async () => {
     const { device, itemIds } = await startStalledUpload()
 
-    expect(await dispatchUntilToast(device, deleteRequested({ itemIds }))).toMatchObject({ errorCode: LibraryErrorCode.ITEM_IN_USE })
+    const toast = await dispatchUntilToast(device, deleteRequested({ itemIds }))
+
+    expect(toast).toMatchObject({ errorCode: LibraryErrorCode.ITEM_IN_USE })
   })
 
   test('it can be cancelled', async () => {

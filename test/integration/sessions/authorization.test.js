@@ -4,7 +4,7 @@ import {
 } from '#core/receive-session/index.js'
 import { PeerStatus, selectSendSession } from '#core/send-session/index.js'
 import { selectToast } from '#core/toasts/index.js'
-import { readLibraryTree, storeItems } from '#test/support/library.js'
+import { EXPIRING_FIELDS, readLibraryTree, storeItems } from '#test/support/library.js'
 import { applyPolicy } from '#test/support/policy.js'
 import {
   completeTransfer, discoverSession, listFiles, openSession, requestSession, startDevicePair, startHeldTransfer,
@@ -12,7 +12,6 @@ import {
 } from '#test/support/sessions.js'
 
 const LARGE_TREE = { 'a.txt': 'x'.repeat(10_000) }
-const EXPIRING = { expiresAt: '2099-01-01T00:00:00.000Z' }
 
 function getViewLimitMinutes (receiver) {
   const [{ createdAt, expiresAt }] = listFiles(receiver)
@@ -106,7 +105,7 @@ describe('maxViewLimitSeconds', () => {
 describe('viewing limits', () => {
   test('an expiring file is left out of its parent directory', async () => {
     const { items, ...devices } = await startDevicePair({ Minutes: { 'a.txt': 'text' } })
-    await storeItems(devices.sender, { 'secret.txt': 'secret' }, { parentId: items.Minutes.id, ...EXPIRING })
+    await storeItems(devices.sender, { 'secret.txt': 'secret' }, { parentId: items.Minutes.id, ...EXPIRING_FIELDS })
 
     await completeTransfer(devices)
 
@@ -115,7 +114,7 @@ describe('viewing limits', () => {
 
   test('a dispatched request for an expiring file is refused', async () => {
     const { sender } = await startDevicePair({})
-    await storeItems(sender, { 'secret.txt': 'secret' }, EXPIRING)
+    await storeItems(sender, { 'secret.txt': 'secret' }, EXPIRING_FIELDS)
 
     requestSession(sender)
 

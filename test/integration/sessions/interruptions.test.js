@@ -75,7 +75,7 @@ describe.each(Object.values(TransportKind))('over %s', (transport) => {
     expect(readLibraryTree(devices.receiver)).toEqual({ Received: TREE })
   })
 
-  test('a session is listed again when its radio returns', async () => {
+  test('a session is listed again when its radio is turned on again', async () => {
     const devices = await startDevicePair()
     await openSession(devices.sender, { transport })
     await discoverSession(devices)
@@ -113,8 +113,8 @@ test('a sender that leaves the app from the iOS picker fails its peers', async (
 })
 
 describe('a receiver that is killed after its first file', () => {
-  /** Resolves to the receiver's files at the kill, and after it has restarted `closedMs` later and finished the session. */
-  async function killAndResume ({ closedMs }) {
+  /** Resolves to the receiver's files at the kill, and after it has restarted `downtimeMs` later and finished the session. */
+  async function killAndResumeReceiver ({ downtimeMs }) {
     const devices = await startDevicePair(TREE)
     const { sender, receiver } = devices
     const { releaseReads } = await startHeldTransfer(devices, { viewLimitSeconds: 600, afterBytes: TOTAL_BYTES / 2 })
@@ -122,7 +122,7 @@ describe('a receiver that is killed after its first file', () => {
     const filesAtKill = listFiles(receiver)
 
     receiver.stopApp()
-    receiver.services.clock.advanceTime(closedMs)
+    receiver.services.clock.advanceTime(downtimeMs)
     await receiver.startApp()
     await joinAndAccept(devices)
     releaseReads()
@@ -132,19 +132,19 @@ describe('a receiver that is killed after its first file', () => {
   }
 
   test('keeps that file once, with its expiry', async () => {
-    const { filesAtKill, files } = await killAndResume({ closedMs: 60_000 })
+    const { filesAtKill, files } = await killAndResumeReceiver({ downtimeMs: 60_000 })
 
     expect(files).toEqual([...filesAtKill, expect.objectContaining({ name: 'b.txt' })])
   })
 
   test('is not sent that file again after it has expired', async () => {
-    const { files } = await killAndResume({ closedMs: 700_000 })
+    const { files } = await killAndResumeReceiver({ downtimeMs: 700_000 })
 
     expect(files.map(({ name }) => name)).toEqual(['b.txt'])
   })
 
   test('keeps its one entry in the list of the sender', async () => {
-    const { sender } = await killAndResume({ closedMs: 0 })
+    const { sender } = await killAndResumeReceiver({ downtimeMs: 0 })
 
     expect(sender.select(selectPeerIds)).toHaveLength(1)
   })
@@ -164,7 +164,7 @@ test('a receiver that is killed at any write has each file exactly once after it
     },
     startOperation: ({ sender }) => sender.dispatch(transferStarted()),
     isComplete: ({ device }) => isDone(device),
-    async verify ({ device: receiver, sender, peer, reportedItems }) {
+    async verifyState ({ device: receiver, sender, peer, reportedItems }) {
       await joinAndAccept({ sender, receiver })
       sender.dispatch(peerRetryRequested(peer.peerId))
       await waitUntil(() => isDone(receiver))

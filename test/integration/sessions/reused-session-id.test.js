@@ -16,7 +16,8 @@ async function sendUnderSessionId (tree, options) {
   const sender = await startDevice({ bus })
   await storeItems(sender, tree)
   const { crypto } = sender.services
-  sender.services.crypto = { ...crypto, randomBytes: jest.fn(crypto.randomBytes).mockReturnValueOnce(Buffer.from(SESSION_ID, 'hex')) }
+  const randomBytes = jest.fn(crypto.randomBytes).mockReturnValueOnce(Buffer.from(SESSION_ID, 'hex'))
+  sender.services.crypto = { ...crypto, randomBytes }
   await completeTransfer({ sender, receiver }, options)
   expect(sender.select(selectSendSession).id).toBe(SESSION_ID)
 
@@ -30,7 +31,7 @@ beforeEach(async () => {
   receiver = await startDevice({ bus })
 })
 
-test.each([null, 600])('a file with viewLimitSeconds %s does not count as the file of another sender', async (viewLimitSeconds) => {
+test.each([null, 600])("a file with viewLimitSeconds %s does not count as another sender's", async (viewLimitSeconds) => {
   await sendUnderSessionId({ 'a.txt': 'fake' }, { viewLimitSeconds })
 
   await sendUnderSessionId({ 'a.txt': 'real' })

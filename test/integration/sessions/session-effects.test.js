@@ -2,7 +2,9 @@ import { range } from 'es-toolkit'
 
 import { TransportKind } from '#core/connectivity/index.js'
 import { selectHasItemsInUse } from '#core/library/index.js'
-import { discoveryRequested, receiveSessionClosed, selectDiscoveryErrorCode, selectNearbySessions } from '#core/receive-session/index.js'
+import {
+  discoveryRequested, receiveSessionClosed, selectDiscoveryErrorCode, selectNearbySessions
+} from '#core/receive-session/index.js'
 import { transferProgressed } from '#core/remote-browser/slice.js'
 import { PeerStatus, selectPeerCount, selectSendDraft, sendSessionEnded } from '#core/send-session/index.js'
 import { BluetoothErrorCode } from '#shared/bluetooth-services.js'
@@ -82,7 +84,7 @@ test('keeps the password out of the store', async () => {
   expect(JSON.stringify(sender.store.getState())).not.toContain('meet42')
 })
 
-test('keeps the draft of a session that reached no one', async () => {
+test('keeps the draft of a session that no peer received', async () => {
   const { sender } = await startDevicePair()
   await openSession(sender)
 

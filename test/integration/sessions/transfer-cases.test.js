@@ -1,10 +1,13 @@
 import { range } from 'es-toolkit'
 
 import { TransportKind } from '#core/connectivity/index.js'
-import { joinRequested, ReceiverState, receiveSessionClosed, selectReceiveProgress, TransferReason } from '#core/receive-session/index.js'
+import {
+  joinRequested, ReceiverState, receiveSessionClosed, selectReceiveProgress, TransferReason
+} from '#core/receive-session/index.js'
 import { PeerStatus, selectSendProgress, sendSessionEnded } from '#core/send-session/index.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { readLibraryTree } from '#test/support/library.js'
+import { DISK_FULL_ERROR } from '#test/support/service-errors.js'
 import {
   completeTransfer, discoverSession, joinSession, listFiles, listTemporaryFiles, openSession, startDevicePair, startHeldTransfer,
   startTransfer, waitForPeer, waitForReceiverState
@@ -87,9 +90,9 @@ describe.each(Object.values(TransportKind))('a cancellation mid-file over %s', (
   })
 })
 
-test('tells both ends when the disk of the receiver fills', async () => {
+test('reports a full disk of the receiver on both ends', async () => {
   const devices = await startDevicePair()
-  jest.spyOn(devices.receiver.services.fileSystem, 'moveFile').mockRejectedValue(new AppError(ErrorCode.DISK_FULL, 'no space left'))
+  jest.spyOn(devices.receiver.services.fileSystem, 'moveFile').mockRejectedValue(DISK_FULL_ERROR)
 
   await startTransfer(devices)
 
@@ -146,7 +149,8 @@ test('joins a sender with three addresses, two of them unreachable', async () =>
   await openSession(sender)
   const target = await discoverSession({ sender, receiver })
 
-  receiver.dispatch(joinRequested({ ...target, endpoint: { ...target.endpoint, addresses: ['127.0.0.2', '127.0.0.3', '127.0.0.1'] } }))
+  const addresses = ['127.0.0.2', '127.0.0.3', '127.0.0.1']
+  receiver.dispatch(joinRequested({ ...target, endpoint: { ...target.endpoint, addresses } }))
 
   await waitForReceiverState(receiver, ReceiverState.REVIEWING)
 })

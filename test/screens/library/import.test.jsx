@@ -1,8 +1,7 @@
 import { format } from 'date-fns'
 
 import { AppError, ErrorCode } from '#shared/errors.js'
-import { expectConsistentLibrary } from '#test/support/kill-harness.js'
-import { readLibraryTree } from '#test/support/library.js'
+import { expectConsistentLibrary, readLibraryTree } from '#test/support/library.js'
 import { renderLibrary } from '#test/support/render-library.js'
 import { createExternalFiles } from '#test/support/test-device.js'
 import { waitUntil } from '#test/support/wait-until.js'

@@ -52,7 +52,8 @@ function createScanMethods (radio) {
   function startDeviceScan (serviceUuids, { allowDuplicates }) {
     const reportedIds = new Set()
     function onDevice (id) {
-      const isFiltered = !serviceUuids.includes(GattUuid.SERVICE) || (Platform.OS === 'ios' && !allowDuplicates && reportedIds.has(id))
+      const isSuppressedDuplicate = Platform.OS === 'ios' && !allowDuplicates && reportedIds.has(id)
+      const isFiltered = !serviceUuids.includes(GattUuid.SERVICE) || isSuppressedDuplicate
       reportedIds.add(id)
       if (!isFiltered) DeviceEventEmitter.emit('ScanEvent', [null, { id, mtu: MIN_MTU }])
     }

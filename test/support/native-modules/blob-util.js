@@ -6,6 +6,7 @@ import { DeviceEventEmitter, Platform } from 'react-native'
 import { ErrorCode } from '#shared/errors.js'
 
 const FILE_PREFIX = 'ReactNativeBlobUtil-file://'
+const ANDROID_CERTIFICATE_EXCEPTION = 'java.security.cert.CertPathValidatorException'
 
 const ERROR_MESSAGES = {
   ios: {
@@ -15,7 +16,7 @@ const ERROR_MESSAGES = {
   },
   android: {
     [ErrorCode.UNREACHABLE]: 'Failed to connect to /127.0.0.1',
-    [ErrorCode.UNTRUSTED_CERTIFICATE]: 'java.security.cert.CertPathValidatorException: Trust anchor for certification path not found.',
+    [ErrorCode.UNTRUSTED_CERTIFICATE]: `${ANDROID_CERTIFICATE_EXCEPTION}: Trust anchor for certification path not found.`,
     [ErrorCode.CONNECTION_LOST]: 'Download interrupted.'
   }
 }
@@ -51,7 +52,8 @@ export function createFakeBlobUtilModule (device) {
   async function runRequest ({ options, taskId, body, ...request }) {
     if (options.followRedirect !== false) throw new Error('the fake requires followRedirect: false')
     if (options.path) {
-      return downloadFile({ ...request, path: options.path, onProgress: createProgressEmitter('ReactNativeBlobUtilProgress', taskId) })
+      const onProgress = createProgressEmitter('ReactNativeBlobUtilProgress', taskId)
+      return downloadFile({ ...request, path: options.path, onProgress })
     }
     if (request.method !== 'PUT') return device.http.sendRequest(request)
     const onProgress = createProgressEmitter('ReactNativeBlobUtilProgress-upload', taskId)

@@ -4,9 +4,14 @@ const createMock = (result) => jest.fn(async () => result)
 
 export function createMockModules ({ platform }) {
   const eventMethods = { addListener () {}, removeListeners () {} }
-  const grantAll = async (permissions) => Object.fromEntries(permissions.map((permission) => [permission, 'granted']))
+  const grantPermissions = async (permissions) => Object.fromEntries(permissions.map((permission) => [permission, 'granted']))
   return {
-    NotifeeApiModule: { ...eventMethods, getConstants: () => ({}), createChannel: createMock(), displayNotification: createMock() },
+    NotifeeApiModule: {
+      ...eventMethods,
+      getConstants: () => ({}),
+      createChannel: createMock(),
+      displayNotification: createMock()
+    },
     ReactNativeBlobUtil: {
       ...eventMethods,
       getConstants: () => ({}),
@@ -32,8 +37,8 @@ export function createMockModules ({ platform }) {
     RNPermissions: {
       check: createMock('granted'),
       request: createMock('granted'),
-      checkMultiple: jest.fn(grantAll),
-      requestMultiple: jest.fn(grantAll),
+      checkMultiple: jest.fn(grantPermissions),
+      requestMultiple: jest.fn(grantPermissions),
       checkNotifications: createMock({ status: 'granted' }),
       requestNotifications: createMock({ status: 'granted' })
     },

@@ -76,7 +76,8 @@ export function createFakeTcpSockets ({ platform, emitEvent }) {
     })
     registerSocket(id, server)
     server.listen(port, LOOPBACK_ADDRESS, () => {
-      emitEvent('listening', { id, connection: { localAddress: '0.0.0.0', localPort: server.address().port, localFamily: 'IPv4' } })
+      const connection = { localAddress: '0.0.0.0', localPort: server.address().port, localFamily: 'IPv4' }
+      emitEvent('listening', { id, connection })
     })
   }
 

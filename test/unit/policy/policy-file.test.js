@@ -13,7 +13,9 @@ test('allows what the file omits', () => {
 })
 
 test('ignores and reports an unknown key', () => {
-  expect(parseValues({ allowPrint: false, constructor: 1 })).toEqual({ ...parseValues({}), unknownKeys: ['allowPrint', 'constructor'] })
+  const policy = parseValues({ allowPrint: false, constructor: 1 })
+
+  expect(policy).toEqual({ ...parseValues({}), unknownKeys: ['allowPrint', 'constructor'] })
 })
 
 test.each(['true', 1, null, {}])('denies a flag with the value %j', (allowSend) => {
@@ -66,10 +68,10 @@ test.each([
   'handout-policy.json::$DATA',
   'hand\u200cout-policy.json',
   'ｈandout-polıcy.jſon'
-])('takes %j for the policy file', (name) => {
+])('%j is the policy file', (name) => {
   expect(isPolicyFileName(name)).toBe(true)
 })
 
-test.each(['handout-policy (2).json', 'handout-policy.json.txt', 'policy.json'])('does not take %j for the policy file', (name) => {
+test.each(['handout-policy (2).json', 'handout-policy.json.txt', 'policy.json'])('%j is not the policy file', (name) => {
   expect(isPolicyFileName(name)).toBe(false)
 })

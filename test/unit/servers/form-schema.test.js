@@ -1,6 +1,7 @@
 import { createServerFormSchema } from '#core/servers/schema.js'
 
-const FORM_VALUES = { name: 'Office', protocol: 'ssh', host: 'nas', port: '', basePath: '', username: 'alice', password: 'secret' }
+const CREDENTIALS = { username: 'alice', password: 'secret' }
+const FORM_VALUES = { name: 'Office', protocol: 'ssh', host: 'nas', port: '', basePath: '', ...CREDENTIALS }
 const SAVED_SERVER = { protocol: 'ssh', host: 'nas', port: 22 }
 
 function parseForm (changes, savedServer) {
@@ -16,7 +17,9 @@ test('names an unnamed server after its host', () => {
 })
 
 test('prefers a pasted URL to the other fields', () => {
-  expect(parseForm({ host: 'https://nas/dav', port: '2222' }).data).toMatchObject({ protocol: 'webdav', port: 443, basePath: '/dav' })
+  const { data } = parseForm({ host: 'https://nas/dav', port: '2222' })
+
+  expect(data).toMatchObject({ protocol: 'webdav', port: 443, basePath: '/dav' })
 })
 
 test('keeps the spaces around a password', () => {

@@ -44,12 +44,16 @@ test.each([
 })
 
 test('yields null or an IP literal with a valid port for any input', () => {
-  const noise = fc.string({ unit: 'binary' })
+  const randomText = fc.string({ unit: 'binary' })
   const addressLikeText = fc.string({ unit: fc.constantFrom(...'0019afx.:%[]', '::', '::ffff:', '255') })
-  const host = fc.oneof(noise, addressLikeText, fc.domain(), fc.ipV4Extended(), fc.ipV4Extended().map((text) => `::ffff:${text}`), fc.ipV6())
-  const port = fc.oneof(noise, fc.integer({ min: -10, max: 70_000 }))
-  const input = fc.tuple(host, port, noise).chain(([hostText, portText, suffix]) => fc.constantFrom(
-    `handout://join?host=${hostText}&port=${portText}`, `handout://join${suffix}`, `${hostText}:${portText}`, `[${hostText}]:${portText}`
+  const ipv4MappedHost = fc.ipV4Extended().map((text) => `::ffff:${text}`)
+  const host = fc.oneof(randomText, addressLikeText, fc.domain(), fc.ipV4Extended(), ipv4MappedHost, fc.ipV6())
+  const port = fc.oneof(randomText, fc.integer({ min: -10, max: 70_000 }))
+  const input = fc.tuple(host, port, randomText).chain(([hostText, portText, suffix]) => fc.constantFrom(
+    `handout://join?host=${hostText}&port=${portText}`,
+    `handout://join${suffix}`,
+    `${hostText}:${portText}`,
+    `[${hostText}]:${portText}`
   ))
   const isValid = (address) => address === null || (isIP(address.host) > 0 && address.port >= 1 && address.port <= 65_535)
 

@@ -15,7 +15,11 @@ async function startConfiguredDevice (configureServices) {
   return device
 }
 
-async function readStatus (device, transport) {
+function denyBluetoothPermission ({ permissions }) {
+  permissions.setStatus(Permission.BLUETOOTH, DENIED)
+}
+
+async function waitForStatus (device, transport) {
   await waitUntil(() => device.select(selectTransportStatus, transport) !== TransportStatus.CHECKING)
   return device.select(selectTransportStatus, transport)
 }
@@ -29,19 +33,19 @@ test.each([
   [BLUETOOTH, TransportStatus.WIFI_RADIO_OFF, 'with the Wi-Fi radio off', ({ network }) => network.setState(WIFI_OFF)],
   [BLUETOOTH, TransportStatus.RADIO_OFF, 'with its radio off', ({ radio }) => radio.setState(BluetoothState.OFF)],
   [BLUETOOTH, TransportStatus.UNSUPPORTED, 'without a radio', ({ radio }) => radio.setState(BluetoothState.UNSUPPORTED)],
-  [BLUETOOTH, TransportStatus.PERMISSION_DENIED, 'when denied', ({ permissions }) => permissions.setStatus(Permission.BLUETOOTH, DENIED)]
+  [BLUETOOTH, TransportStatus.PERMISSION_DENIED, 'when denied', denyBluetoothPermission]
 ])('%s has status %s %s', async (transport, expectedStatus, description, configureServices) => {
   const device = await startConfiguredDevice(configureServices)
 
   device.dispatch(transportRequested(transport))
 
-  expect(await readStatus(device, transport)).toBe(expectedStatus)
+  expect(await waitForStatus(device, transport)).toBe(expectedStatus)
 })
 
 test('asks for no permission before a transport is requested', async () => {
   const device = await startConfiguredDevice(({ permissions }) => permissions.setStatus(Permission.BLUETOOTH, UNDETERMINED))
 
-  expect(await readStatus(device, BLUETOOTH)).toBe(TransportStatus.PERMISSION_REQUIRED)
+  expect(await waitForStatus(device, BLUETOOTH)).toBe(TransportStatus.PERMISSION_REQUIRED)
 })
 
 test('asks for the permission of a requested transport', async () => {
@@ -55,7 +59,7 @@ test('asks for the permission of a requested transport', async () => {
 test('notices a permission that was granted in the system settings', async () => {
   const device = await startConfiguredDevice(({ permissions }) => permissions.setStatus(Permission.LOCAL_NETWORK, DENIED))
   const { appState, permissions } = device.services
-  await readStatus(device, WIFI)
+  await waitForStatus(device, WIFI)
 
   appState.setState(AppState.BACKGROUND)
   permissions.setStatus(Permission.LOCAL_NETWORK, GRANTED)

@@ -4,16 +4,18 @@ import { importRequested } from '#core/library/index.js'
 import { selectIsSystemDialogOpen } from '#core/lifecycle/index.js'
 import { createJoinLink, selectAddressPrompt } from '#core/receive-session/index.js'
 import { AppState } from '#shared/services.js'
-import { enterPassword, LOCK_PASSWORD, startDeviceWithLock, startLockedDevice, submitLockRequest } from '#test/support/app-lock.js'
-import { holdNextCall } from '#test/support/hold-call.js'
+import {
+  enterPassword, LOCK_PASSWORD, startDeviceWithLock, startLockedDevice, submitLockRequest
+} from '#test/support/app-lock.js'
+import { deferNextCall } from '#test/support/defer-call.js'
 import { storeItems } from '#test/support/library.js'
 import { createExternalFiles, startDevice } from '#test/support/test-device.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 describe('leaving the app', () => {
-  function openPickerFor (device, durationMs) {
+  function simulateTimeInPicker (device, durationMs) {
     const { appState, clock, picker } = device.services
-    const pickerCall = holdNextCall(picker, 'pickFiles')
+    const pickerCall = deferNextCall(picker, 'pickFiles')
     device.dispatch(importRequested({ parentId: null }))
     appState.setState(AppState.BACKGROUND)
     clock.advanceTime(durationMs)
@@ -73,7 +75,7 @@ describe('leaving the app', () => {
   test('through a share sheet engages the lock', async () => {
     const device = await startDeviceWithLock()
     const { 'a.txt': item } = await storeItems(device, { 'a.txt': '' })
-    const shareSheet = holdNextCall(device.services.share, 'shareFiles')
+    const shareSheet = deferNextCall(device.services.share, 'shareFiles')
     device.dispatch(shareRequested({ itemIds: [item.id] }))
     await shareSheet.waitForCall()
 
@@ -93,7 +95,7 @@ describe('leaving the app', () => {
   test('for the system picker does not engage the lock', async () => {
     const device = await startDeviceWithLock()
 
-    openPickerFor(device, 100_000)
+    simulateTimeInPicker(device, 100_000)
 
     expect(device.select(selectIsLocked)).toBe(false)
   })
@@ -102,7 +104,7 @@ describe('leaving the app', () => {
     const device = await startDeviceWithLock()
     device.services.appState.reportsDialogAsBackground = false
 
-    openPickerFor(device, 1000)
+    simulateTimeInPicker(device, 1000)
 
     expect(device.select(selectIsLocked)).toBe(true)
   })
@@ -110,7 +112,7 @@ describe('leaving the app', () => {
   test('for the system picker engages the lock after 2 minutes', async () => {
     const device = await startDeviceWithLock()
 
-    openPickerFor(device, 121_000)
+    simulateTimeInPicker(device, 121_000)
 
     expect(device.select(selectIsLocked)).toBe(true)
   })
@@ -120,7 +122,7 @@ describe('leaving the app', () => {
     const copyFile = jest.spyOn(device.services.externalFiles, 'copyFile')
     device.services.picker.queueSelection(createExternalFiles({ 'a.txt': '' }))
 
-    openPickerFor(device, 121_000).releaseCall()
+    simulateTimeInPicker(device, 121_000).releaseCall()
     await waitUntil(() => !device.select(selectIsSystemDialogOpen))
 
     expect(copyFile).not.toHaveBeenCalled()

@@ -1,7 +1,7 @@
 import { waitUntil } from './wait-until.js'
 
 /** Delays the next call of `service[methodName]` until `releaseCall`. */
-export function holdNextCall (service, methodName) {
+export function deferNextCall (service, methodName) {
   const method = service[methodName]
   let releaseCall
   const released = new Promise((resolve) => { releaseCall = resolve })

@@ -2,10 +2,10 @@ import {
   lockChangeRequested, selectBlockEndMonotonicTimeMs, selectFailedCount, selectIsLocked, selectIsLockEnabled, unlockRequested
 } from '#core/app-lock/index.js'
 import { selectStartupStatus, StartupStatus } from '#core/startup/index.js'
-import { AppError, ErrorCode } from '#shared/errors.js'
 import {
   enterPassword, enterWrongPasswords, LOCK_PASSWORD, startDeviceWithLock, startLockedDevice, submitLockRequest
 } from '#test/support/app-lock.js'
+import { STORAGE_ERROR } from '#test/support/service-errors.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const HOUR_MS = 3_600_000
@@ -43,7 +43,7 @@ describe('password', () => {
 
   test('is not compared when the attempt cannot be stored', async () => {
     const device = await startLockedDevice()
-    device.services.storage.setMany = () => Promise.reject(new AppError(ErrorCode.STORAGE_FAILED, 'simulated failure'))
+    device.services.storage.setMany = () => Promise.reject(STORAGE_ERROR)
 
     await enterPassword(device)
 
@@ -70,7 +70,7 @@ describe('failed attempts', () => {
     expect(device.select(selectFailedCount)).toBe(2)
   })
 
-  test('include one whose comparison was cut short by a kill', async () => {
+  test('include one whose comparison was interrupted by a kill', async () => {
     const device = await startLockedDevice()
 
     device.dispatch(unlockRequested({ currentPassword: LOCK_PASSWORD }))
