@@ -39,6 +39,7 @@ export function createOutgoingFiles ({ fileSystem, files, transportKind }) {
   const totalBytes = sumBy(files, (file) => file.sizeBytes)
   const dataBytes = clamp(Math.ceil(totalBytes / MIN_FRAME_COUNT[transportKind]), MIN_DATA_BYTES, MAX_DATA_BYTES[transportKind])
   const limitConcurrency = pLimit(MAX_CONCURRENT_READS)
+  const pendingReads = new Map()
 
   function scheduleRead ({ path, signal }, read) {
     return limitConcurrency(async () => {
@@ -53,6 +54,15 @@ export function createOutgoingFiles ({ fileSystem, files, transportKind }) {
 
   function hashFile ({ path, signal }) {
     return scheduleRead({ path, signal }, () => fileSystem.hashFile(path))
+  }
+
+  /** Peers that were started together request the same range at about the same time, and then share one read. */
+  function readRange (range) {
+    const key = JSON.stringify(range)
+    if (!pendingReads.has(key)) {
+      pendingReads.set(key, scheduleRead(range, () => fileSystem.readRange(range)).finally(() => pendingReads.delete(key)))
+    }
+    return pendingReads.get(key)
   }
 
   /** Returns one range for each file that an `accept` message lacks. `partialFileOffset` applies to the first. */
@@ -73,8 +83,6 @@ export function createOutgoingFiles ({ fileSystem, files, transportKind }) {
 
   /** Streams `ranges` as DATA frames, and reads the next frames while one is being written. */
   async function sendRanges ({ channel, ranges, onBytesSent }) {
-    const { signal } = channel
-    const readRange = (range) => scheduleRead({ path: range.path, signal }, () => fileSystem.readRange(range))
     const frameReads = []
 
     async function sendNextFrame () {
