@@ -1,15 +1,14 @@
-import { Dimensions } from 'react-native'
-
 import { renderLibrary } from '#test/support/render-library.js'
+import { setWindowSize, TABLET_WINDOW } from '#test/support/window-size.js'
 
-async function renderInWindow (size, contentByName = { 'a.txt': 'first', 'b.txt': 'second' }) {
-  Dimensions.set({ window: { scale: 2, fontScale: 1, ...size } })
+async function renderLibraryInWindow (windowSize, contentByName = { 'a.txt': 'first', 'b.txt': 'second' }) {
+  setWindowSize(windowSize)
   const { app } = await renderLibrary(contentByName)
   return app
 }
 
 test('a tablet opens a file beside the list', async () => {
-  const app = await renderInWindow({ width: 1194, height: 834 })
+  const app = await renderLibraryInWindow(TABLET_WINDOW)
 
   await app.press(/^a\.txt/)
 
@@ -18,7 +17,7 @@ test('a tablet opens a file beside the list', async () => {
 })
 
 test('a phone in landscape opens a file in place of the list', async () => {
-  const app = await renderInWindow({ width: 844, height: 390 })
+  const app = await renderLibraryInWindow({ width: 844, height: 390 })
 
   await app.press(/^a\.txt/)
 
@@ -27,7 +26,7 @@ test('a phone in landscape opens a file in place of the list', async () => {
 })
 
 test('at fontScale 2 the header offers Edit in a menu', async () => {
-  const app = await renderInWindow({ width: 390, height: 844, fontScale: 2 })
+  const app = await renderLibraryInWindow({ fontScale: 2 })
 
   await app.press('More')
   await app.press('Edit')
@@ -36,7 +35,7 @@ test('at fontScale 2 the header offers Edit in a menu', async () => {
 })
 
 test('at fontScale 2 a long name wraps and keeps its extension', async () => {
-  const app = await renderInWindow({ width: 390, height: 844, fontScale: 2 }, { 'Extraordinary general meeting, March 2027.pdf': 'a' })
+  const app = await renderLibraryInWindow({ fontScale: 2 }, { 'Extraordinary general meeting, March 2027.pdf': 'a' })
 
   expect(app.getByText('Extraordinary general m…2027.pdf')).not.toHaveProp('numberOfLines')
 })

@@ -1,9 +1,8 @@
-import { Dimensions } from 'react-native'
-
 import { renderApp } from '#test/support/render-app.jsx'
+import { setWindowSize, TABLET_WINDOW } from '#test/support/window-size.js'
 
 async function openServerForm () {
-  Dimensions.set({ window: { width: 1194, height: 834, scale: 2, fontScale: 1 } })
+  setWindowSize(TABLET_WINDOW)
   const app = await renderApp()
   await app.openTab('Server')
   await app.press('Add server')
