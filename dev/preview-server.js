@@ -9,6 +9,7 @@ import { startOfficeServers } from './servers/office-servers.js'
 
 // React Native libraries ship their browser code as .web.js files. The app has none.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.jsx', '.json']
+const REACT_NATIVE_GLOBALS = { __DEV__: 'true', global: 'globalThis' }
 
 function createViteServer ({ port, dataDirectory, watchesFiles }) {
   return createServer({
@@ -18,9 +19,9 @@ function createViteServer ({ port, dataDirectory, watchesFiles }) {
     cacheDir: `${dataDirectory}/node_modules/.vite`,
     logLevel: 'warn',
     plugins: [react()],
-    define: { __DEV__: 'true', global: 'globalThis' },
+    define: REACT_NATIVE_GLOBALS,
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
-    optimizeDeps: { rolldownOptions: { resolve: { extensions: EXTENSIONS }, transform: { define: { __DEV__: 'true', global: 'globalThis' } } } },
+    optimizeDeps: { rolldownOptions: { resolve: { extensions: EXTENSIONS }, transform: { define: REACT_NATIVE_GLOBALS } } },
     server: { host: LOOPBACK_ADDRESS, port, watch: watchesFiles ? {} : null, fs: { allow: [resolve('.'), dataDirectory] } }
   })
 }

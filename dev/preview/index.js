@@ -14,7 +14,8 @@ const SWITCH_HANDLERS = {
   permissions ({ appState, permissions }, isOn) {
     const previousState = appState.getState()
     appState.setState(AppState.BACKGROUND)
-    Object.values(Permission).forEach((permission) => permissions.setStatus(permission, isOn ? PermissionStatus.GRANTED : PermissionStatus.DENIED))
+    const status = isOn ? PermissionStatus.GRANTED : PermissionStatus.DENIED
+    for (const permission of Object.values(Permission)) permissions.setStatus(permission, status)
     appState.setState(previousState)
   }
 }
@@ -62,7 +63,9 @@ async function showServerLogins ({ target: frame }) {
 if (window.innerWidth < MIN_TWO_DEVICE_WIDTH) {
   location.replace(`${getDeviceUrl(0)}&alone`)
 } else {
-  document.getElementById('add-device').onclick = () => addDevice().scrollIntoView({ behavior: 'smooth', inline: 'end', block: 'nearest' })
+  document.getElementById('add-device').onclick = () => {
+    addDevice().scrollIntoView({ behavior: 'smooth', inline: 'end', block: 'nearest' })
+  }
   addDevice()
   addDevice()
   document.querySelector('iframe').addEventListener('deviceready', showServerLogins, { once: true })

@@ -1,5 +1,10 @@
 import {
-  createAdjustableClock, createFakeAppState, createFakeBackButton, createFakeNetwork, createFakePermissions, createLaunchEventSource
+  createAdjustableClock,
+  createFakeAppState,
+  createFakeBackButton,
+  createFakeNetwork,
+  createFakePermissions,
+  createLaunchEventSource
 } from '#dev/stand-ins/device-state.js'
 import { createMessageBus } from '#dev/stand-ins/message-bus.js'
 import { createSimulatedMdns } from '#dev/stand-ins/simulated-mdns.js'
@@ -10,6 +15,10 @@ import { createExternalFileReader, createShare, pickFiles, showBanner } from './
 import { ViewerWebView } from './viewer-frame.jsx'
 
 const BLUETOOTH_BYTES_PER_SECOND = 40_000
+const SETTINGS_BANNER = {
+  title: 'System settings',
+  body: 'In the preview, tick Wi-Fi, Bluetooth or Permissions beside the device.'
+}
 
 /** A MessageBus that spans every frame and tab of the preview. */
 function createBroadcastBus () {
@@ -53,7 +62,7 @@ export function createPreviewServices ({ relayServices, deviceName }) {
     notifications: { showNotification: async (content) => showBanner(content) },
     permissions: {
       ...createFakePermissions(),
-      openSettings: async () => showBanner({ title: 'System settings', body: 'In the preview, tick Wi-Fi, Bluetooth or Permissions beside the device.' })
+      openSettings: async () => showBanner(SETTINGS_BANNER)
     },
     network: createFakeNetwork(),
     appState: createFakeAppState(),

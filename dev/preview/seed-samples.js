@@ -9,7 +9,8 @@ import { selectStartupStatus, StartupStatus } from '#core/startup/index.js'
 function * storeSampleFiles ({ services, sampleFiles }) {
   const getDirectoryPath = ({ relativePath }) => relativePath.split('/').slice(0, -1)
   const fields = { source: ItemSource.IMPORT }
-  const getDirectoryId = yield call(createDirectories, { parentId: null, directoryPaths: sampleFiles.map(getDirectoryPath), fields })
+  const directoryPaths = sampleFiles.map(getDirectoryPath)
+  const getDirectoryId = yield call(createDirectories, { parentId: null, directoryPaths, fields })
 
   const files = yield Promise.all(sampleFiles.map(async (sampleFile) => {
     const temporaryPath = createTemporaryPath(services)

@@ -36,14 +36,20 @@ export function createPhoneList () {
 }
 
 export function createBudgetCsv () {
-  const rows = range(1, 13).flatMap((month) => DEPARTMENTS.flatMap((department, departmentIndex) => ACCOUNTS.map((account, accountIndex) => {
-    const amount = Math.round((42_000 - departmentIndex * 3500 + month * 150) / (accountIndex + 1) ** 2)
-    return `2027-${String(month).padStart(2, '0')},${department},${account},${amount}`
-  })))
-  return ['Month,Department,Account,Amount', ...rows, ''].join('\n')
+  const rows = ['Month,Department,Account,Amount']
+  for (const month of range(1, 13)) {
+    for (const [departmentIndex, department] of DEPARTMENTS.entries()) {
+      for (const [accountIndex, account] of ACCOUNTS.entries()) {
+        const amount = Math.round((42_000 - departmentIndex * 3500 + month * 150) / (accountIndex + 1) ** 2)
+        rows.push(`2027-${String(month).padStart(2, '0')},${department},${account},${amount}`)
+      }
+    }
+  }
+  return `${rows.join('\n')}\n`
 }
 
 export function createContractRtf () {
-  const schedules = DEPARTMENTS.map((department) => String.raw`\par{\b Schedule for ${department}}\par ${CONTRACT_CLAUSES.join('\\par ')}\par`)
+  const clauses = CONTRACT_CLAUSES.join('\\par ')
+  const schedules = DEPARTMENTS.map((department) => String.raw`\par{\b Schedule for ${department}}\par ${clauses}\par`)
   return String.raw`{\rtf1\ansi {\b\fs36 Supplier contract}\par ${schedules.join('\n')}}`
 }

@@ -42,7 +42,8 @@ export async function captureScreen (device, name, formFactorNames = ['phone']) 
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme })
       await page.waitForTimeout(LAYOUT_SETTLE_MS / 2)
-      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${formFactorName}.${colorScheme}.png`, style: HIDDEN_BANNER_STYLE })
+      const path = `${OUTPUT_DIRECTORY}/${name}.${formFactorName}.${colorScheme}.png`
+      await page.screenshot({ path, style: HIDDEN_BANNER_STYLE })
     }
     expect.soft(await findControlDefects(page), `controls of ${name}.${formFactorName}`).toEqual([])
   }

@@ -2,7 +2,14 @@ import { selectItemsById } from '#core/library/index.js'
 import { deleteRequested, itemsSaved, usageStarted } from '#core/library/slice.js'
 import { toastDismissed } from '#core/toasts/index.js'
 import { expect, test } from '#test/e2e/support/fixtures.js'
-import { ALL_FORM_FACTORS, captureScreen, captureWithText, PHONE_FORM_FACTORS, setFormFactor, TABLET_FORM_FACTORS } from './capture.js'
+import {
+  ALL_FORM_FACTORS,
+  captureScreen,
+  captureWithText,
+  PHONE_FORM_FACTORS,
+  setFormFactor,
+  TABLET_FORM_FACTORS
+} from './capture.js'
 
 const CONTENT = Buffer.alloc(412_000)
 const VIEW_LIMIT_MS = 10 * 60_000

@@ -38,7 +38,8 @@ function setFreeBytes (device, freeBytes) {
 }
 
 test('receive', async ({ openDevice }) => {
-  const sender = await openSender(openDevice, { name: 'Meeting room A', files: FILES, password: 'meet42', viewLimitSeconds: 1800 })
+  const sessionOptions = { password: 'meet42', viewLimitSeconds: 1800 }
+  const sender = await openSender(openDevice, { name: 'Meeting room A', files: FILES, ...sessionOptions })
   await openSender(openDevice, { name: 'Sales iPad', files: { 'Prices.pdf': Buffer.alloc(500_000) } })
   const device = await openReceiver(openDevice)
   await device.press('Keep it')
@@ -109,7 +110,8 @@ test('receive without a sender', async ({ openDevice }) => {
   await device.press('Join')
   await captureScreen(device, 'receive-address')
   await device.press('Cancel')
-  await device.evaluate(({ services }, link) => services.links.emitEvent(link), createJoinLink({ host: '127.0.0.1', port: 47120 }))
+  const joinLink = createJoinLink({ host: '127.0.0.1', port: 47120 })
+  await device.evaluate(({ services }, link) => services.links.emitEvent(link), joinLink)
   await captureWithText(device, 'Join if', 'receive-link')
   await device.press('Cancel')
 

@@ -63,7 +63,12 @@ test('session', async ({ openDevice }) => {
   await captureScreen(device, 'session-waiting', ALL_FORM_FACTORS)
 
   const refused = { state: 'refused', error: 'wrong-password' }
-  const morePeers = { Warehouse: { hasAccepted: false }, [LONG_NAME]: {}, Kitchen: { needsAdmission: true }, 'Galaxy Tab': refused }
+  const morePeers = {
+    Warehouse: { hasAccepted: false },
+    [LONG_NAME]: {},
+    Kitchen: { needsAdmission: true },
+    'Galaxy Tab': refused
+  }
   await showPeers(device, { ...waitingPeers, ...morePeers }, { isLocked: true })
   await captureScreen(device, 'session-warnings')
 

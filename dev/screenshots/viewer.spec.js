@@ -4,7 +4,14 @@ import { createSamplePdf, readWhiteboardImage } from '#dev/samples/sample-pdf.js
 import { createSeatingPlan } from '#dev/samples/sample-texts.js'
 import { expect, test } from '#test/e2e/support/fixtures.js'
 import { createJapanesePdf, readEncryptedPdf, SHIFT_JIS_MINUTES } from '#test/support/viewer/documents.js'
-import { ALL_FORM_FACTORS, captureScreen, captureWithText, PHONE_FORM_FACTORS, setFormFactor, TABLET_FORM_FACTORS } from './capture.js'
+import {
+  ALL_FORM_FACTORS,
+  captureScreen,
+  captureWithText,
+  PHONE_FORM_FACTORS,
+  setFormFactor,
+  TABLET_FORM_FACTORS
+} from './capture.js'
 
 const LONG_JAPANESE_NAME = '2027年度 第1四半期 取締役会 議事録および添付資料一式（最終確定版）.pdf'
 

@@ -51,6 +51,11 @@ export function joinDetails (...details) {
   return details.filter(Boolean).join(' · ')
 }
 
+/** Joins the sentences that are present. */
+export function joinSentences (...sentences) {
+  return sentences.filter(Boolean).join(' ')
+}
+
 /** Rounds down, so that "100%" means complete. */
 export function formatPercent (fraction) {
   return i18n.t('percent', { percent: Math.floor(fraction * 100) })

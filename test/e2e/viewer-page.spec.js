@@ -4,7 +4,13 @@ import { sum } from 'es-toolkit'
 import { ViewerStatus } from '#core/viewer/index.js'
 import { MAX_RANGE_BYTES, ViewerErrorCode } from '#shared/viewer-messages.js'
 import { runCleanups } from '#test/support/cleanup.js'
-import { createHalfBlackPdf, createJapanesePdf, createLinkPdf, createScannedPdf, createTextPdf } from '#test/support/viewer/documents.js'
+import {
+  createHalfBlackPdf,
+  createJapanesePdf,
+  createLinkPdf,
+  createScannedPdf,
+  createTextPdf
+} from '#test/support/viewer/documents.js'
 import { getDarkPixelFraction, locatePdfPage } from '#test/support/viewer/rendered-pages.js'
 import { createViewerHost } from '#test/support/viewer/viewer-host.js'
 import { expect, test } from './support/fixtures.js'
@@ -176,7 +182,8 @@ test('renders a page again at full resolution after a pinch', async ({ page }) =
   await pinchScreen(page, { x: 100, y: 100, scale: 3 })
 
   await expect.poll(() => pdfPage.evaluate((element) => element.offsetWidth)).toBeCloseTo(3 * fittedWidth, -1)
-  await expect.poll(() => pdfPage.locator('canvas').last().evaluate((canvas) => canvas.width / canvas.offsetWidth)).toBeCloseTo(1, 1)
+  const getPixelRatio = () => pdfPage.locator('canvas').last().evaluate((canvas) => canvas.width / canvas.offsetWidth)
+  await expect.poll(getPixelRatio).toBeCloseTo(1, 1)
 })
 
 test('keeps the pinched point under the fingers', async ({ page }) => {

@@ -6,8 +6,17 @@ const SWIPE_DURATION_MS = 1000
 
 /** The responder event of one finger that has moved horizontally from `startX` to `endX`. */
 function createMoveEvent ({ startX, endX, timeMs }) {
-  const touch = { touchActive: true, previousPageX: startX, previousPageY: 0, currentPageX: endX, currentPageY: 0, currentTimeStamp: timeMs }
-  return { touchHistory: { numberActiveTouches: 1, indexOfSingleActiveTouch: 0, mostRecentTimeStamp: timeMs, touchBank: [touch] } }
+  const touch = {
+    touchActive: true,
+    previousPageX: startX,
+    previousPageY: 0,
+    currentPageX: endX,
+    currentPageY: 0,
+    currentTimeStamp: timeMs
+  }
+  return {
+    touchHistory: { numberActiveTouches: 1, indexOfSingleActiveTouch: 0, mostRecentTimeStamp: timeMs, touchBank: [touch] }
+  }
 }
 
 function findPanHandlers (element) {

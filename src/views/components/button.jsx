@@ -19,7 +19,15 @@ export function Button ({ label, variant = 'outlined', isCompact = false, isBusy
   const shownVariant = disabled ? 'outlined' : variant
   const labelColor = LABEL_COLORS[shownVariant]
   return (
-    <Touchable aria-label={label} aria-busy={isBusy} disabled={disabled} onPress={isBusy ? undefined : onPress} style={styles.target} pressedStyle={styles.pressed} {...props}>
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={disabled}
+      onPress={isBusy ? undefined : onPress}
+      style={styles.target}
+      pressedStyle={styles.pressed}
+      {...props}
+    >
       {({ pressed }) => (
         <View style={[styles.face, isCompact && styles.compactFace, pressed && styles.pressedFace, styles[shownVariant]]}>
           {isBusy && <ActivityIndicator aria-hidden size='small' color={colors[labelColor]} />}
@@ -77,7 +85,13 @@ const useStyles = createUseStyles(({ colors }) => ({
   filled: { backgroundColor: colors.accent, borderColor: colors.accent },
   outlined: { borderColor: colors.controlBorder },
   label: { flexShrink: 1, textAlign: 'center' },
-  textButton: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs, paddingHorizontal: spacing.md },
+  textButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md
+  },
   iconButton: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   rowCell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' }

@@ -22,7 +22,13 @@ export function DeviceNameDialog ({ onClose }) {
   })
 
   return (
-    <ConfirmDialog title={t('deviceName.title')} message={t('deviceName.message')} confirmLabel={t('save')} onConfirm={submitName} onClose={onClose}>
+    <ConfirmDialog
+      title={t('deviceName.title')}
+      message={t('deviceName.message')}
+      confirmLabel={t('save')}
+      onConfirm={submitName}
+      onClose={onClose}
+    >
       <FormField
         control={control}
         name='deviceName'

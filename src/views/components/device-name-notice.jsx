@@ -13,11 +13,12 @@ export function DeviceNameNotice () {
   const dispatch = useDispatch()
   const { deviceName, isDeviceNameConfirmed } = useSelector(selectSettings)
   const [isDialogOpen, setIsDialogOpen] = useState(false)
+  const confirmName = () => dispatch(settingsChangeRequested({ isDeviceNameConfirmed: true }))
   if (isDeviceNameConfirmed) return null
   return (
     <Notice tone='info' text={t('deviceName.notice', { deviceName })}>
       <ButtonRow>
-        <Button isCompact label={t('deviceName.keep')} onPress={() => dispatch(settingsChangeRequested({ isDeviceNameConfirmed: true }))} />
+        <Button isCompact label={t('deviceName.keep')} onPress={confirmName} />
         <Button isCompact label={t('deviceName.change')} onPress={() => setIsDialogOpen(true)} />
       </ButtonRow>
       {isDialogOpen && <DeviceNameDialog onClose={() => setIsDialogOpen(false)} />}

@@ -39,6 +39,10 @@ export function SectionBody ({ children, style }) {
   return <View style={[useStyles().body, style]}>{children}</View>
 }
 
+export function SectionMessage ({ text }) {
+  return <SectionBody><Text variant='secondary' color='secondaryText'>{text}</Text></SectionBody>
+}
+
 export function Divider () {
   return <View style={useStyles().divider} />
 }

@@ -55,7 +55,13 @@ export function ActionBar ({ actions }) {
 }
 
 const useStyles = createUseStyles(({ colors }) => ({
-  bar: { flexDirection: 'row', overflow: 'hidden', borderTopWidth: sizes.line, borderColor: colors.border, backgroundColor: colors.navigationBackground },
+  bar: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderTopWidth: sizes.line,
+    borderColor: colors.border,
+    backgroundColor: colors.navigationBackground
+  },
   button: { alignItems: 'center', gap: spacing.xs, paddingVertical: 10 },
   cell: { flex: 1 },
   selectedTab: {

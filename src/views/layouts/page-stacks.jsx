@@ -30,11 +30,18 @@ function StackEntry ({ location, previousPathname, isFocused, isCovered, isRevea
   const { panHandlers, swipeOffset } = useEdgeSwipe({ onBack: isSwipeEnabled ? page.goBack : null, onSwipingChange })
 
   // A new page slides in from the right, and a page that is returned to from the left.
-  const [slideOffset, slideTo] = useAnimatedValue({ initialValue: previousPathname ? SLIDE_DISTANCE : 0, durationMs: durations.positionMs })
+  const [slideOffset, slideTo] = useAnimatedValue({
+    initialValue: previousPathname ? SLIDE_DISTANCE : 0,
+    durationMs: durations.positionMs
+  })
   useEffect(() => slideTo(isCovered && !isRevealed ? -SLIDE_DISTANCE : 0), [slideTo, isCovered, isRevealed])
 
   return (
-    <Layer isHidden={!isFocused && !isRevealed} style={{ transform: [{ translateX: slideOffset }, { translateX: swipeOffset }] }} {...panHandlers}>
+    <Layer
+      isHidden={!isFocused && !isRevealed}
+      style={{ transform: [{ translateX: slideOffset }, { translateX: swipeOffset }] }}
+      {...panHandlers}
+    >
       <PageContext value={page}><RoutedPage location={location} /></PageContext>
     </Layer>
   )

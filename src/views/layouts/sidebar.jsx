@@ -27,7 +27,10 @@ function DeviceSummary () {
       <Identicon name={deviceName} />
       <View style={styles.deviceTexts}>
         <Text variant='secondary' numberOfLines={1}>{deviceName}</Text>
-        <StatusLabel text={t(isWifiConnected ? 'network.onWifi' : 'network.noWifi')} color={isWifiConnected ? 'success' : 'captionText'} />
+        <StatusLabel
+          text={t(isWifiConnected ? 'network.onWifi' : 'network.noWifi')}
+          color={isWifiConnected ? 'success' : 'captionText'}
+        />
       </View>
     </View>
   )
@@ -55,7 +58,15 @@ export function Sidebar ({ tabs }) {
       <View style={isExpanded ? styles.expanded : styles.rail}>
         {isExpanded && <Text variant='title' style={styles.appName}>{t('appName')}</Text>}
         <ScrollView role='tablist'>
-          {tabs.map((tab) => <Tab key={tab.label} role='tab' aria-selected={tab.isSelected} style={tab.isSelected && styles.selectedTab} {...tab} />)}
+          {tabs.map((tab) => (
+            <Tab
+              key={tab.label}
+              role='tab'
+              aria-selected={tab.isSelected}
+              style={tab.isSelected && styles.selectedTab}
+              {...tab}
+            />
+          ))}
         </ScrollView>
         {isExpanded && <DeviceSummary />}
       </View>
@@ -68,7 +79,13 @@ const useStyles = createUseStyles(({ colors }) => ({
   expanded: { flex: 1, width: 200 },
   rail: { flex: 1, width: 76 },
   appName: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: 20 },
-  expandedTab: { minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
+  expandedTab: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg
+  },
   selectedTab: { backgroundColor: colors.background },
   device: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: spacing.lg },
   deviceTexts: { flex: 1 }

@@ -77,7 +77,9 @@ export function ToastHost ({ isHidden, children }) {
   const [bottomOffset, addBottomOffset] = useTotal()
   const [topRequestCount, addTopRequest] = useTotal()
   const placement = useMemo(() => ({ addBottomOffset, addTopRequest }), [addBottomOffset, addTopRequest])
-  const position = topRequestCount > 0 ? { top: insets.top + spacing.xs } : { bottom: Math.max(bottomOffset, insets.bottom) + spacing.md }
+  const position = topRequestCount > 0
+    ? { top: insets.top + spacing.xs }
+    : { bottom: Math.max(bottomOffset, insets.bottom) + spacing.md }
   return (
     <ToastPlacementContext value={placement}>
       {children}

@@ -29,7 +29,9 @@ export function createGestures ({ page, root = page }) {
 async function openDevice (context, { name = 'Meeting room A', hasSamples = false } = {}) {
   const deviceId = randomUUID()
   const page = await context.newPage()
-  await page.goto(`${process.env.PREVIEW_URL}device.html?${new URLSearchParams({ id: deviceId, name })}${hasSamples ? '&samples' : ''}`)
+  const parameters = new URLSearchParams({ id: deviceId, name })
+  if (hasSamples) parameters.set('samples', '')
+  await page.goto(`${process.env.PREVIEW_URL}device.html?${parameters}`)
   await page.getByRole('tab', { name: 'Library' }).waitFor({ timeout: 60_000 })
 
   /** Runs `callback({ services, store }, argument)` inside the device. */

@@ -59,7 +59,8 @@ test('an image has a thumbnail unless it expires', async () => {
 
   await act(() => storeItems(app.device, { 'secret.jpg': 'image' }, getExpiringFields()))
 
-  expect(app.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri)).toEqual([expect.stringContaining(items['public.jpg'].id)])
+  const imageUris = app.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri)
+  expect(imageUris).toEqual([expect.stringContaining(items['public.jpg'].id)])
 })
 
 describe('search', () => {

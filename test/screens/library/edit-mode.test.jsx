@@ -136,7 +136,9 @@ describe('Delete', () => {
   test('explains that an item in use cannot be deleted', async () => {
     const { app, items } = await openDeleteDialog()
 
-    app.device.store.runSaga(function * () { yield callWithItemsInUse([items['Minutes/2026/May.pdf'].id], () => new Promise(() => {})) })
+    app.device.store.runSaga(function * () {
+      yield callWithItemsInUse([items['Minutes/2026/May.pdf'].id], () => new Promise(() => {}))
+    })
 
     expect(await app.findByText(/being sent or uploaded/)).toBeOnTheScreen()
     expect(app.queryByRole('button', { name: 'Delete' })).toBeNull()
@@ -170,7 +172,8 @@ describe('Rename', () => {
 
   test('offers the typed name again when storage fails', async () => {
     const app = await typeNewName('b.txt')
-    jest.spyOn(app.device.services.storage, 'setMany').mockRejectedValueOnce(new AppError(ErrorCode.STORAGE_FAILED, 'setMany failed'))
+    const storageError = new AppError(ErrorCode.STORAGE_FAILED, 'setMany failed')
+    jest.spyOn(app.device.services.storage, 'setMany').mockRejectedValueOnce(storageError)
     await app.press('Save')
 
     await app.press('Try again')

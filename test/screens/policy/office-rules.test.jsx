@@ -11,7 +11,8 @@ async function openOfficeRules ({ device }) {
 }
 
 test('says what is restricted, by which server and when it was checked', async () => {
-  const app = await openOfficeRules(await startConnectedDevice({ rootPolicy: '{ "allowEmail": false, "maxViewLimitSeconds": 86400 }' }))
+  const rootPolicy = '{ "allowEmail": false, "maxViewLimitSeconds": 86400 }'
+  const app = await openOfficeRules(await startConnectedDevice({ rootPolicy }))
 
   expect(app.getByText('E-mail')).toBeOnTheScreen()
   expect(app.getByText('24 h at most')).toBeOnTheScreen()

@@ -24,6 +24,10 @@ async function renderReceiverNearSender () {
   return { app: await renderReceive(devices.receiver), ...devices }
 }
 
+function denyBluetoothPermission ({ permissions }) {
+  permissions.setStatus(Permission.BLUETOOTH, PermissionStatus.DENIED)
+}
+
 describe('transport states', () => {
   test('searches again when a Wi-Fi network is joined', async () => {
     const app = await renderReceive()
@@ -49,7 +53,7 @@ describe('transport states', () => {
 
   test.each([
     [SystemSettingsPage.BLUETOOTH, 'a radio that is off', ({ radio }) => radio.setState(BluetoothState.OFF)],
-    [SystemSettingsPage.APP, 'a denied permission', ({ permissions }) => permissions.setStatus(Permission.BLUETOOTH, PermissionStatus.DENIED)]
+    [SystemSettingsPage.APP, 'a denied permission', denyBluetoothPermission]
   ])('opens the %s settings for %s', async (expectedPage, description, configureServices) => {
     const app = await renderReceive()
     configureServices(app.device.services)

@@ -8,7 +8,14 @@ import { peersChanged, transferStarted } from '#core/send-session/slice.js'
 import { AppState } from '#shared/services.js'
 import { renderApp } from '#test/support/render-app.jsx'
 import {
-  completeTransfer, joinAndAccept, joinSession, openSession, startDevicePair, startHeldTransfer, waitForOffer, waitForReceiverState
+  completeTransfer,
+  joinAndAccept,
+  joinSession,
+  openSession,
+  startDevicePair,
+  startHeldTransfer,
+  waitForOffer,
+  waitForReceiverState
 } from '#test/support/sessions.js'
 import { startDevice } from '#test/support/test-device.js'
 import { Identicon } from '#views/components/identicon.jsx'
@@ -20,6 +27,10 @@ async function renderSender () {
   const app = await renderApp(devices.sender)
   await app.openTab('Send')
   return { app, ...devices }
+}
+
+async function addReceiver ({ bus, sender, deviceName }) {
+  await joinAndAccept({ sender, receiver: await startDevice({ bus, deviceName }) })
 }
 
 test('shows the address and the QR code of a Wi-Fi session', async () => {
@@ -56,7 +67,7 @@ test('removes a peer', async () => {
 test('holds the fourth Bluetooth peer until the warning is confirmed', async () => {
   const { app, bus, sender } = await renderSender()
   await openSession(sender, { transport: TransportKind.BLUETOOTH })
-  for (const index of range(4)) await joinAndAccept({ sender, receiver: await startDevice({ bus, deviceName: `Phone ${index}` }) })
+  for (const index of range(4)) await addReceiver({ bus, sender, deviceName: `Phone ${index}` })
   await app.press('Start')
   await app.findByLabelText(/^Phone 2: Done/)
   expect(app.getByLabelText('Phone 3: Needs your OK')).toBeVisible()
@@ -70,7 +81,7 @@ test('warns when a sixth Wi-Fi peer joins', async () => {
   const { app, bus, sender } = await renderSender()
   await openSession(sender)
 
-  for (const index of range(6)) await joinAndAccept({ sender, receiver: await startDevice({ bus, deviceName: `Phone ${index}` }) })
+  for (const index of range(6)) await addReceiver({ bus, sender, deviceName: `Phone ${index}` })
 
   await app.findByText(/^1 more device wants to join\. Wi-Fi works best with up to 5/)
 })
@@ -78,7 +89,7 @@ test('warns when a sixth Wi-Fi peer joins', async () => {
 test('serves a late joiner with one tap', async () => {
   const { app, bus, sender, receiver } = await renderSender()
   await completeTransfer({ sender, receiver })
-  await joinAndAccept({ sender, receiver: await startDevice({ bus, deviceName: 'Sales iPad' }) })
+  await addReceiver({ bus, sender, deviceName: 'Sales iPad' })
 
   await app.press('Send to Sales iPad')
 
@@ -88,7 +99,7 @@ test('serves a late joiner with one tap', async () => {
 test('serves several late joiners with one tap', async () => {
   const { app, bus, sender, receiver } = await renderSender()
   await completeTransfer({ sender, receiver })
-  for (const deviceName of ['Sales iPad', 'Pixel 9']) await joinAndAccept({ sender, receiver: await startDevice({ bus, deviceName }) })
+  for (const deviceName of ['Sales iPad', 'Pixel 9']) await addReceiver({ bus, sender, deviceName })
 
   await app.press('Send to 2 more')
 
@@ -101,7 +112,8 @@ test('announces the result of each peer', async () => {
   await completeTransfer(devices)
 
   await app.findByLabelText('Sent to 1 device')
-  await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Front desk: Done · 1 file received and checked'))
+  const expectedText = 'Front desk: Done · 1 file received and checked'
+  await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expectedText))
 })
 
 test('retries a failed peer', async () => {
@@ -157,14 +169,16 @@ test('reports that too many wrong passwords have locked the session', async () =
 
 test('re-renders only the row of the peer whose progress changed', async () => {
   const { app, sender } = await renderSender()
-  const [firstPeer, secondPeer] = ['First', 'Second'].map((peerName) => ({ peerId: peerName, peerName, state: 'sending', bytesSent: 0 }))
+  const firstPeer = { peerId: 'first', peerName: 'First', state: 'sending', bytesSent: 0 }
+  const secondPeer = { ...firstPeer, peerId: 'second', peerName: 'Second' }
   await openSession(sender)
   sender.dispatch(transferStarted())
   sender.dispatch(peersChanged({ peers: [firstPeer, secondPeer], isLocked: false }))
   await app.findByLabelText('Second: Sending')
   Identicon.mockClear()
 
-  await act(async () => sender.dispatch(peersChanged({ peers: [firstPeer, { ...secondPeer, bytesSent: 5000 }], isLocked: false })))
+  const peers = [firstPeer, { ...secondPeer, bytesSent: 5000 }]
+  await act(async () => sender.dispatch(peersChanged({ peers, isLocked: false })))
 
   expect(Identicon.mock.calls.map(([{ name }]) => name)).toEqual(['Second'])
 })

@@ -23,7 +23,8 @@ describe.each([
   { themeName: 'StatusPanel', theme: statusPanelTheme, textTokensByBackground: { centerBackground: ALL_TEXT_TOKENS } }
 ])('$themeName theme', ({ theme: { colors }, textTokensByBackground }) => {
   test.each(Object.entries(textTokensByBackground))('has 4.5:1 text contrast on %s', (backgroundToken, textTokens) => {
-    const failingTokens = textTokens.filter((token) => getContrastRatio(colors[token], colors[backgroundToken]) < MIN_TEXT_CONTRAST)
+    const backgroundColor = colors[backgroundToken]
+    const failingTokens = textTokens.filter((token) => getContrastRatio(colors[token], backgroundColor) < MIN_TEXT_CONTRAST)
 
     expect(failingTokens).toEqual([])
   })

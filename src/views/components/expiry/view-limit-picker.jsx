@@ -2,7 +2,12 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
-import { MIN_VIEW_LIMIT_SECONDS, selectCappedViewLimit, selectMaxViewLimitSeconds, VIEW_LIMIT_PRESETS_SECONDS } from '#core/expiry/index.js'
+import {
+  MIN_VIEW_LIMIT_SECONDS,
+  selectCappedViewLimit,
+  selectMaxViewLimitSeconds,
+  VIEW_LIMIT_PRESETS_SECONDS
+} from '#core/expiry/index.js'
 import { SegmentedControl } from '#views/components/form/segmented-control.jsx'
 import { Text } from '#views/components/text.jsx'
 import { formatDuration } from '#views/format.js'
@@ -21,7 +26,11 @@ export function ViewLimitPicker ({ value, onChange }) {
 
   const options = [
     { value: null, label: t('expiry.off') },
-    ...presets.map((seconds) => ({ value: seconds, label: t(`expiry.presets.${seconds}`), spokenLabel: formatDuration(seconds) })),
+    ...presets.map((seconds) => ({
+      value: seconds,
+      label: t(`expiry.presets.${seconds}`),
+      spokenLabel: formatDuration(seconds)
+    })),
     { value: CUSTOM, label: t('expiry.other') }
   ]
 
@@ -34,7 +43,9 @@ export function ViewLimitPicker ({ value, onChange }) {
         onChange={(choice) => choice === CUSTOM ? setIsDialogOpen(true) : onChange(choice)}
       />
       {viewLimitSeconds !== null && (
-        <Text variant='caption' color='captionText'>{t('expiry.explanation', { duration: formatDuration(viewLimitSeconds) })}</Text>
+        <Text variant='caption' color='captionText'>
+          {t('expiry.explanation', { duration: formatDuration(viewLimitSeconds) })}
+        </Text>
       )}
       {isDialogOpen && (
         <CustomViewLimitDialog

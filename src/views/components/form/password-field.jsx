@@ -14,9 +14,15 @@ import { TextField } from './text-field.jsx'
 export function PasswordField ({ isConfirmed = false, ...props }) {
   const { t } = useTranslation()
   const [isRevealed, setIsRevealed] = useState(false)
-  const trailing = isConfirmed
-    ? <View style={styles.checkMark}><Icon icon={Check} color='success' /></View>
-    : <IconButton label={t(isRevealed ? 'hidePassword' : 'showPassword')} icon={isRevealed ? EyeOff : Eye} onPress={() => setIsRevealed(!isRevealed)} />
+  const checkMark = <View style={styles.checkMark}><Icon icon={Check} color='success' /></View>
+  const revealButton = (
+    <IconButton
+      label={t(isRevealed ? 'hidePassword' : 'showPassword')}
+      icon={isRevealed ? EyeOff : Eye}
+      onPress={() => setIsRevealed(!isRevealed)}
+    />
+  )
+  const trailing = isConfirmed ? checkMark : revealButton
   return <TextField secureTextEntry={isConfirmed || !isRevealed} autoComplete='off' trailing={trailing} {...props} />
 }
 

@@ -34,7 +34,13 @@ export function SegmentedControl ({ label, options, value, onChange }) {
 }
 
 const useStyles = createUseStyles(({ colors }) => ({
-  control: { flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden', borderWidth: sizes.line, borderColor: colors.controlBorder },
+  control: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    overflow: 'hidden',
+    borderWidth: sizes.line,
+    borderColor: colors.controlBorder
+  },
   // The negative margins push the outermost dividers under the frame, however the segments wrap.
   segment: {
     flexGrow: 1,

@@ -41,12 +41,13 @@ export function ItemMenuSheet ({ item, firstAction, onClose }) {
   if (step === Step.RENAME) return <RenameDialog item={item} onClose={onClose} />
   if (step === Step.DELETE) return <DeleteDialog itemIds={itemIds} onClose={onClose} />
 
+  const exportActions = [actions.send, actions.email, actions.openIn, actions.share]
   const deleteAction = actions.delete && { ...actions.delete, isDestructive: true }
   return (
     <MenuSheet
       title={item.name}
       header={<ItemSubject item={item} />}
-      actions={[firstAction, actions.send, actions.email, actions.openIn, actions.share, actions.rename, actions.move, deleteAction]}
+      actions={[firstAction, ...exportActions, actions.rename, actions.move, deleteAction]}
       onClose={() => setStep(Step.CLOSED)}
     >
       {item.expiresAt !== null && <Notice icon={Timer} text={t('exportBanned')} />}

@@ -26,7 +26,9 @@ const LIST_HEIGHT = sizes.touchTarget + 6.5 * sizes.row
 const PickerRow = memo(function PickerRow ({ item, isPicked, isAncestorPicked, onToggle, onOpen }) {
   const { t } = useTranslation('library')
   const isExpiring = item.expiresAt !== null
-  const openButton = <IconButton label={t('openDirectory', { name: item.name })} icon={ChevronRight} onPress={() => onOpen(item.id)} />
+  const openButton = (
+    <IconButton label={t('openDirectory', { name: item.name })} icon={ChevronRight} onPress={() => onOpen(item.id)} />
+  )
   return (
     <ItemRow
       item={item}

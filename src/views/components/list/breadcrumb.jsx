@@ -34,7 +34,9 @@ export function Breadcrumb ({ names, itemCount, onSelect }) {
         </Fragment>
       ))}
       <Text variant='secondaryBold' numberOfLines={1} style={styles.segment}>{names.at(-1)}</Text>
-      {!isNarrow && itemCount > 0 && <Text variant='secondary' color='secondaryText'>· {t('itemCount', { count: itemCount })}</Text>}
+      {!isNarrow && itemCount > 0 && (
+        <Text variant='secondary' color='secondaryText'>· {t('itemCount', { count: itemCount })}</Text>
+      )}
     </ScrollView>
   )
 }

@@ -28,7 +28,9 @@ function Checkbox ({ isChecked }) {
  * @param {JSX.Element} [props.accessory] A control of its own, beside the pressable area.
  * @param {boolean} [props.isChecked] When defined, the row is a checkbox.
  */
-export function Row ({ leading, title, subtitle, value, trailing, accessory, hasChevron, isChecked, isHighlighted, style, ...props }) {
+export function Row ({
+  leading, title, subtitle, value, trailing, accessory, hasChevron, isChecked, isHighlighted, style, ...props
+}) {
   const styles = useStyles()
   const isInSection = useContext(SectionContext)
   const isCheckbox = isChecked !== undefined
@@ -39,7 +41,13 @@ export function Row ({ leading, title, subtitle, value, trailing, accessory, has
         accessible
         {...(isCheckbox && { role: 'checkbox', 'aria-checked': isChecked })}
         {...props}
-        style={[styles.content, isInSection && styles.sectionContent, leading && styles.tall, accessory && styles.beforeAccessory, style]}
+        style={[
+          styles.content,
+          isInSection && styles.sectionContent,
+          leading && styles.contentWithLeading,
+          accessory && styles.contentWithAccessory,
+          style
+        ]}
       >
         {isCheckbox && <Checkbox isChecked={isChecked} />}
         {leading}
@@ -72,11 +80,18 @@ const useStyles = createUseStyles(({ colors }) => ({
     paddingVertical: spacing.sm
   },
   sectionContent: { paddingHorizontal: spacing.md },
-  tall: { minHeight: sizes.row - sizes.line },
-  beforeAccessory: { paddingRight: spacing.xs },
+  contentWithLeading: { minHeight: sizes.row - sizes.line },
+  contentWithAccessory: { paddingRight: spacing.xs },
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   titles: { flexGrow: 1, maxWidth: '100%', gap: sizes.line },
   accessory: { justifyContent: 'center', paddingRight: spacing.xs },
-  checkbox: { width: 22, height: 22, alignItems: 'center', justifyContent: 'center', borderWidth: sizes.line, borderColor: colors.controlBorder },
+  checkbox: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: sizes.line,
+    borderColor: colors.controlBorder
+  },
   checkedBox: { backgroundColor: colors.selection, borderColor: colors.selection }
 }))

@@ -16,6 +16,8 @@ export function SortButton ({ sort, onChange }) {
   const [isMenuOpen, setIsMenuOpen] = useState(false)
   const getFieldLabel = (field) => t(`sort.fields.${field}`)
   const getDirectionLabel = (direction) => t(`sort.directions.${direction}`)
+  const directionOptions = Object.entries(DIRECTION_ICONS)
+    .map(([direction, icon]) => ({ value: direction, label: getDirectionLabel(direction), icon }))
 
   function changeDirection (direction) {
     onChange({ ...sort, direction })
@@ -41,7 +43,7 @@ export function SortButton ({ sort, onChange }) {
           footer={
             <SegmentedControl
               label={t('sort.order')}
-              options={Object.entries(DIRECTION_ICONS).map(([direction, icon]) => ({ value: direction, label: getDirectionLabel(direction), icon }))}
+              options={directionOptions}
               value={sort.direction}
               onChange={changeDirection}
             />

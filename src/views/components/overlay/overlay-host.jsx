@@ -14,7 +14,9 @@ export function OverlayHost ({ children }) {
     <OverlayContext value={setOverlaysById}>
       <View aria-hidden={overlays.length > 0} collapsable={false} style={styles.content}>{children}</View>
       {overlays.map(([id, overlay], index) => (
-        <View key={id} aria-hidden={index < overlays.length - 1} collapsable={false} style={StyleSheet.absoluteFill}>{overlay}</View>
+        <View key={id} aria-hidden={index < overlays.length - 1} collapsable={false} style={StyleSheet.absoluteFill}>
+          {overlay}
+        </View>
       ))}
     </OverlayContext>
   )

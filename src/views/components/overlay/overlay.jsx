@@ -26,7 +26,13 @@ export function Overlay ({ label, durationMs, layoutStyle, getSurfaceStyle, clos
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop, { opacity: progress }]}>
         {closesOnBackdrop && <Pressable tabIndex={-1} onPress={dismissOverlay} style={StyleSheet.absoluteFill} />}
       </Animated.View>
-      <Animated.View role='dialog' aria-modal aria-label={label} onAccessibilityEscape={dismissOverlay} style={[styles.surface, getSurfaceStyle(progress)]}>
+      <Animated.View
+        role='dialog'
+        aria-modal
+        aria-label={label}
+        onAccessibilityEscape={dismissOverlay}
+        style={[styles.surface, getSurfaceStyle(progress)]}
+      >
         <DismissContext value={dismissOverlay}>{children}</DismissContext>
       </Animated.View>
     </View>

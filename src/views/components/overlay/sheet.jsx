@@ -19,10 +19,11 @@ function SheetOverlay ({ title, header, headerAction, footer, listHeight, onClos
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const { height } = useWindowDimensions()
-  const getSurfaceStyle = (progress) => [
-    styles.surface,
-    { paddingBottom: insets.bottom, transform: [{ translateY: progress.interpolate({ inputRange: [0, 1], outputRange: [height, 0] }) }] }
-  ]
+
+  function getSurfaceStyle (progress) {
+    const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [height, 0] })
+    return [styles.surface, { paddingBottom: insets.bottom, transform: [{ translateY }] }]
+  }
 
   return (
     <Overlay
@@ -73,7 +74,13 @@ export function SheetSubject ({ leading, title, subtitle }) {
 const useStyles = createUseStyles(({ colors }) => ({
   layout: { justifyContent: 'flex-end' },
   surface: { maxWidth: 560, borderTopWidth: sizes.line, borderColor: colors.border },
-  header: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs, borderBottomWidth: sizes.line, borderColor: colors.divider },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.xs,
+    borderBottomWidth: sizes.line,
+    borderColor: colors.divider
+  },
   heading: { flex: 1, paddingLeft: spacing.lg, paddingVertical: spacing.md },
   body: { flexGrow: 0, flexShrink: 1 },
   footer: { padding: spacing.lg, gap: spacing.md },

@@ -17,5 +17,12 @@ export function Chip ({ text, icon, color = 'secondaryText', borderColor = 'bord
 }
 
 const styles = StyleSheet.create({
-  chip: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: 6, paddingVertical: 1, borderWidth: sizes.line }
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderWidth: sizes.line
+  }
 })

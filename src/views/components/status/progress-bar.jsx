@@ -16,7 +16,13 @@ export function ProgressBar ({ fraction, label }) {
   const progress = clamp(fraction, 0, 1)
   const segmentCount = Math.max(1, Math.round(width / TARGET_SEGMENT_PITCH))
   const pitch = (width + SEGMENT_GAP) / segmentCount
-  const lineProps = { x1: 0, y1: HEIGHT / 2, y2: HEIGHT / 2, strokeWidth: HEIGHT, strokeDasharray: [pitch - SEGMENT_GAP, SEGMENT_GAP] }
+  const lineProps = {
+    x1: 0,
+    y1: HEIGHT / 2,
+    y2: HEIGHT / 2,
+    strokeWidth: HEIGHT,
+    strokeDasharray: [pitch - SEGMENT_GAP, SEGMENT_GAP]
+  }
   return (
     <View
       accessible

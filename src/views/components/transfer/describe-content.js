@@ -3,5 +3,6 @@ import { formatBytes, joinDetails } from '#views/format.js'
 
 /** "3 files · 1.5 MB". Content without files consists of empty directories. */
 export function describeContent ({ fileCount, totalBytes }) {
-  return fileCount === 0 ? i18n.t('send:emptyDirectory') : joinDetails(i18n.t('fileCount', { count: fileCount }), formatBytes(totalBytes))
+  if (fileCount === 0) return i18n.t('send:emptyDirectory')
+  return joinDetails(i18n.t('fileCount', { count: fileCount }), formatBytes(totalBytes))
 }

@@ -54,6 +54,12 @@ export function ProgressSummary ({ selectProgress, isRunning }) {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', justifyContent: 'space-between', columnGap: spacing.sm },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm
+  },
   details: { alignItems: 'flex-end', paddingBottom: spacing.sm }
 })

@@ -46,11 +46,18 @@ function RowMenu ({ itemId, showsLocation, onClose }) {
   const item = useSelector((state) => selectItem(state, itemId))
   if (!item) return null
 
-  const showAction = { label: t('showInDirectory'), icon: DirectoryOpen, onPress: () => navigate(getDirectoryPath(item.parentId)) }
+  const showAction = {
+    label: t('showInDirectory'),
+    icon: DirectoryOpen,
+    onPress: () => navigate(getDirectoryPath(item.parentId))
+  }
   return <ItemMenuSheet item={item} firstAction={showsLocation && showAction} onClose={onClose} />
 }
 
-/** The rows of a directory or a search, with their menu. `selection` comes from `useSelection`, and `opener` from `useItemOpener`. */
+/**
+ * The rows of a directory or a search, with their menu.
+ * `selection` comes from `useSelection`, and `opener` from `useItemOpener`.
+ */
 export function LibraryList ({ items, selection, opener: { openFileId, openItem }, showsLocation = false }) {
   const { bottomInset } = useContext(ShellContext)
   const sort = useSelector(selectSort)

@@ -59,7 +59,8 @@ function DirectoryPage ({ directoryId }) {
     <SplitView opener={opener} isEmpty={isEmpty}>
       <Page {...(isSelecting ? editHeader : browseHeader)}>
         <DirectoryToolbar directoryId={directoryId} items={items} selection={selection} />
-        {isEmpty ? <EmptyDirectory onImport={importFiles} /> : <LibraryList items={items} selection={selection} opener={opener} />}
+        {isEmpty && <EmptyDirectory onImport={importFiles} />}
+        {!isEmpty && <LibraryList items={items} selection={selection} opener={opener} />}
         {isSelecting && <EditBar itemIds={selectedIds} onSend={endSelection} />}
       </Page>
     </SplitView>

@@ -1,6 +1,12 @@
 import { useSelector } from 'react-redux'
 
-import { LockRequestStatus, MAX_FAILED_COUNT, selectBlockEndMonotonicTimeMs, selectFailedCount, selectLockRequest } from '#core/app-lock/index.js'
+import {
+  LockRequestStatus,
+  MAX_FAILED_COUNT,
+  selectBlockEndMonotonicTimeMs,
+  selectFailedCount,
+  selectLockRequest
+} from '#core/app-lock/index.js'
 import { translateErrorCode } from '#locales/index.js'
 
 /** The state of the latest attempt to use the launch password. */

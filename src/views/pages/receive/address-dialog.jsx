@@ -20,7 +20,8 @@ export function AddressDialog ({ initialText }) {
   function submitAddress () {
     setWasSubmitted(true)
     if (!address) return
-    dispatch(joinRequested({ transport: TransportKind.WIFI, endpoint: { addresses: [address.host], port: address.port }, summary: null }))
+    const endpoint = { addresses: [address.host], port: address.port }
+    dispatch(joinRequested({ transport: TransportKind.WIFI, endpoint, summary: null }))
   }
 
   return (

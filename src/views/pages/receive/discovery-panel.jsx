@@ -53,7 +53,14 @@ function Rings ({ sessionCount }) {
         {RINGS.map(({ radius, opacity }) => <Circle key={radius} r={radius} stroke={accent} strokeOpacity={opacity} />)}
         <Path d='M-9 -15h18v30h-18zM-3 10h6' stroke={accent} strokeWidth={1.25} />
         {MARKER_POSITIONS.slice(0, sessionCount).map(([left, top]) => (
-          <Rect key={left} x={left - MARKER_SIZE / 2} y={top - MARKER_SIZE / 2} width={MARKER_SIZE} height={MARKER_SIZE} fill={accent} />
+          <Rect
+            key={left}
+            x={left - MARKER_SIZE / 2}
+            y={top - MARKER_SIZE / 2}
+            width={MARKER_SIZE}
+            height={MARKER_SIZE}
+            fill={accent}
+          />
         ))}
       </Svg>
     </View>
@@ -85,7 +92,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden'
   },
-  pulse: { position: 'absolute', width: WIDTH, height: WIDTH, borderRadius: WIDTH / 2, borderWidth: 3 * sizes.line, borderColor: accent },
+  pulse: {
+    position: 'absolute',
+    width: WIDTH,
+    height: WIDTH,
+    borderRadius: WIDTH / 2,
+    borderWidth: 3 * sizes.line,
+    borderColor: accent
+  },
   caption: {
     width: '100%',
     maxWidth: sizes.maxContentWidth - 2 * spacing.lg,

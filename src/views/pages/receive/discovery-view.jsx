@@ -3,7 +3,12 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { TransportKind } from '#core/connectivity/index.js'
-import { addressPromptOpened, receiveSessionClosed, selectDiscoveryErrorCode, selectNearbySessions } from '#core/receive-session/index.js'
+import {
+  addressPromptOpened,
+  receiveSessionClosed,
+  selectDiscoveryErrorCode,
+  selectNearbySessions
+} from '#core/receive-session/index.js'
 import { sizes, spacing } from '#styles/metrics.js'
 import { Button, TextButton } from '#views/components/button.jsx'
 import { DeviceNameNotice } from '#views/components/device-name-notice.jsx'
@@ -76,5 +81,11 @@ export function DiscoveryView ({ session, transport, onTransportChange }) {
 }
 
 const styles = StyleSheet.create({
-  picker: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center', paddingHorizontal: spacing.lg, paddingTop: spacing.lg }
+  picker: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg
+  }
 })

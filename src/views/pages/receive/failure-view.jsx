@@ -10,7 +10,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { joinRequested, receiveSessionClosed, selectStoredFileCount, TransferReason } from '#core/receive-session/index.js'
 import { Button } from '#views/components/button.jsx'
 import { StateView } from '#views/components/state-view.jsx'
-import { formatBytes } from '#views/format.js'
+import { formatBytes, joinSentences } from '#views/format.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useBackButton } from '#views/hooks/use-back-button.js'
 
@@ -32,11 +32,11 @@ export function FailureView ({ session: { state, reason, target, missingBytes } 
   const dispatch = useDispatch()
   const storedFileCount = useSelector(selectStoredFileCount)
   const { icon, canRejoin } = OUTCOMES[reason] ?? DEFAULT_OUTCOME
-  const message = [
+  const message = joinSentences(
     t(`reasons.${reason}`),
     storedFileCount > 0 && t('failure.kept', { count: storedFileCount }),
     missingBytes ? t('failure.freeSpace', { size: formatBytes(missingBytes) }) : t('failure.nextStep', { context: reason })
-  ].filter(Boolean).join(' ')
+  )
   const closeSession = () => dispatch(receiveSessionClosed())
   useAnnouncement(message)
   useBackButton(closeSession)

@@ -20,7 +20,8 @@ function IncomingRow ({ entry, sessionId, fileIndex, isDone }) {
   const item = useSelector((state) => selectReceivedItems(state, sessionId).get(fileIndex))
   if (!item) {
     const isDeleted = isDone && entry.sizeBytes !== null
-    return <OfferRow entry={entry} trailing={isDeleted && <Text variant='caption' color='captionText'>{t('transfer.deleted')}</Text>} />
+    const deletedLabel = <Text variant='caption' color='captionText'>{t('transfer.deleted')}</Text>
+    return <OfferRow entry={entry} trailing={isDeleted && deletedLabel} />
   }
   return (
     <OfferRow

@@ -9,7 +9,7 @@ import { Button } from '#views/components/button.jsx'
 import { Icon } from '#views/components/icon.jsx'
 import { Identicon } from '#views/components/identicon.jsx'
 import { Row } from '#views/components/list/row.jsx'
-import { Section, SectionBody } from '#views/components/section.jsx'
+import { Section, SectionBody, SectionMessage } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
 import { describeContent } from '#views/components/transfer/describe-content.js'
 import { joinDetails } from '#views/format.js'
@@ -46,7 +46,7 @@ function EmptyList ({ transport, onTransportChange }) {
   }, [])
   useAnnouncement(isHelpShown && t('help.title'))
 
-  if (!isHelpShown) return <SectionBody><Text variant='secondary' color='secondaryText'>{t('nearby.empty')}</Text></SectionBody>
+  if (!isHelpShown) return <SectionMessage text={t('nearby.empty')} />
   const otherTransport = transport === TransportKind.WIFI ? TransportKind.BLUETOOTH : TransportKind.WIFI
   const switchLabel = t('help.switchTransport', { transport: t(`transports.${otherTransport}`) })
   return (
@@ -64,7 +64,9 @@ export function NearbySection ({ sessions, transport, onTransportChange }) {
   return (
     <Section title={t('nearby.title')} detail={sessions.length}>
       {sessions.map((session) => <NearbyRow key={session.sessionId} session={session} transport={transport} />)}
-      {sessions.length === 0 && isFocused && <EmptyList key={transport} transport={transport} onTransportChange={onTransportChange} />}
+      {sessions.length === 0 && isFocused && (
+        <EmptyList key={transport} transport={transport} onTransportChange={onTransportChange} />
+      )}
     </Section>
   )
 }

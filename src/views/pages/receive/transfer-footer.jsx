@@ -57,5 +57,6 @@ export function TransferFooter ({ session: { state, offer } }) {
   const dispatch = useDispatch()
   const closeSession = () => dispatch(receiveSessionClosed())
   if (state === ReceiverState.AWAITING_START) return <Button label={t('cancel')} onPress={closeSession} />
-  return state === ReceiverState.DONE ? <DoneButtons offer={offer} onClose={closeSession} /> : <StopButton onStop={closeSession} />
+  if (state === ReceiverState.DONE) return <DoneButtons offer={offer} onClose={closeSession} />
+  return <StopButton onStop={closeSession} />
 }

@@ -28,12 +28,13 @@ const DraftRow = memo(function DraftRow ({ item }) {
   const itemIds = useMemo(() => [item.id], [item.id])
   const { files, totalBytes, excludedCount } = useSelector((state) => selectExportPlan(state, itemIds))
   const size = isDirectory(item) ? describeContent({ fileCount: files.length, totalBytes }) : formatBytes(totalBytes)
+  const removeItem = () => dispatch(sendItemRemoved(item.id))
   return (
     <Row
       leading={<ItemIcon item={item} />}
       title={<FileName name={item.name} />}
       subtitle={files.length === 0 && excludedCount > 0 ? t('files.leftOut') : size}
-      accessory={<IconButton label={t('files.remove', { name: item.name })} icon={X} onPress={() => dispatch(sendItemRemoved(item.id))} />}
+      accessory={<IconButton label={t('files.remove', { name: item.name })} icon={X} onPress={removeItem} />}
     />
   )
 })
@@ -47,7 +48,9 @@ export function FilesSection ({ itemIds, plan, exceededLimit }) {
   const items = itemIds.map((itemId) => itemsById[itemId]).filter(Boolean)
   const nextRowCount = Math.min(items.length - rowCount, ROW_COUNT_STEP)
   const addButtonProps = { label: t('files.add'), onPress: () => setIsPickerOpen(true) }
-  const moreButtonProps = { label: t('files.showMore', { count: nextRowCount }), onPress: () => setRowCount(rowCount + nextRowCount) }
+  const showMoreRows = () => setRowCount(rowCount + nextRowCount)
+  const moreButtonProps = { label: t('files.showMore', { count: nextRowCount }), onPress: showMoreRows }
+  const summaryText = joinDetails(String(plan.files.length), formatBytes(plan.totalBytes))
   const closePicker = () => setIsPickerOpen(false)
 
   function addItems (addedItemIds) {
@@ -57,7 +60,7 @@ export function FilesSection ({ itemIds, plan, exceededLimit }) {
 
   return (
     <>
-      <Section title={t('files.title')} detail={items.length > 0 && joinDetails(String(plan.files.length), formatBytes(plan.totalBytes))}>
+      <Section title={t('files.title')} detail={items.length > 0 && summaryText}>
         {items.slice(0, rowCount).map((item) => <DraftRow key={item.id} item={item} />)}
         {items.length === 0 && (
           <SectionBody>

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux'
 import { selectIpAddress } from '#core/connectivity/index.js'
 import { createJoinLink, formatAddress } from '#core/receive-session/index.js'
 import { spacing } from '#styles/metrics.js'
-import { SectionBody } from '#views/components/section.jsx'
+import { SectionBody, SectionMessage } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
 import { useLayout } from '#views/hooks/use-layout.js'
 import { QrCode } from './qr-code.jsx'
@@ -15,7 +15,7 @@ export function JoinInstructions ({ session: { transport, port } }) {
   const { t } = useTranslation('send')
   const { isNarrow } = useLayout()
   const host = useSelector(selectIpAddress)
-  if (!host || !port) return <SectionBody><Text variant='secondary' color='secondaryText'>{t(`join.${transport}`)}</Text></SectionBody>
+  if (!host || !port) return <SectionMessage text={t(`join.${transport}`)} />
   return (
     <SectionBody style={!isNarrow && styles.row}>
       <QrCode text={createJoinLink({ host, port })} label={t('join.qrCode')} />

@@ -12,7 +12,9 @@ const QUIET_ZONE_MODULES = 2
 export function QrCode ({ text, label }) {
   const { size, path } = useMemo(() => {
     const code = encode(text, { border: QUIET_ZONE_MODULES })
-    const squares = code.data.flatMap((modules, row) => modules.map((isDark, column) => isDark ? `M${column} ${row}h1v1h-1z` : ''))
+    const squares = code.data.flatMap((modules, row) => (
+      modules.map((isDark, column) => isDark ? `M${column} ${row}h1v1h-1z` : '')
+    ))
     return { size: code.size, path: squares.join('') }
   }, [text])
   return (

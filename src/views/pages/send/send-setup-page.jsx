@@ -41,7 +41,10 @@ function SendSetupForm ({ itemIds, onSubmit }) {
   const handleContinue = hasPassword ? passwordForm.handleSubmit(submitOptions) : () => submitOptions({ password: null })
 
   return (
-    <Page title={t('title')} footer={<Button variant='filled' label={t('continue')} disabled={!canContinue} onPress={handleContinue} />}>
+    <Page
+      title={t('title')}
+      footer={<Button variant='filled' label={t('continue')} disabled={!canContinue} onPress={handleContinue} />}
+    >
       <PageContent>
         <DeviceNameNotice />
         <FilesSection itemIds={itemIds} plan={plan} exceededLimit={exceededLimit} />

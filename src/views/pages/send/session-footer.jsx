@@ -13,7 +13,9 @@ export function SessionFooter ({ hasStarted, hasUnfinishedPeers, onEnd }) {
   const startReadyPeers = () => readyPeerIds.forEach((peerId) => dispatch(peerStartRequested(peerId)))
   const retryFailedPeers = () => failedPeerIds.forEach((peerId) => dispatch(peerRetryRequested(peerId)))
 
-  if (!hasStarted) return <Button variant='filled' label={t('session.start')} disabled={readyPeerIds.length === 0} onPress={startTransfer} />
+  if (!hasStarted) {
+    return <Button variant='filled' label={t('session.start')} disabled={readyPeerIds.length === 0} onPress={startTransfer} />
+  }
   if (!hasUnfinishedPeers) return <Button variant='filled' label={t('done')} onPress={onEnd} />
   return (
     <ButtonRow>

@@ -8,7 +8,8 @@ export function useSendStateText ({ transport }) {
   const { t } = useTranslation('send')
   const sendState = useSelector(selectSendState)
   const waitingCount = useSelector((state) => selectPeerCount(state, [PeerStatus.READY, PeerStatus.AWAITING_ADMISSION]))
-  const count = useSelector((state) => selectPeerCount(state, [sendState === SendState.FAILED ? PeerStatus.FAILED : PeerStatus.DONE]))
+  const resultStatus = sendState === SendState.FAILED ? PeerStatus.FAILED : PeerStatus.DONE
+  const resultCount = useSelector((state) => selectPeerCount(state, [resultStatus]))
   if (waitingCount > 0 && sendState !== SendState.TRANSFERRING) return t('session.peersWaiting', { count: waitingCount })
-  return t(`session.states.${sendState}`, { count, transport: t(`transports.${transport}`) })
+  return t(`session.states.${sendState}`, { count: resultCount, transport: t(`transports.${transport}`) })
 }

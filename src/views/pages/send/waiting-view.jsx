@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { shallowEqual, useSelector } from 'react-redux'
 
 import { PeerStatus, RECOMMENDED_LIMITS, selectPeerCount, selectPeerIds } from '#core/send-session/index.js'
-import { Section, SectionBody } from '#views/components/section.jsx'
+import { Section, SectionMessage } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
 import { SessionBanner, SessionChips } from '#views/components/transfer/session-banner.jsx'
 import { PageContent } from '#views/layouts/page.jsx'
@@ -34,9 +34,7 @@ export function WaitingView ({ session, problem }) {
       <SessionNotices session={session} problem={problem} />
       <Section title={t('peers.joined')} detail={detail}>
         {peerIds.map((peerId) => <PeerRow key={peerId} peerId={peerId} session={session} />)}
-        {peerIds.length === 0 && (
-          <SectionBody><Text variant='secondary' color='secondaryText'>{t('peers.empty', { name: session.senderName })}</Text></SectionBody>
-        )}
+        {peerIds.length === 0 && <SectionMessage text={t('peers.empty', { name: session.senderName })} />}
       </Section>
       {session.isPrepared && !problem && <Section title={t('join.title')}><JoinInstructions session={session} /></Section>}
     </PageContent>

@@ -45,8 +45,9 @@ function ChangedHostKeyDialog ({ server, failure: { details: hostKey }, onClose 
 function FailureDialog ({ server, failure, onClose }) {
   const { t } = useTranslation('servers')
   const dispatch = useDispatch()
-  const onRetry = () => dispatch(connectRequested(server.id))
-  const { actions: [primaryAction, secondaryAction], ...description } = useFailureDescription({ failure, serverId: server.id, onRetry })
+  const retryConnection = () => dispatch(connectRequested(server.id))
+  const { actions, ...description } = useFailureDescription({ failure, serverId: server.id, onRetry: retryConnection })
+  const [primaryAction, secondaryAction] = actions
   useAnnouncement(description.message)
 
   const addClose = ({ label, onPress }) => ({

@@ -15,7 +15,11 @@ import { useFailureDescription } from './use-failure-description.js'
 
 export function EmptyListing ({ children }) {
   const { t } = useTranslation('servers')
-  return <StateView icon={DirectoryOpen} title={t('browser.emptyTitle')} message={t('browser.emptyMessage')}>{children}</StateView>
+  return (
+    <StateView icon={DirectoryOpen} title={t('browser.emptyTitle')} message={t('browser.emptyMessage')}>
+      {children}
+    </StateView>
+  )
 }
 
 /** Only an OFFLINE failure is retried automatically, so a refused password never is. */

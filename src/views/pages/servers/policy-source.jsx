@@ -8,7 +8,7 @@ import { Notice } from '#views/components/notice.jsx'
 import { ConfirmDialog } from '#views/components/overlay/dialog.jsx'
 import { SectionBody } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
-import { joinDetails } from '#views/format.js'
+import { joinDetails, joinSentences } from '#views/format.js'
 import { formatRecentTime } from './format-time.js'
 
 const MAX_KEY_LIST_LENGTH = 160
@@ -46,7 +46,7 @@ export function PolicySource ({ source }) {
   const { serverName: name, fetchedAt, isSaved, restrictedKeys, problem, invalidKeys, unknownKeys } = source
   const hasRestrictions = restrictedKeys.length > 0
   const problemTexts = [
-    problem && [t(`rules.problems.${problem}`, { name }), hasRestrictions && t('rules.earlierRulesApply')].filter(Boolean).join(' '),
+    problem && joinSentences(t(`rules.problems.${problem}`, { name }), hasRestrictions && t('rules.earlierRulesApply')),
     invalidKeys.length > 0 && t('rules.invalidKeys', { name, keys: formatKeys(invalidKeys) }),
     unknownKeys.length > 0 && t('rules.unknownKeys', { name, keys: formatKeys(unknownKeys) })
   ].filter(Boolean)

@@ -20,10 +20,11 @@ export function RemoteToolbar ({ server, listing: { remotePath, entries }, selec
   const isOnline = useSelector(selectIsOnline)
   const hasEntries = entries?.length > 0
   const selectAll = () => selectKeys(entries?.map(({ name }) => name))
+  const sortButton = <SortButton sort={sort} onChange={(nextSort) => dispatch(remoteSortChanged(nextSort))} />
 
   return (
     <>
-      <ListToolbar trailing={hasEntries && <SortButton sort={sort} onChange={(nextSort) => dispatch(remoteSortChanged(nextSort))} />}>
+      <ListToolbar trailing={hasEntries && sortButton}>
         {isSelecting && <SelectionButtons onSelectAll={selectAll} onDeselectAll={() => selectKeys([])} />}
         {!isSelecting && (
           <Breadcrumb

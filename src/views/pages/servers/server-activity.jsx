@@ -43,7 +43,14 @@ export function ServerActivity () {
   const isOnOwnPage = [Path.SERVERS, Path.REMOTE_BROWSER].some((path) => matchPath(path, pathname))
 
   if (!isOnOwnPage || height / fontScale < MIN_FULL_PANEL_WINDOW_HEIGHT) {
-    return <CompactStatusPanel text={text} fraction={getProgressFraction(transfer)} onPress={openServerTab} onCancel={cancelTransfer} />
+    return (
+      <CompactStatusPanel
+        text={text}
+        fraction={getProgressFraction(transfer)}
+        onPress={openServerTab}
+        onCancel={cancelTransfer}
+      />
+    )
   }
   return (
     <StatusPanel style={styles.panel}>

@@ -14,8 +14,13 @@ import { useLayout } from '#views/hooks/use-layout.js'
 /** The return key moves on to the field `nextName`. */
 function ServerField ({ form, name, nextName, ...props }) {
   const { t } = useTranslation('servers')
-  const returnKeyProps = nextName && { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(nextName) }
-  return <FormField control={form.control} name={name} namespace='servers' label={t(`form.${name}`)} {...returnKeyProps} {...props} />
+  const returnKeyProps = nextName && {
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => form.setFocus(nextName)
+  }
+  const label = t(`form.${name}`)
+  return <FormField control={form.control} name={name} namespace='servers' label={label} {...returnKeyProps} {...props} />
 }
 
 /** Moves each part of a pasted link into its own field. Text that is no address stays, and gets its error on Save. */

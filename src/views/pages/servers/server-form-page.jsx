@@ -24,7 +24,15 @@ import { AddressSection, SignInSection } from './server-fields.jsx'
 
 /** The default port is left empty, so that it follows the protocol. */
 function getInitialValues ({ name = '', protocol = ServerProtocol.SSH, host = '', port, basePath = '', username = '' } = {}) {
-  return { name, protocol, host, port: port && port !== DEFAULT_PORTS[protocol] ? String(port) : '', basePath, username, password: '' }
+  return {
+    name,
+    protocol,
+    host,
+    port: port && port !== DEFAULT_PORTS[protocol] ? String(port) : '',
+    basePath,
+    username,
+    password: ''
+  }
 }
 
 /** Asks before it discards typed text. */

@@ -11,7 +11,10 @@ import { ItemPickerSheet } from '#views/components/library/item-picker-sheet.jsx
 function useAvailability (operation) {
   const denialCode = useSelector((state) => selectDenialCode(state, operation))
   const isTransferRunning = useSelector(selectIsServerTransferRunning)
-  return { isVisible: denialCode !== AuthorizationErrorCode.FORBIDDEN_BY_POLICY, isEnabled: denialCode === null && !isTransferRunning }
+  return {
+    isVisible: denialCode !== AuthorizationErrorCode.FORBIDDEN_BY_POLICY,
+    isEnabled: denialCode === null && !isTransferRunning
+  }
 }
 
 /** `openPicker(entries)` asks where those entries of `remotePath` should go. The caller renders `picker`. */
@@ -27,7 +30,9 @@ export function useDownloadAction ({ remotePath, onStart }) {
     onStart()
   }
 
-  const picker = entries && <DirectoryPickerSheet title={t('download.pickerTitle')} onPick={startDownload} onClose={closePicker} />
+  const picker = entries && (
+    <DirectoryPickerSheet title={t('download.pickerTitle')} onPick={startDownload} onClose={closePicker} />
+  )
   return { ...useAvailability(Operation.DOWNLOAD), openPicker: setEntries, picker }
 }
 
@@ -44,7 +49,12 @@ export function useUploadAction ({ remotePath }) {
   }
 
   const picker = isPicking && (
-    <ItemPickerSheet title={t('upload.pickerTitle')} confirmLabel={t('upload.confirm')} onConfirm={startUpload} onClose={closePicker} />
+    <ItemPickerSheet
+      title={t('upload.pickerTitle')}
+      confirmLabel={t('upload.confirm')}
+      onConfirm={startUpload}
+      onClose={closePicker}
+    />
   )
   return { ...useAvailability(Operation.UPLOAD), openPicker: () => setIsPicking(true), picker }
 }

@@ -30,7 +30,10 @@ export function LockDialog ({ change, onClose }) {
   const { t } = useTranslation('settings')
   const dispatch = useDispatch()
   const { isPending, hasSucceeded, isBlocked, errorText } = useLockRequest()
-  const form = useForm({ resolver: zodResolver(SCHEMAS[change]), defaultValues: { currentPassword: '', password: '', confirmation: '' } })
+  const form = useForm({
+    resolver: zodResolver(SCHEMAS[change]),
+    defaultValues: { currentPassword: '', password: '', confirmation: '' }
+  })
 
   const submitChange = form.handleSubmit(({ currentPassword, password = null }) => {
     dispatch(lockChangeRequested({ currentPassword, newPassword: password }))

@@ -27,7 +27,11 @@ export function LockSection () {
   return (
     <>
       <Section title={t('lock.section')}>
-        <SwitchRow label={t('lock.switch')} isOn={isEnabled} onChange={(isOn) => openDialog(isOn ? LockChange.ENABLE : LockChange.DISABLE)} />
+        <SwitchRow
+          label={t('lock.switch')}
+          isOn={isEnabled}
+          onChange={(isOn) => openDialog(isOn ? LockChange.ENABLE : LockChange.DISABLE)}
+        />
         {isEnabled && <Row title={t('lock.replace.title')} hasChevron onPress={() => openDialog(LockChange.REPLACE)} />}
       </Section>
       {change && <LockDialog change={change} onClose={closeDialog} />}

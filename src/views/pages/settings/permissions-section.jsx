@@ -20,7 +20,14 @@ function PermissionRow ({ permission }) {
 
   if (status === PermissionStatus.UNDETERMINED) {
     const requestPermission = () => dispatch(permissionRequested(permission))
-    const button = <Button isCompact label={t('permissions.allow')} aria-label={t('permissions.allowNamed', { name })} onPress={requestPermission} />
+    const button = (
+      <Button
+        isCompact
+        label={t('permissions.allow')}
+        aria-label={t('permissions.allowNamed', { name })}
+        onPress={requestPermission}
+      />
+    )
     return <Row title={name} accessory={<View style={styles.button}>{button}</View>} />
   }
 

@@ -16,9 +16,11 @@ export function StartupPage () {
   const dispatch = useDispatch()
   const errorCode = useSelector(selectStartupErrorCode)
   if (!errorCode) return <View style={styles.launch}><Logo /></View>
+
+  const message = t('startup.failedMessage', { reason: translateErrorCode(errorCode) })
   return (
     <SafeAreaView style={styles.failure}>
-      <StateView icon={HardDrive} title={t('startup.failedTitle')} message={t('startup.failedMessage', { reason: translateErrorCode(errorCode) })}>
+      <StateView icon={HardDrive} title={t('startup.failedTitle')} message={message}>
         <Button variant='filled' label={t('tryAgain')} onPress={() => dispatch(startupRetried())} />
       </StateView>
     </SafeAreaView>

@@ -23,7 +23,12 @@ export function EncodingMenu ({ encoding, onChange }) {
   const { name } = describeEncoding(t, encoding)
   return (
     <>
-      <FloatingButton text={name} icon={ChevronsUpDown} aria-label={t('encoding.button', { name })} onPress={() => setIsSheetOpen(true)} />
+      <FloatingButton
+        text={name}
+        icon={ChevronsUpDown}
+        aria-label={t('encoding.button', { name })}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <ChoiceSheet
           title={t('encoding.title')}

@@ -32,7 +32,9 @@ function Detail ({ label, value }) {
 /** Explains actions that the viewer hides, so that their absence does not look like a defect. */
 function useRestrictionNotice (item) {
   const { t } = useTranslation('viewer')
-  const isRestricted = useSelector((state) => [Operation.SEND, Operation.SHARE].some((operation) => !selectIsOperationAllowed(state, operation)))
+  const canSend = useSelector((state) => selectIsOperationAllowed(state, Operation.SEND))
+  const canShare = useSelector((state) => selectIsOperationAllowed(state, Operation.SHARE))
+  const isRestricted = !canSend || !canShare
   if (item.expiresAt) return <Notice icon={Timer} text={t('details.exportBanned')} />
   return isRestricted && <Notice tone='info' text={t('details.restricted')} />
 }
@@ -55,7 +57,12 @@ export function FileDetailsSheet ({ item, onClose }) {
 }
 
 const useStyles = createUseStyles(({ colors }) => ({
-  detail: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderBottomWidth: sizes.line, borderColor: colors.divider },
+  detail: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderBottomWidth: sizes.line,
+    borderColor: colors.divider
+  },
   wideDetail: { flexDirection: 'row', alignItems: 'baseline' },
   label: { minWidth: 88, paddingRight: spacing.md },
   value: { flexShrink: 1 }

@@ -45,10 +45,13 @@ export function FileViewer ({ itemId, leading, extraAction, onClose, ...previewP
   const errorCode = getPreviewErrorCode(item)
   const hasActionBar = exportActions.length > 0 && height >= MIN_HEIGHT_FOR_ACTION_BAR
   const hasExportMenu = exportActions.length > 0 && !hasActionBar
+  const previewInset = hasActionBar ? 0 : bottomInset
   const title = <FileName role='heading' variant='bodyBold' name={item.name} isSingleLine />
   const headerActions = (
     <>
-      {hasExportMenu && <IconButton label={t('exportMenu')} icon={Share} onPress={() => setOverlayName(OverlayName.EXPORT_MENU)} />}
+      {hasExportMenu && (
+        <IconButton label={t('exportMenu')} icon={Share} onPress={() => setOverlayName(OverlayName.EXPORT_MENU)} />
+      )}
       <IconButton label={t('rename')} icon={Pencil} onPress={() => setOverlayName(OverlayName.RENAME)} />
       <IconButton label={t('details.title')} icon={Info} onPress={() => setOverlayName(OverlayName.DETAILS)} />
       {extraAction}
@@ -60,11 +63,13 @@ export function FileViewer ({ itemId, leading, extraAction, onClose, ...previewP
       <ExpiryPanel item={item} />
       {errorCode
         ? <PreviewFailure item={item} errorCode={errorCode} onClose={onClose} />
-        : <FilePreview key={item.mimeType} item={item} bottomInset={hasActionBar ? 0 : bottomInset} onClose={onClose} {...previewProps} />}
+        : <FilePreview key={item.mimeType} item={item} bottomInset={previewInset} onClose={onClose} {...previewProps} />}
       {hasActionBar && <ActionBar actions={exportActions} />}
       {overlayName === OverlayName.RENAME && <RenameDialog item={item} onClose={closeOverlay} />}
       {overlayName === OverlayName.DETAILS && <FileDetailsSheet item={item} onClose={closeOverlay} />}
-      {overlayName === OverlayName.EXPORT_MENU && <MenuSheet title={t('exportMenu')} actions={exportActions} onClose={closeOverlay} />}
+      {overlayName === OverlayName.EXPORT_MENU && (
+        <MenuSheet title={t('exportMenu')} actions={exportActions} onClose={closeOverlay} />
+      )}
     </Page>
   )
 }

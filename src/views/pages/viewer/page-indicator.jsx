@@ -49,7 +49,12 @@ export function PageIndicator ({ pageNumber, pageCount, onPageChosen }) {
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
-        <GoToPageDialog pageNumber={pageNumber} pageCount={pageCount} onPageChosen={onPageChosen} onClose={() => setIsDialogOpen(false)} />
+        <GoToPageDialog
+          pageNumber={pageNumber}
+          pageCount={pageCount}
+          onPageChosen={onPageChosen}
+          onClose={() => setIsDialogOpen(false)}
+        />
       )}
     </>
   )

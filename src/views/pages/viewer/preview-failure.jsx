@@ -16,7 +16,7 @@ import { spacing } from '#styles/metrics.js'
 import { Button } from '#views/components/button.jsx'
 import { StateView } from '#views/components/state-view.jsx'
 import { Text } from '#views/components/text.jsx'
-import { formatBytes } from '#views/format.js'
+import { formatBytes, joinSentences } from '#views/format.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { createUseStyles, useTheme } from '#views/hooks/use-theme.js'
 
@@ -56,7 +56,10 @@ export function PreviewFailure ({ item, errorCode, onReload, onClose }) {
 
   const title = t(`failures.${errorCode}.title`)
   const values = { context: Platform.OS, size: formatBytes(item.sizeBytes), maxSize: formatBytes(getMaxPreviewBytes(item)) }
-  const sentences = [t(`failures.${errorCode}.message`, values), needsOtherApp && denialCode && t(`openInDenials.${denialCode}`)]
+  const message = joinSentences(
+    t(`failures.${errorCode}.message`, values),
+    needsOtherApp && denialCode && t(`openInDenials.${denialCode}`)
+  )
   useAnnouncement(title)
 
   function getButtonProps () {
@@ -67,7 +70,7 @@ export function PreviewFailure ({ item, errorCode, onReload, onClose }) {
 
   const icon = FAULT_ICONS[errorCode]
   return (
-    <StateView icon={icon} illustration={icon ? null : <FileIllustration name={item.name} />} title={title} message={sentences.filter(Boolean).join(' ')}>
+    <StateView icon={icon} illustration={icon ? null : <FileIllustration name={item.name} />} title={title} message={message}>
       <Button {...getButtonProps()} />
     </StateView>
   )
