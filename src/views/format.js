@@ -1,6 +1,7 @@
 import { secondsInDay, secondsInHour, secondsInMinute } from 'date-fns/constants'
 import { format } from 'date-fns/format'
 import { isSameYear } from 'date-fns/isSameYear'
+import { isToday } from 'date-fns/isToday'
 import prettyBytes from 'pretty-bytes'
 
 import { i18n } from '#locales/index.js'
@@ -17,6 +18,16 @@ export function formatBytes (sizeBytes) {
 /** "Jan 8" in the current year, and "Dec 18, 2026" in any other. */
 export function formatDate (date) {
   return format(date, isSameYear(date, Date.now()) ? 'MMM\u00a0d' : 'MMM\u00a0d, yyyy')
+}
+
+/** "Jan 8, 2027, 9:12 AM". */
+export function formatDateTime (date) {
+  return format(date, 'PPp')
+}
+
+/** "today 9:12 AM", or the date on any other day. */
+export function formatRecentTime (date) {
+  return isToday(date) ? i18n.t('servers:today', { time: format(date, 'p') }) : formatDate(date)
 }
 
 /** The two largest units, such as "30 min", "24 h", "1 h 30 min" or "2 d 4 h". */
@@ -44,6 +55,11 @@ export function formatCountdown (remainingSeconds) {
   return [Math.floor(remainingSeconds / secondsInMinute), remainingSeconds % secondsInMinute]
     .map((count) => String(count).padStart(2, '0'))
     .join(':')
+}
+
+/** "Minutes / 2026". */
+export function formatDirectoryPath (directoryNames) {
+  return directoryNames.join(' / ')
 }
 
 /** Joins the details that are present, as in "412 KB · Jan 8". */

@@ -1,6 +1,6 @@
 import { generatePath } from 'react-router-native'
 
-/** Route patterns. The first segment names the tab that a page belongs to. Fill parameters in with `generatePath`. */
+/** Route patterns. The first segment names the tab that a page belongs to. The functions below fill in parameters. */
 export const Path = Object.freeze({
   LIBRARY: '/library',
   DIRECTORY: '/library/directories/:directoryId',
@@ -23,4 +23,17 @@ export function getTabPath (pathname) {
 /** `directoryId` null is the top of the Library. */
 export function getDirectoryPath (directoryId) {
   return directoryId === null ? Path.LIBRARY : generatePath(Path.DIRECTORY, { directoryId })
+}
+
+export function getViewerPath (itemId) {
+  return generatePath(Path.VIEWER, { itemId })
+}
+
+export function getEditServerPath (serverId) {
+  return generatePath(Path.EDIT_SERVER, { serverId })
+}
+
+/** A remote directory's page is named by its depth, so that no name from a server becomes part of a route. */
+export function getBrowserPath (depth) {
+  return generatePath(Path.REMOTE_BROWSER, { depth: String(depth) })
 }

@@ -1,4 +1,3 @@
-import { useContext } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -7,8 +6,8 @@ import { Icon } from '#views/components/icon.jsx'
 import { Text } from '#views/components/text.jsx'
 import { BottomControls } from '#views/components/toast-placement.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
+import { useBottomInset, useHiddenTabBar } from '#views/hooks/use-shell.js'
 import { createUseStyles } from '#views/hooks/use-theme.js'
-import { ShellContext, useHiddenTabBar } from './page.jsx'
 
 /** An icon above its label. */
 export function BarButton ({ label, icon, isSelected = false, style, ...props }) {
@@ -43,7 +42,7 @@ export function TabBar ({ tabs }) {
 /** Edit mode's `actions`, each `{ label, icon, onPress, disabled? }`, in place of the tabs. It is a Page's last child. */
 export function ActionBar ({ actions }) {
   const styles = useStyles()
-  const { bottomInset } = useContext(ShellContext)
+  const bottomInset = useBottomInset()
   useHiddenTabBar(true)
   return (
     <BottomControls role='toolbar' style={styles.bar}>

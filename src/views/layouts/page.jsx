@@ -1,40 +1,16 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
-import { createContext, useContext, useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { pageColumn } from '#styles/columns.js'
 import { sizes, spacing } from '#styles/metrics.js'
 import { IconButton } from '#views/components/button.jsx'
 import { Text } from '#views/components/text.jsx'
 import { BottomControls } from '#views/components/toast-placement.jsx'
-import { useBackButton } from '#views/hooks/use-back-button.js'
 import { usePage } from '#views/hooks/use-page.js'
+import { useBottomInset, useHiddenTabBar } from '#views/hooks/use-shell.js'
 import { createUseStyles } from '#views/hooks/use-theme.js'
-
-/** `bottomInset` is the part of the safe area that the tab bar and the activity panels leave for the page to keep clear. */
-export const ShellContext = createContext(null)
-
-/** Hides a phone's tab bar while `isHidden` and the page is focused. */
-export function useHiddenTabBar (isHidden) {
-  const { hideTabBar } = useContext(ShellContext)
-  const { isFocused } = usePage()
-  useLayoutEffect(() => {
-    if (isHidden && isFocused) return hideTabBar()
-  }, [hideTabBar, isHidden, isFocused])
-}
-
-/** While `onCloseAttempt` is set, Back and a press on the open tab call it instead of closing the page. */
-export function useCloseGuard (onCloseAttempt) {
-  const { closeGuardRef } = useContext(ShellContext)
-  const { isFocused } = usePage()
-  useBackButton(onCloseAttempt)
-  useLayoutEffect(() => {
-    if (!isFocused) return
-    closeGuardRef.current = onCloseAttempt
-    return () => { closeGuardRef.current = null }
-  }, [closeGuardRef, isFocused, onCloseAttempt])
-}
 
 /**
  * The frame of every screen.
@@ -49,7 +25,7 @@ export function Page ({ title, leading, actions, primaryAction, footer, hidesTab
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const { bottomInset } = useContext(ShellContext)
+  const bottomInset = useBottomInset()
   const { goBack } = usePage()
   useHiddenTabBar(hidesTabBar)
 
@@ -78,7 +54,7 @@ export function Page ({ title, leading, actions, primaryAction, footer, hidesTab
 /** A Page's scrolling column of Sections. `header`, such as a StatusPanel, spans the full width above them. */
 export function PageContent ({ header, children }) {
   const styles = useStyles()
-  const { bottomInset } = useContext(ShellContext)
+  const bottomInset = useBottomInset()
   return (
     <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={{ paddingBottom: bottomInset }}>
       {header}
@@ -87,24 +63,21 @@ export function PageContent ({ header, children }) {
   )
 }
 
-const useStyles = createUseStyles(({ colors }) => {
-  const column = { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center', paddingHorizontal: spacing.lg }
-  return {
-    page: { flex: 1, backgroundColor: colors.background },
-    header: {
-      minHeight: sizes.header,
-      flexDirection: 'row',
-      alignItems: 'center',
-      paddingHorizontal: spacing.xs,
-      borderBottomWidth: sizes.line,
-      borderColor: colors.divider
-    },
-    title: { flex: 1 },
-    firstTitle: { paddingLeft: spacing.md },
-    primaryAction: { marginLeft: spacing.xs, marginRight: spacing.md },
-    body: { flex: 1 },
-    content: { ...column, paddingVertical: spacing.lg, gap: spacing.lg },
-    footer: { paddingTop: spacing.md, borderTopWidth: sizes.line, borderColor: colors.divider },
-    footerContent: { ...column, gap: spacing.sm }
-  }
-})
+const useStyles = createUseStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.background },
+  header: {
+    minHeight: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    borderBottomWidth: sizes.line,
+    borderColor: colors.divider
+  },
+  title: { flex: 1 },
+  firstTitle: { paddingLeft: spacing.md },
+  primaryAction: { marginLeft: spacing.xs, marginRight: spacing.md },
+  body: { flex: 1 },
+  content: { ...pageColumn, paddingVertical: spacing.lg, gap: spacing.lg },
+  footer: { paddingTop: spacing.md, borderTopWidth: sizes.line, borderColor: colors.divider },
+  footerContent: { ...pageColumn, gap: spacing.sm }
+}))

@@ -75,7 +75,7 @@ export function TextField ({
   )
 }
 
-export function FieldError ({ text }) {
+function FieldError ({ text }) {
   const styles = useStyles()
   return (
     <View style={styles.error}>

@@ -6,10 +6,14 @@ const KEEP_SCROLL_OFFSET = { disabled: true }
 const getItemId = (item) => item.id
 const getItemKind = (item) => item.kind
 
-/** A virtualized list of Items. `renderRow(item)` should return a memoized row. Other props go to FlashList. */
-export function ItemList ({ items, renderRow, ...props }) {
+/**
+ * A virtualized list of Items, which remounts at the top when `sort` changes.
+ * `renderRow(item)` should return a memoized row. Other props go to FlashList.
+ */
+export function ItemList ({ items, sort, renderRow, ...props }) {
   return (
     <FlashList
+      key={sort && `${sort.field} ${sort.direction}`}
       data={items}
       keyExtractor={getItemId}
       getItemType={getItemKind}

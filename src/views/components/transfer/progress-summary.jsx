@@ -9,14 +9,9 @@ import { ProgressBar } from '#views/components/status/progress-bar.jsx'
 import { Text } from '#views/components/text.jsx'
 import { formatBytes, formatDuration, formatPercent } from '#views/format.js'
 import { useServices } from '#views/hooks/use-services.js'
+import { getProgressFraction } from './progress-fraction.js'
 
-const MAX_UNVERIFIED_FRACTION = 0.99
 const MIN_RATE_SAMPLE_SECONDS = 1
-
-/** Reaches 1 only when the files are verified and stored, also when they have no bytes. */
-export function getProgressFraction ({ transferredBytes, totalBytes, isComplete = false }) {
-  return isComplete ? 1 : Math.min(transferredBytes / Math.max(totalBytes, 1), MAX_UNVERIFIED_FRACTION)
-}
 
 /** Extrapolates the average rate since it was mounted. */
 function RemainingTime ({ transferredBytes, totalBytes }) {

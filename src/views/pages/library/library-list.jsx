@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import DirectoryOpen from 'lucide-react-native/icons/folder-open'
-import { memo, useContext, useState } from 'react'
+import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import { useSelector } from 'react-redux'
@@ -11,10 +11,13 @@ import { IconButton } from '#views/components/button.jsx'
 import { ItemList } from '#views/components/library/item-list.jsx'
 import { ItemMenuSheet } from '#views/components/library/item-menu-sheet.jsx'
 import { ItemRow } from '#views/components/library/item-row.jsx'
-import { ShellContext } from '#views/layouts/page.jsx'
+import { formatDirectoryPath } from '#views/format.js'
+import { useBottomInset } from '#views/hooks/use-shell.js'
 import { getDirectoryPath } from '#views/paths.js'
 
-const selectPathText = (state, directoryId) => selectPathItems(state, directoryId).map(({ name }) => name).join(' / ')
+function selectPathText (state, directoryId) {
+  return formatDirectoryPath(selectPathItems(state, directoryId).map(({ name }) => name))
+}
 
 const LibraryRow = memo(function LibraryRow ({ item, isChecked, isOpen, showsLocation, onOpen, onToggle, onOpenMenu }) {
   const { t } = useTranslation('library')
@@ -59,7 +62,7 @@ function RowMenu ({ itemId, showsLocation, onClose }) {
  * `selection` comes from `useSelection`, and `opener` from `useItemOpener`.
  */
 export function LibraryList ({ items, selection, opener: { openFileId, openItem }, showsLocation = false }) {
-  const { bottomInset } = useContext(ShellContext)
+  const bottomInset = useBottomInset()
   const sort = useSelector(selectSort)
   const [menuItemId, setMenuItemId] = useState(null)
   const closeMenu = () => setMenuItemId(null)
@@ -76,11 +79,9 @@ export function LibraryList ({ items, selection, opener: { openFileId, openItem 
     />
   )
 
-  // A new order starts at the top.
-  const listKey = `${sort.field} ${sort.direction}`
   return (
     <>
-      <ItemList key={listKey} items={items} renderRow={renderRow} contentContainerStyle={{ paddingBottom: bottomInset }} />
+      <ItemList items={items} sort={sort} renderRow={renderRow} contentContainerStyle={{ paddingBottom: bottomInset }} />
       {menuItemId && <RowMenu key={menuItemId} itemId={menuItemId} showsLocation={showsLocation} onClose={closeMenu} />}
     </>
   )

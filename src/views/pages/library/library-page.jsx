@@ -7,8 +7,8 @@ import { importRequested, selectChildItems, selectHasDirectory } from '#core/lib
 import { Button } from '#views/components/button.jsx'
 import { DirectoryBreadcrumb } from '#views/components/library/directory-breadcrumb.jsx'
 import { ListToolbar, SelectionButtons } from '#views/components/list/list-toolbar.jsx'
+import { useSelectionHeader } from '#views/components/list/use-selection-header.jsx'
 import { StateView } from '#views/components/state-view.jsx'
-import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { Page } from '#views/layouts/page.jsx'
 import { getDirectoryPath, Path } from '#views/paths.js'
 import { EditBar } from './edit-bar.jsx'
@@ -43,21 +43,16 @@ function DirectoryPage ({ directoryId }) {
   const isEmpty = items.length === 0
   const importFiles = () => dispatch(importRequested({ parentId: directoryId }))
 
-  const editHeader = {
-    title: t('selectedCount', { count: selectedIds.length }),
-    leading: null,
-    primaryAction: <Button isCompact label={t('done')} onPress={endSelection} />
-  }
+  const selectionHeader = useSelectionHeader({ selection, selectedCount: selectedIds.length })
   const browseHeader = {
     title: t('tabs.library'),
     actions: <HeaderActions directoryId={directoryId} isEmpty={isEmpty} onEdit={() => selectKeys([])} />,
     primaryAction: !isEmpty && <Button isCompact variant='filled' label={t('import')} onPress={importFiles} />
   }
-  useAnnouncement(isSelecting && editHeader.title)
 
   return (
     <SplitView opener={opener} isEmpty={isEmpty}>
-      <Page {...(isSelecting ? editHeader : browseHeader)}>
+      <Page {...(isSelecting ? selectionHeader : browseHeader)}>
         <DirectoryToolbar directoryId={directoryId} items={items} selection={selection} />
         {isEmpty && <EmptyDirectory onImport={importFiles} />}
         {!isEmpty && <LibraryList items={items} selection={selection} opener={opener} />}

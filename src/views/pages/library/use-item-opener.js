@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react'
 import { Keyboard } from 'react-native'
-import { generatePath, useNavigate } from 'react-router-native'
+import { useNavigate } from 'react-router-native'
 
 import { isDirectory } from '#core/library/index.js'
-import { getDirectoryPath, Path } from '#views/paths.js'
+import { getDirectoryPath, getViewerPath } from '#views/paths.js'
 import { useIsSplitLayout } from './split-layout.js'
 
 /** A directory opens as a page. So does a file on a phone, whereas on a tablet it becomes `openFileId`, for the SplitView. */
@@ -16,7 +16,7 @@ export function useItemOpener () {
     Keyboard.dismiss()
     if (isDirectory(item)) navigate(getDirectoryPath(item.id))
     else if (isSplitLayout) setOpenFileId(item.id)
-    else navigate(generatePath(Path.VIEWER, { itemId: item.id }))
+    else navigate(getViewerPath(item.id))
   }, [navigate, isSplitLayout])
 
   const closeFile = useCallback(() => setOpenFileId(null), [])

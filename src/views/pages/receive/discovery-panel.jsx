@@ -4,6 +4,7 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg'
 import { useSelector } from 'react-redux'
 
 import { selectSettings } from '#core/settings/index.js'
+import { panelColumn } from '#styles/columns.js'
 import { sizes, spacing } from '#styles/metrics.js'
 import { statusPanelTheme } from '#styles/themes.js'
 import { PanelLabel, StatusPanel } from '#views/components/status/status-panel.jsx'
@@ -101,9 +102,7 @@ const styles = StyleSheet.create({
     borderColor: accent
   },
   caption: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth - 2 * spacing.lg,
-    alignSelf: 'center',
+    ...panelColumn,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

@@ -9,7 +9,8 @@ import {
   selectDiscoveryErrorCode,
   selectNearbySessions
 } from '#core/receive-session/index.js'
-import { sizes, spacing } from '#styles/metrics.js'
+import { pageColumn } from '#styles/columns.js'
+import { spacing } from '#styles/metrics.js'
 import { Button, TextButton } from '#views/components/button.jsx'
 import { DeviceNameNotice } from '#views/components/device-name-notice.jsx'
 import { Tile } from '#views/components/icon.jsx'
@@ -81,11 +82,5 @@ export function DiscoveryView ({ session, transport, onTransportChange }) {
 }
 
 const styles = StyleSheet.create({
-  picker: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.lg
-  }
+  picker: { ...pageColumn, paddingTop: spacing.lg }
 })

@@ -1,14 +1,14 @@
 import Check from 'lucide-react-native/icons/check'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
-import { generatePath, useNavigate } from 'react-router-native'
+import { useNavigate } from 'react-router-native'
 
 import { selectReceivedItems } from '#core/receive-session/index.js'
 import { Icon } from '#views/components/icon.jsx'
 import { Section, SectionBody } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
 import { formatBytes, joinDetails } from '#views/format.js'
-import { Path } from '#views/paths.js'
+import { getViewerPath } from '#views/paths.js'
 import { OfferRow } from './offer-row.jsx'
 
 const MAX_ROW_COUNT = 20
@@ -28,7 +28,7 @@ function IncomingRow ({ entry, sessionId, fileIndex, isDone }) {
       entry={{ ...entry, name: item.name }}
       trailing={<Icon icon={Check} size={18} color='success' />}
       hasChevron
-      onPress={() => navigate(generatePath(Path.VIEWER, { itemId: item.id }))}
+      onPress={() => navigate(getViewerPath(item.id))}
     />
   )
 }

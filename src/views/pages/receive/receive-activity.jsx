@@ -5,7 +5,7 @@ import { useMatch, useNavigate } from 'react-router-native'
 
 import { ReceiverState, selectAddressPrompt, selectReceiveProgress, selectReceiveSession } from '#core/receive-session/index.js'
 import { CompactStatusPanel } from '#views/components/status/compact-status-panel.jsx'
-import { getProgressFraction } from '#views/components/transfer/progress-summary.jsx'
+import { getProgressFraction } from '#views/components/transfer/progress-fraction.js'
 import { Path } from '#views/paths.js'
 
 function MinimizedSession ({ session, onPress }) {

@@ -3,7 +3,7 @@ import { useMatch, useNavigate } from 'react-router-native'
 
 import { selectSendProgress, selectSendSession, selectSendState, SendState } from '#core/send-session/index.js'
 import { CompactStatusPanel } from '#views/components/status/compact-status-panel.jsx'
-import { getProgressFraction } from '#views/components/transfer/progress-summary.jsx'
+import { getProgressFraction } from '#views/components/transfer/progress-fraction.js'
 import { Path } from '#views/paths.js'
 import { useSendStateText } from './use-send-state-text.js'
 

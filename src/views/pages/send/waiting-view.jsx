@@ -4,10 +4,11 @@ import { shallowEqual, useSelector } from 'react-redux'
 import { PeerStatus, RECOMMENDED_LIMITS, selectPeerCount, selectPeerIds } from '#core/send-session/index.js'
 import { Section, SectionMessage } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
-import { SessionBanner, SessionChips } from '#views/components/transfer/session-banner.jsx'
+import { SessionBanner } from '#views/components/transfer/session-banner.jsx'
 import { PageContent } from '#views/layouts/page.jsx'
 import { JoinInstructions } from './join-instructions.jsx'
 import { PeerRow } from './peer-row.jsx'
+import { SessionChips } from './session-chips.jsx'
 import { SessionNotices } from './session-notices.jsx'
 
 function VisibilityBanner ({ session, problem }) {
@@ -16,7 +17,7 @@ function VisibilityBanner ({ session, problem }) {
   return (
     <SessionBanner label={t(session.isPrepared ? visibilityKey : 'session.states.preparing')} isLive={!problem}>
       <Text variant='display' numberOfLines={2}>{session.senderName}</Text>
-      <SessionChips content={session} passwordRequired={session.passwordRequired} viewLimitSeconds={session.viewLimitSeconds} />
+      <SessionChips session={session} />
     </SessionBanner>
   )
 }

@@ -8,8 +8,7 @@ import { Notice } from '#views/components/notice.jsx'
 import { ConfirmDialog } from '#views/components/overlay/dialog.jsx'
 import { SectionBody } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
-import { joinDetails, joinSentences } from '#views/format.js'
-import { formatRecentTime } from './format-time.js'
+import { formatRecentTime, joinDetails, joinSentences } from '#views/format.js'
 
 const MAX_KEY_LIST_LENGTH = 160
 

@@ -8,11 +8,11 @@ import { useNavigate } from 'react-router-native'
 import { listingRequested } from '#core/remote-browser/index.js'
 import { Button, IconButton } from '#views/components/button.jsx'
 import { SkeletonRows } from '#views/components/list/skeleton-rows.jsx'
-import { useAnnouncement } from '#views/hooks/use-announcement.js'
+import { useSelectionHeader } from '#views/components/list/use-selection-header.jsx'
 import { useLayout } from '#views/hooks/use-layout.js'
 import { useSelection } from '#views/hooks/use-selection.js'
 import { Page } from '#views/layouts/page.jsx'
-import { getBrowserPath } from './browser-path.js'
+import { getBrowserPath } from '#views/paths.js'
 import { EmptyListing, FailedListing } from './listing-states.jsx'
 import { RemoteList } from './remote-list.jsx'
 import { RemoteToolbar } from './remote-toolbar.jsx'
@@ -28,20 +28,17 @@ function UploadButton ({ upload: { isVisible, isEnabled, openPicker }, isCompact
 function usePageProps ({ entries, selection, download, upload, onRefresh }) {
   const { t } = useTranslation('servers')
   const { isNarrow } = useLayout()
-  const { isSelecting, selectedKeys, selectKeys, endSelection } = selection
+  const { isSelecting, selectedKeys, selectKeys } = selection
   const hasEntries = entries?.length > 0
   const selectedEntries = isSelecting && entries ? entries.filter(({ name }) => selectedKeys.has(name)) : []
-  const selectionTitle = t('selectedCount', { count: selectedEntries.length })
-  useAnnouncement(isSelecting && selectionTitle)
+  const selectionHeader = useSelectionHeader({ selection, selectedCount: selectedEntries.length })
 
   if (isSelecting) {
     const downloadSelection = () => download.openPicker(selectedEntries)
     const isDisabled = !download.isEnabled || selectedEntries.length === 0
     return {
-      title: selectionTitle,
-      leading: null,
+      ...selectionHeader,
       hidesTabBar: true,
-      primaryAction: <Button isCompact label={t('done')} onPress={endSelection} />,
       footer: <Button variant='filled' label={t('download.action')} disabled={isDisabled} onPress={downloadSelection} />
     }
   }

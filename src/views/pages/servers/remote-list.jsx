@@ -1,5 +1,5 @@
 import Download from 'lucide-react-native/icons/download'
-import { memo, useContext, useMemo } from 'react'
+import { memo, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { RefreshControl } from 'react-native'
 import { useSelector } from 'react-redux'
@@ -12,8 +12,8 @@ import { DirectoryIcon, FileIcon } from '#views/components/list/file-icons.jsx'
 import { FileName } from '#views/components/list/file-name.jsx'
 import { Row } from '#views/components/list/row.jsx'
 import { formatBytes, formatDate, joinDetails } from '#views/format.js'
+import { useBottomInset } from '#views/hooks/use-shell.js'
 import { useTheme } from '#views/hooks/use-theme.js'
-import { ShellContext } from '#views/layouts/page.jsx'
 
 const getEntryName = (entry) => entry.name
 
@@ -45,13 +45,13 @@ const RemoteRow = memo(function RemoteRow ({ entry, isChecked, showsDownload, ca
 /** The rows of a Listing. `selectedNames` is null outside selection mode. Other props go to each row and must be stable. */
 export function RemoteList ({ listing: { entries, isRefreshing }, selectedNames, onRefresh, ...rowProps }) {
   const { colors } = useTheme()
-  const { bottomInset } = useContext(ShellContext)
+  const bottomInset = useBottomInset()
   const sort = useSelector(selectRemoteSort)
   const sortedEntries = useMemo(() => sortEntries(entries, sort), [entries, sort])
   return (
     <ItemList
-      key={`${sort.field} ${sort.direction}`}
       items={sortedEntries}
+      sort={sort}
       keyExtractor={getEntryName}
       renderRow={(entry) => <RemoteRow entry={entry} isChecked={selectedNames?.has(entry.name)} {...rowProps} />}
       contentContainerStyle={{ paddingBottom: bottomInset }}

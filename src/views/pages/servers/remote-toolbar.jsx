@@ -10,7 +10,7 @@ import { Breadcrumb } from '#views/components/list/breadcrumb.jsx'
 import { ListToolbar, SelectionButtons } from '#views/components/list/list-toolbar.jsx'
 import { SortButton } from '#views/components/list/sort-button.jsx'
 import { Notice } from '#views/components/notice.jsx'
-import { getBrowserPath } from './browser-path.js'
+import { getBrowserPath } from '#views/paths.js'
 
 export function RemoteToolbar ({ server, listing: { remotePath, entries }, selection: { isSelecting, selectKeys } }) {
   const { t } = useTranslation('servers')

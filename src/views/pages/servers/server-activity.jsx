@@ -9,7 +9,8 @@ import { spacing } from '#styles/metrics.js'
 import { Button } from '#views/components/button.jsx'
 import { CompactStatusPanel } from '#views/components/status/compact-status-panel.jsx'
 import { PanelLabel, StatusPanel } from '#views/components/status/status-panel.jsx'
-import { getProgressFraction, ProgressSummary } from '#views/components/transfer/progress-summary.jsx'
+import { getProgressFraction } from '#views/components/transfer/progress-fraction.js'
+import { ProgressSummary } from '#views/components/transfer/progress-summary.jsx'
 import { getTabPath, Path } from '#views/paths.js'
 
 // In a lower window the full panel would leave too little of the list.

@@ -8,7 +8,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native'
 import { useDispatch } from 'react-redux'
-import { generatePath, useNavigate } from 'react-router-native'
+import { useNavigate } from 'react-router-native'
 
 import { connectRequested, disconnectRequested } from '#core/remote-browser/index.js'
 import { serverRemovalRequested } from '#core/servers/index.js'
@@ -18,11 +18,10 @@ import { Row } from '#views/components/list/row.jsx'
 import { ConfirmDialog } from '#views/components/overlay/dialog.jsx'
 import { MenuSheet } from '#views/components/overlay/menu-sheet.jsx'
 import { SheetSubject } from '#views/components/overlay/sheet.jsx'
-import { joinDetails } from '#views/format.js'
+import { formatRecentTime, joinDetails } from '#views/format.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useTheme } from '#views/hooks/use-theme.js'
-import { Path } from '#views/paths.js'
-import { formatRecentTime } from './format-time.js'
+import { getEditServerPath } from '#views/paths.js'
 
 function ServerMenu ({ server, isOnline, onRemove, onClose }) {
   const { t } = useTranslation('servers')
@@ -36,7 +35,7 @@ function ServerMenu ({ server, isOnline, onRemove, onClose }) {
       header={<SheetSubject leading={<Tile><Icon icon={Server} /></Tile>} title={name} subtitle={subtitle} />}
       actions={[
         isOnline && { label: t('connect'), icon: DirectoryOpen, onPress: () => dispatch(connectRequested(serverId)) },
-        { label: t('editServer'), icon: Pencil, onPress: () => navigate(generatePath(Path.EDIT_SERVER, { serverId })) },
+        { label: t('editServer'), icon: Pencil, onPress: () => navigate(getEditServerPath(serverId)) },
         { label: t('removal.action'), icon: Trash, isDestructive: true, onPress: onRemove }
       ]}
       onClose={onClose}

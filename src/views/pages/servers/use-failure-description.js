@@ -6,7 +6,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
-import { generatePath, useNavigate } from 'react-router-native'
+import { useNavigate } from 'react-router-native'
 
 import { AuthorizationErrorCode } from '#core/authorization/index.js'
 import { systemSettingsRequested } from '#core/connectivity/index.js'
@@ -15,7 +15,7 @@ import { RemoteErrorCode, ServerErrorCode } from '#core/servers/index.js'
 import { translateErrorCode } from '#locales/index.js'
 import { ErrorCode } from '#shared/errors.js'
 import { SystemSettingsPage } from '#shared/services.js'
-import { Path } from '#views/paths.js'
+import { getEditServerPath } from '#views/paths.js'
 
 const DEFAULT_DESCRIPTION = { icon: ServerOff, titleKey: 'connectTitle', actionNames: ['retry', 'edit'] }
 const SIGN_IN_DESCRIPTION = { icon: KeyRound, titleKey: 'signInTitle', actionNames: ['edit'] }
@@ -43,7 +43,7 @@ export function useFailureDescription ({ failure: { code, details }, serverId, i
   const isEditRelevant = !isInSubdirectory || titleKey === SIGN_IN_DESCRIPTION.titleKey
 
   const createSettingsAction = (page) => ({ label: t('openSettings'), onPress: () => dispatch(systemSettingsRequested(page)) })
-  const editServer = () => navigate(generatePath(Path.EDIT_SERVER, { serverId }))
+  const editServer = () => navigate(getEditServerPath(serverId))
   const actionsByName = {
     retry: { label: t('tryAgain'), onPress: onRetry },
     edit: isEditRelevant && { label: t('editServer'), onPress: editServer },

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format'
 import Timer from 'lucide-react-native/icons/timer'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -10,13 +9,9 @@ import { sizes, spacing } from '#styles/metrics.js'
 import { Notice } from '#views/components/notice.jsx'
 import { Sheet } from '#views/components/overlay/sheet.jsx'
 import { Text } from '#views/components/text.jsx'
-import { formatBytes } from '#views/format.js'
+import { formatBytes, formatDateTime, formatDirectoryPath } from '#views/format.js'
 import { useLayout } from '#views/hooks/use-layout.js'
 import { createUseStyles } from '#views/hooks/use-theme.js'
-
-function formatDateTime (date) {
-  return format(date, 'PPp')
-}
 
 function Detail ({ label, value }) {
   const styles = useStyles()
@@ -47,7 +42,7 @@ export function FileDetailsSheet ({ item, onClose }) {
     <Sheet title={t('details.title')} footer={useRestrictionNotice(item)} onClose={onClose}>
       <Detail label={t('details.name')} value={item.name} />
       <Detail label={t('details.size')} value={formatBytes(item.sizeBytes)} />
-      <Detail label={t('details.directory')} value={directoryNames.join(' / ')} />
+      <Detail label={t('details.directory')} value={formatDirectoryPath(directoryNames)} />
       <Detail label={t('details.source')} value={item.senderName ?? item.serverAddress ?? t('details.thisDevice')} />
       <Detail label={t('details.added')} value={formatDateTime(item.createdAt)} />
       {item.modifiedAt !== item.createdAt && <Detail label={t('details.modified')} value={formatDateTime(item.modifiedAt)} />}

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Share from 'lucide-react-native/icons/share'
-import { useContext, useMemo, useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 
@@ -12,8 +12,9 @@ import { RenameDialog } from '#views/components/library/rename-dialog.jsx'
 import { useItemActions } from '#views/components/library/use-item-actions.js'
 import { FileName } from '#views/components/list/file-name.jsx'
 import { MenuSheet } from '#views/components/overlay/menu-sheet.jsx'
+import { useBottomInset } from '#views/hooks/use-shell.js'
 import { ActionBar } from '#views/layouts/bottom-bar.jsx'
-import { Page, ShellContext } from '#views/layouts/page.jsx'
+import { Page } from '#views/layouts/page.jsx'
 import { FileDetailsSheet } from './file-details-sheet.jsx'
 import { FilePreview } from './file-preview.jsx'
 import { PreviewFailure } from './preview-failure.jsx'
@@ -34,7 +35,7 @@ function useExportActions (itemId) {
 /** The viewer of ViewerPage and ViewerPane. `previewProps` go to FilePreview. */
 export function FileViewer ({ itemId, leading, extraAction, onClose, ...previewProps }) {
   const { t } = useTranslation('viewer')
-  const { bottomInset } = useContext(ShellContext)
+  const bottomInset = useBottomInset()
   const { height } = useWindowDimensions()
   const item = useOpenFile({ itemId, onClose })
   const exportActions = useExportActions(itemId)

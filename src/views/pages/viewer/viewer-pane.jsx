@@ -1,11 +1,11 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2'
 import { useEffect, useEffectEvent, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { generatePath, useNavigate } from 'react-router-native'
+import { useNavigate } from 'react-router-native'
 
 import { IconButton } from '#views/components/button.jsx'
 import { usePage } from '#views/hooks/use-page.js'
-import { Path } from '#views/paths.js'
+import { getViewerPath } from '#views/paths.js'
 import { FileViewer } from './file-viewer.jsx'
 
 /**
@@ -19,7 +19,7 @@ export function ViewerPane ({ itemId, needsFullScreen, onClose }) {
   const sessionRef = useRef(null)
 
   function openFullScreen () {
-    navigate(generatePath(Path.VIEWER, { itemId }), { state: { position: sessionRef.current?.getPosition() } })
+    navigate(getViewerPath(itemId), { state: { position: sessionRef.current?.getPosition() } })
   }
 
   const replacePaneWithPage = useEffectEvent(() => {
@@ -32,7 +32,6 @@ export function ViewerPane ({ itemId, needsFullScreen, onClose }) {
 
   return (
     <FileViewer
-      key={itemId}
       itemId={itemId}
       sessionRef={sessionRef}
       leading={null}
