@@ -16,8 +16,8 @@ const LABEL_COLORS = { filled: 'onAccent', outlined: 'text' }
 export function Button ({ label, variant = 'outlined', isCompact = false, isBusy = false, disabled = false, onPress, ...props }) {
   const styles = useStyles()
   const { colors } = useTheme()
-  const shownVariant = disabled ? 'outlined' : variant
-  const labelColor = LABEL_COLORS[shownVariant]
+  const effectiveVariant = disabled ? 'outlined' : variant
+  const labelColor = LABEL_COLORS[effectiveVariant]
   return (
     <Touchable
       aria-label={label}
@@ -29,7 +29,7 @@ export function Button ({ label, variant = 'outlined', isCompact = false, isBusy
       {...props}
     >
       {({ pressed }) => (
-        <View style={[styles.face, isCompact && styles.compactFace, pressed && styles.pressedFace, styles[shownVariant]]}>
+        <View style={[styles.frame, isCompact && styles.compactFrame, pressed && styles.pressedFrame, styles[effectiveVariant]]}>
           {isBusy && <ActivityIndicator aria-hidden size='small' color={colors[labelColor]} />}
           <Text variant='button' color={labelColor} style={styles.label}>{label}</Text>
         </View>
@@ -70,7 +70,7 @@ export function ButtonRow ({ children }) {
 const useStyles = createUseStyles(({ colors }) => ({
   target: { justifyContent: 'center' },
   pressed: { opacity: opacities.pressed },
-  face: {
+  frame: {
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
@@ -80,8 +80,8 @@ const useStyles = createUseStyles(({ colors }) => ({
     paddingVertical: spacing.xs,
     borderWidth: sizes.line
   },
-  compactFace: { minHeight: 34, paddingHorizontal: spacing.md },
-  pressedFace: { backgroundColor: colors.pressedBackground },
+  compactFrame: { minHeight: 34, paddingHorizontal: spacing.md },
+  pressedFrame: { backgroundColor: colors.pressedBackground },
   filled: { backgroundColor: colors.accent, borderColor: colors.accent },
   outlined: { borderColor: colors.controlBorder },
   label: { flexShrink: 1, textAlign: 'center' },

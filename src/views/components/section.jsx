@@ -8,17 +8,28 @@ import { Text } from './text.jsx'
 /** True inside a Section, which draws the dividers between its rows. */
 export const SectionContext = createContext(false)
 
+/** Part of the top border. Only its lower half has `borderStyle`, which centers the line on the title at any text size. */
+function BorderSegment ({ style, borderStyle }) {
+  const styles = useStyles()
+  return (
+    <View style={style}>
+      <View style={styles.half} />
+      <View style={[styles.half, borderStyle]} />
+    </View>
+  )
+}
+
 /** A framed group, with `title` and `detail` set into its top line. Children are Rows or a SectionBody. */
 export function Section ({ title, detail, children }) {
   const styles = useStyles()
   return (
     <View>
       <View style={styles.legend}>
-        <View style={styles.corner}><View style={styles.half} /><View style={[styles.half, styles.startCorner]} /></View>
+        <BorderSegment style={styles.corner} borderStyle={styles.startCorner} />
         <Text role='heading' variant='label' color='captionText' style={styles.legendText}>{title}</Text>
-        <View style={styles.topLine}><View style={styles.half} /><View style={[styles.half, styles.line]} /></View>
+        <BorderSegment style={styles.topLine} borderStyle={styles.line} />
         {Boolean(detail) && <Text variant='label' color='captionText' style={styles.legendText}>{detail}</Text>}
-        <View style={styles.corner}><View style={styles.half} /><View style={[styles.half, styles.endCorner]} /></View>
+        <BorderSegment style={styles.corner} borderStyle={styles.endCorner} />
       </View>
       <View style={styles.frame}>
         <SectionContext value>

@@ -1,4 +1,4 @@
-// A toast never covers the control that the user needs next. These tell the ToastHost where such controls are.
+// A toast never covers the control that the user needs next. These exports report such controls to the ToastHost.
 import { createContext, useContext, useLayoutEffect, useState } from 'react'
 import { View } from 'react-native'
 

@@ -6,8 +6,8 @@ import { usePage } from './use-page.js'
 import { useServices } from './use-services.js'
 
 /**
- * Takes over Android's Back, and turns the page's iOS edge swipe off, while `onBack` is set.
- * The handler that was set last goes first. With `canHandle` false it keeps that rank but passes Back on.
+ * Handles Android's Back, and disables the page's iOS edge swipe, while `onBack` is set.
+ * The latest subscription runs first. With `canHandle` false it stays subscribed, and the next handler runs.
  */
 export function useBackButton (onBack, { canHandle = true } = {}) {
   const { backButton } = useServices()

@@ -10,7 +10,7 @@ function getRemainingSeconds ({ item, store, clock }) {
   return Math.max(0, Math.ceil((Date.parse(item.expiresAt) - getExpiryTimeMs(store.getState(), clock)) / 1000))
 }
 
-/** Deletes the file on the second, without waiting for the timer. */
+/** Requests the deletion as soon as `isExpired`, ahead of the periodic expiry check. */
 function useExpiryCheck (isExpired) {
   const dispatch = useDispatch()
   useEffect(() => {

@@ -4,10 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useMatch } from 'react-router-native'
 
 import { BottomControls } from '#views/components/toast-placement.jsx'
+import { useAccumulator } from '#views/hooks/use-accumulator.js'
 import { useIsKeyboardVisible } from '#views/hooks/use-is-keyboard-visible.js'
 import { useLayout } from '#views/hooks/use-layout.js'
 import { ShellContext } from '#views/hooks/use-shell.js'
-import { useTotal } from '#views/hooks/use-total.js'
 import { Path } from '#views/paths.js'
 import { ActivityPanels } from './activity-panels.jsx'
 import { TabBar } from './bottom-bar.jsx'
@@ -25,7 +25,7 @@ export function AppShell () {
   const pageStacks = usePageStacks()
   const closeGuardRef = useRef(null)
   const tabs = useTabs({ ...pageStacks, closeGuardRef })
-  const [hideRequestCount, hideTabBar] = useTotal()
+  const [hideRequestCount, hideTabBar] = useAccumulator()
   const [hasActivityPanel, setHasActivityPanel] = useState(false)
 
   const hasSidebar = isTablet && !isViewerPageOpen

@@ -26,7 +26,9 @@ function StackEntry ({ location, previousPathname, isFocused, isCovered, isRevea
     [isFocused, navigate, previousPathname]
   )
   // The cleanup runs before the next page mounts, so it does not undo that page's `autoFocus`.
-  useLayoutEffect(() => isFocused ? () => Keyboard.dismiss() : undefined, [isFocused])
+  useLayoutEffect(() => {
+    if (isFocused) return () => Keyboard.dismiss()
+  }, [isFocused])
   const { panHandlers, swipeOffset } = useEdgeSwipe({ onBack: isSwipeEnabled ? page.goBack : null, onSwipingChange })
 
   // A new page slides in from the right, and a page that is returned to from the left.
@@ -52,7 +54,7 @@ export function PageStacks ({ activeTabPath, stacksByTabPath }) {
   const [isSwiping, setIsSwiping] = useState(false)
   const activeStack = stacksByTabPath[activeTabPath]
 
-  // Back leaves a tab's first page for the Library, and the Library's first page for the system.
+  // On a tab's first page, Back opens the Library. On the Library's first page, the system handles it.
   const backLocation = activeStack.at(-2) ?? (activeTabPath === Path.LIBRARY ? null : stacksByTabPath[Path.LIBRARY].at(-1))
   useBackButton(() => navigate(backLocation.pathname), { canHandle: Boolean(backLocation) })
 

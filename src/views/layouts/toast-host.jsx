@@ -6,15 +6,15 @@ import { useSelector } from 'react-redux'
 import { selectToast } from '#core/toasts/index.js'
 import { spacing } from '#styles/metrics.js'
 import { ToastPlacementContext } from '#views/components/toast-placement.jsx'
-import { useTotal } from '#views/hooks/use-total.js'
+import { useAccumulator } from '#views/hooks/use-accumulator.js'
 import { Toast } from './toast.jsx'
 
 /** Shows the current toast over `children`: above their BottomControls, or at the top while a sheet or dialog is open. */
 export function ToastHost ({ isHidden, children }) {
   const insets = useSafeAreaInsets()
   const toast = useSelector(selectToast)
-  const [bottomOffset, addBottomOffset] = useTotal()
-  const [topRequestCount, addTopRequest] = useTotal()
+  const [bottomOffset, addBottomOffset] = useAccumulator()
+  const [topRequestCount, addTopRequest] = useAccumulator()
   const placement = useMemo(() => ({ addBottomOffset, addTopRequest }), [addBottomOffset, addTopRequest])
   const position = topRequestCount > 0
     ? { top: insets.top + spacing.xs }

@@ -43,8 +43,8 @@ export function Toast ({ toast }) {
   useAnnouncement(text)
 
   useEffect(() => {
-    const needsMoreTime = toast.button || toast.tone === ToastTone.ERROR
-    const timer = setTimeout(() => dispatch(toastDismissed()), needsMoreTime ? LONG_DURATION_MS : SHORT_DURATION_MS)
+    const hasLongDuration = toast.button || toast.tone === ToastTone.ERROR
+    const timer = setTimeout(() => dispatch(toastDismissed()), hasLongDuration ? LONG_DURATION_MS : SHORT_DURATION_MS)
     return () => clearTimeout(timer)
   }, [dispatch, toast])
 

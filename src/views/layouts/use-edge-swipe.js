@@ -6,7 +6,13 @@ import { useAnimatedValue } from '#views/hooks/use-motion.js'
 
 const EDGE_WIDTH = 28
 const MIN_SWIPE_DISTANCE = 8
+const MIN_COMMIT_FRACTION = 1 / 3
 const MIN_COMMIT_VELOCITY = 0.5
+
+function isEdgeSwipe ({ moveX, dx, dy }) {
+  const startX = moveX - dx
+  return startX < EDGE_WIDTH && dx > Math.max(MIN_SWIPE_DISTANCE, Math.abs(dy))
+}
 
 /** The iOS gesture that drags a page away from the left edge. Android's own gesture arrives as Back. */
 export function useEdgeSwipe ({ onBack, onSwipingChange }) {
@@ -20,11 +26,13 @@ export function useEdgeSwipe ({ onBack, onSwipingChange }) {
       onBack()
     })
     return PanResponder.create({
-      onMoveShouldSetPanResponderCapture: (event, { moveX, dx, dy }) =>
-        Platform.OS === 'ios' && Boolean(onBack) && moveX - dx < EDGE_WIDTH && dx > Math.max(MIN_SWIPE_DISTANCE, Math.abs(dy)),
+      onMoveShouldSetPanResponderCapture: (event, gesture) => Platform.OS === 'ios' && Boolean(onBack) && isEdgeSwipe(gesture),
       onPanResponderGrant: () => onSwipingChange(true),
       onPanResponderMove: (event, { dx }) => swipeOffset.setValue(Math.max(0, dx)),
-      onPanResponderRelease: (event, { dx, vx }) => dx > width / 3 || vx > MIN_COMMIT_VELOCITY ? commitSwipe() : cancelSwipe(),
+      onPanResponderRelease (event, { dx, vx }) {
+        if (dx > width * MIN_COMMIT_FRACTION || vx > MIN_COMMIT_VELOCITY) commitSwipe()
+        else cancelSwipe()
+      },
       onPanResponderTerminate: cancelSwipe
     })
   }, [animateTo, onBack, onSwipingChange, swipeOffset, width])

@@ -10,7 +10,8 @@ import { formatDuration } from '#views/format.js'
 const SECONDS_BY_UNIT = { minutes: secondsInMinute, hours: secondsInHour, days: secondsInDay }
 
 function findLargestWholeUnit (durationSeconds) {
-  return Object.values(SECONDS_BY_UNIT).findLast((unitSeconds) => durationSeconds && durationSeconds % unitSeconds === 0)
+  if (durationSeconds === null) return undefined
+  return Object.values(SECONDS_BY_UNIT).findLast((unitSeconds) => durationSeconds % unitSeconds === 0)
 }
 
 export function CustomViewLimitDialog ({ initialSeconds, minSeconds, maxSeconds, onSubmit, onClose }) {

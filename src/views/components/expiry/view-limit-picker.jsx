@@ -13,7 +13,7 @@ import { Text } from '#views/components/text.jsx'
 import { formatDuration } from '#views/format.js'
 import { CustomViewLimitDialog } from './custom-view-limit-dialog.jsx'
 
-const CUSTOM = 'custom'
+const CUSTOM_VALUE = 'custom'
 
 /** Chooses a viewing limit in seconds, or null for none. It offers nothing longer than the policy allows. */
 export function ViewLimitPicker ({ value, onChange }) {
@@ -29,18 +29,23 @@ export function ViewLimitPicker ({ value, onChange }) {
     ...presets.map((seconds) => ({
       value: seconds,
       label: t(`expiry.presets.${seconds}`),
-      spokenLabel: formatDuration(seconds)
+      accessibilityLabel: formatDuration(seconds)
     })),
-    { value: CUSTOM, label: t('expiry.other') }
+    { value: CUSTOM_VALUE, label: t('expiry.other') }
   ]
+
+  function handleOptionChange (optionValue) {
+    if (optionValue === CUSTOM_VALUE) setIsDialogOpen(true)
+    else onChange(optionValue)
+  }
 
   return (
     <>
       <SegmentedControl
         label={t('expiry.viewLimit')}
         options={options}
-        value={isCustom ? CUSTOM : viewLimitSeconds}
-        onChange={(choice) => choice === CUSTOM ? setIsDialogOpen(true) : onChange(choice)}
+        value={isCustom ? CUSTOM_VALUE : viewLimitSeconds}
+        onChange={handleOptionChange}
       />
       {viewLimitSeconds !== null && (
         <Text variant='caption' color='captionText'>

@@ -6,7 +6,7 @@ import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
 import { createUseStyles } from '#views/hooks/use-theme.js'
 
-/** One choice among `options`, each `{ value, label, icon?, spokenLabel? }`. Segments wrap when they don't fit. */
+/** One choice among `options`, each `{ value, label, icon?, accessibilityLabel? }`. Segments wrap when they don't fit. */
 export function SegmentedControl ({ label, options, value, onChange }) {
   const styles = useStyles()
   return (
@@ -18,7 +18,7 @@ export function SegmentedControl ({ label, options, value, onChange }) {
           <Touchable
             key={option.label}
             role='radio'
-            aria-label={option.spokenLabel ?? option.label}
+            aria-label={option.accessibilityLabel ?? option.label}
             aria-checked={isChecked}
             onPress={() => onChange(option.value)}
             style={[styles.segment, options.length === 2 && styles.half, isChecked && styles.checked]}

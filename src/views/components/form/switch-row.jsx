@@ -6,11 +6,11 @@ import { Row } from '#views/components/list/row.jsx'
 import { useAnimatedValue } from '#views/hooks/use-motion.js'
 import { createUseStyles } from '#views/hooks/use-theme.js'
 
-const THUMB_TRAVEL = 20
+const MAX_THUMB_OFFSET = 20
 
 export function SwitchRow ({ label, isOn, onChange }) {
   const styles = useStyles()
-  const thumbOffset = isOn ? THUMB_TRAVEL : 0
+  const thumbOffset = isOn ? MAX_THUMB_OFFSET : 0
   const [translateX, animateTo] = useAnimatedValue({ initialValue: thumbOffset, durationMs: durations.opacityMs })
   useEffect(() => animateTo(thumbOffset), [animateTo, thumbOffset])
 

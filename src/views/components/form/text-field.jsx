@@ -70,7 +70,8 @@ export function TextField ({
         />
         {trailing}
       </View>
-      {error ? <FieldError text={error} /> : Boolean(hint) && <Text variant='caption' color='captionText'>{hint}</Text>}
+      {Boolean(error) && <FieldError text={error} />}
+      {!error && Boolean(hint) && <Text variant='caption' color='captionText'>{hint}</Text>}
     </View>
   )
 }

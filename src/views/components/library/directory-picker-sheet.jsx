@@ -24,7 +24,7 @@ const MAX_INDENTED_DEPTH = 5
  */
 export function DirectoryPickerSheet ({ title, currentId, movedIds, onPick, onClose }) {
   const { t } = useTranslation('library')
-  const [isNamingDirectory, setIsNamingDirectory] = useState(false)
+  const [isDialogOpen, setIsDialogOpen] = useState(false)
   const outline = useSelector(selectDirectoryOutline)
   const rows = useMemo(() => [{ directory: { id: null, name: t('allFiles') }, depth: 0 }, ...outline], [outline, t])
 
@@ -46,14 +46,14 @@ export function DirectoryPickerSheet ({ title, currentId, movedIds, onPick, onCl
     <>
       <Sheet
         title={title}
-        headerAction={<IconButton label={t('newDirectory')} icon={DirectoryPlus} onPress={() => setIsNamingDirectory(true)} />}
+        headerAction={<IconButton label={t('newDirectory')} icon={DirectoryPlus} onPress={() => setIsDialogOpen(true)} />}
         footer={<Button label={t('cancel')} onPress={onClose} />}
         listHeight={rows.length * sizes.row}
         onClose={onClose}
       >
         <FlashList data={rows} keyExtractor={({ directory }) => String(directory.id)} renderItem={renderRow} />
       </Sheet>
-      {isNamingDirectory && <NewDirectoryDialog parentId={currentId ?? null} onClose={() => setIsNamingDirectory(false)} />}
+      {isDialogOpen && <NewDirectoryDialog parentId={currentId ?? null} onClose={() => setIsDialogOpen(false)} />}
     </>
   )
 }

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { importRequested, ItemSource, selectChildItems, selectItemsById } from '#core/library/index.js'
 
-/** The ticked items of an ItemPickerSheet. Files that `importFiles` adds to `directoryId` are ticked as they appear. */
+/** The checked items of an ItemPickerSheet. Files that `importFiles` adds to `directoryId` are checked as they appear. */
 export function usePickedIds (directoryId) {
   const dispatch = useDispatch()
   const itemsById = useSelector(selectItemsById)

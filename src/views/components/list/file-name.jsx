@@ -13,7 +13,7 @@ function shortenName (characters) {
 }
 
 /**
- * A name that loses its middle. The end of a long name never shrinks, so its extension stays.
+ * A name that is truncated in the middle, so that its extension stays visible.
  * It has one line, except with large text, where it wraps unless `isSingleLine`.
  */
 export function FileName ({ name, variant, isSingleLine = false, ...props }) {

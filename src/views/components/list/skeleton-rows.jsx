@@ -6,7 +6,7 @@ import { createUseStyles } from '#views/hooks/use-theme.js'
 
 const TITLE_WIDTHS = ['45%', '62%', '38%', '70%', '52%', '58%']
 
-/** Stands in for a list that is loading. */
+/** Placeholder rows of a list that is loading. */
 export function SkeletonRows () {
   const { t } = useTranslation()
   const styles = useStyles()

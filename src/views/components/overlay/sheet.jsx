@@ -12,7 +12,8 @@ import { Portal } from './overlay-host.jsx'
 
 function CloseButton () {
   const { t } = useTranslation()
-  return <IconButton label={t('close')} icon={X} onPress={useOverlayDismissal()} />
+  const dismissOverlay = useOverlayDismissal()
+  return <IconButton label={t('close')} icon={X} onPress={dismissOverlay} />
 }
 
 function SheetOverlay ({ title, header, headerAction, footer, listHeight, onClose, children }) {
@@ -51,7 +52,7 @@ function SheetOverlay ({ title, header, headerAction, footer, listHeight, onClos
  * @param {object} props
  * @param {string} props.title The heading, or only the accessibility label when `header` replaces it.
  * @param {JSX.Element} [props.headerAction] Replaces the Close button.
- * @param {number} [props.listHeight] For a virtualized list as `children`: the height that it would like. Other children scroll.
+ * @param {number} [props.listHeight] The preferred height of a virtualized list in `children`. Without it, they scroll.
  */
 export function Sheet (props) {
   return <Portal><SheetOverlay {...props} /></Portal>

@@ -3,10 +3,10 @@ import { useSelector } from 'react-redux'
 
 import { selectSettings } from '#core/settings/index.js'
 
-/** Like `useState`, starting at the setting `name`, and returning to it when the setting changes. */
+/** Like `useState`. The value starts as the setting `name`, and is reset whenever that setting changes. */
 export function useSettingOverride (name) {
   const settingValue = useSelector((state) => selectSettings(state)[name])
-  const [choice, setChoice] = useState({ settingValue, value: settingValue })
-  if (choice.settingValue !== settingValue) setChoice({ settingValue, value: settingValue })
-  return [choice.value, (value) => setChoice({ settingValue, value })]
+  const [override, setOverride] = useState({ settingValue, value: settingValue })
+  if (override.settingValue !== settingValue) setOverride({ settingValue, value: settingValue })
+  return [override.value, (value) => setOverride({ settingValue, value })]
 }

@@ -13,7 +13,7 @@ import { SystemSettingsPage } from '#shared/services.js'
 
 const FAILED = 'failed'
 
-const RADIOS = {
+const RADIOS_BY_TRANSPORT = {
   [TransportKind.WIFI]: { icon: WifiOff, settingsPage: SystemSettingsPage.WIFI },
   [TransportKind.BLUETOOTH]: { icon: BluetoothOff, settingsPage: SystemSettingsPage.BLUETOOTH }
 }
@@ -25,19 +25,20 @@ function getProblemKind (status, errorCode) {
   return errorCode ? FAILED : null
 }
 
-function createSettingsRemedy (page) {
+function createSettingsRecovery (page) {
   return { labelKey: 'openSettings', action: systemSettingsRequested(page) }
 }
 
-function getRemedy (kind, transport) {
-  return {
-    [TransportStatus.RADIO_OFF]: createSettingsRemedy(RADIOS[transport].settingsPage),
-    [TransportStatus.WIFI_RADIO_OFF]: { ...createSettingsRemedy(SystemSettingsPage.WIFI), icon: WifiOff },
-    [TransportStatus.NO_NETWORK]: createSettingsRemedy(SystemSettingsPage.WIFI),
+function getRecovery (problemKind, transport) {
+  const recoveriesByProblemKind = {
+    [TransportStatus.RADIO_OFF]: createSettingsRecovery(RADIOS_BY_TRANSPORT[transport].settingsPage),
+    [TransportStatus.WIFI_RADIO_OFF]: { ...createSettingsRecovery(SystemSettingsPage.WIFI), icon: WifiOff },
+    [TransportStatus.NO_NETWORK]: createSettingsRecovery(SystemSettingsPage.WIFI),
     [TransportStatus.PERMISSION_REQUIRED]: { labelKey: 'allow', action: transportRequested(transport), icon: ShieldAlert },
-    [TransportStatus.PERMISSION_DENIED]: { ...createSettingsRemedy(SystemSettingsPage.APP), icon: ShieldAlert },
+    [TransportStatus.PERMISSION_DENIED]: { ...createSettingsRecovery(SystemSettingsPage.APP), icon: ShieldAlert },
     [FAILED]: { labelKey: 'tryAgain', action: transportRequested(transport) }
-  }[kind]
+  }
+  return recoveriesByProblemKind[problemKind]
 }
 
 /**
@@ -47,15 +48,15 @@ function getRemedy (kind, transport) {
 export function useTransportProblem (transport, errorCode) {
   const { t } = useTranslation('send')
   const dispatch = useDispatch()
-  const kind = useSelector((state) => getProblemKind(selectTransportStatus(state, transport), errorCode))
-  if (!kind) return null
+  const problemKind = useSelector((state) => getProblemKind(selectTransportStatus(state, transport), errorCode))
+  if (!problemKind) return null
 
-  const key = `problems.${transport}.${kind}`
-  const remedy = getRemedy(kind, transport)
+  const textKey = `problems.${transport}.${problemKind}`
+  const recovery = getRecovery(problemKind, transport)
   return {
-    icon: remedy?.icon ?? RADIOS[transport].icon,
-    title: t(`${key}.title`),
-    message: t(`${key}.message`, { context: kind === FAILED ? errorCode : Platform.OS }),
-    button: remedy && { label: t(remedy.labelKey), onPress: () => dispatch(remedy.action) }
+    icon: recovery?.icon ?? RADIOS_BY_TRANSPORT[transport].icon,
+    title: t(`${textKey}.title`),
+    message: t(`${textKey}.message`, { context: problemKind === FAILED ? errorCode : Platform.OS }),
+    button: recovery && { label: t(recovery.labelKey), onPress: () => dispatch(recovery.action) }
   }
 }

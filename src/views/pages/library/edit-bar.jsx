@@ -13,19 +13,23 @@ import { ActionBar } from '#views/layouts/bottom-bar.jsx'
 /** What Edit mode can do with the selected `itemIds`. */
 export function EditBar ({ itemIds, onSend }) {
   const { t } = useTranslation('library')
-  const [isRenaming, setIsRenaming] = useState(false)
-  const [isDeleting, setIsDeleting] = useState(false)
+  const [isRenameDialogOpen, setIsRenameDialogOpen] = useState(false)
+  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false)
   const firstItem = useSelector((state) => selectItem(state, itemIds[0]))
   const excludedCount = useSelector((state) => selectExportPlan(state, itemIds).excludedCount)
-  const actions = useItemActions(itemIds, { onRename: () => setIsRenaming(true), onDelete: () => setIsDeleting(true), onSend })
+  const actions = useItemActions(itemIds, {
+    onRename: () => setIsRenameDialogOpen(true),
+    onDelete: () => setIsDeleteDialogOpen(true),
+    onSend
+  })
   const barActions = [actions.send, actions.move, actions.rename, actions.share, actions.delete].filter(Boolean)
 
   return (
     <>
       {excludedCount > 0 && <Notice icon={Timer} text={t('excluded', { count: excludedCount })} />}
       <ActionBar actions={barActions.map((action) => ({ ...action, disabled: itemIds.length === 0 }))} />
-      {isRenaming && firstItem && <RenameDialog item={firstItem} onClose={() => setIsRenaming(false)} />}
-      {isDeleting && <DeleteDialog itemIds={itemIds} onClose={() => setIsDeleting(false)} />}
+      {isRenameDialogOpen && firstItem && <RenameDialog item={firstItem} onClose={() => setIsRenameDialogOpen(false)} />}
+      {isDeleteDialogOpen && <DeleteDialog itemIds={itemIds} onClose={() => setIsDeleteDialogOpen(false)} />}
     </>
   )
 }

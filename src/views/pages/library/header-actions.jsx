@@ -15,11 +15,12 @@ import { usePage } from '#views/hooks/use-page.js'
 import { Path } from '#views/paths.js'
 import { useIsSplitLayout, useListPaneWidth } from './split-layout.js'
 
-// The header's three icons and padding, and the text of its title and Import button at normal size.
+// The header's three icons and its padding.
 const FIXED_WIDTH = 180
+// The text of the title and the Import button at fontScale 1.
 const TEXT_WIDTH = 150
 
-function useHasRoomForIcons () {
+function useHasWidthForIcons () {
   const { width, fontScale } = useWindowDimensions()
   const listPaneWidth = useListPaneWidth()
   const headerWidth = useIsSplitLayout() ? listPaneWidth : width
@@ -32,23 +33,23 @@ export function HeaderActions ({ directoryId, isEmpty, onEdit }) {
   const { t } = useTranslation('library')
   const navigate = useNavigate()
   // An empty directory has neither Edit nor Import in its header.
-  const hasRoomForIcons = useHasRoomForIcons() || isEmpty
+  const showsIcons = useHasWidthForIcons() || isEmpty
   const [isMenuOpen, setIsMenuOpen] = useState(false)
-  const [isNamingDirectory, setIsNamingDirectory] = useState(false)
+  const [isDialogOpen, setIsDialogOpen] = useState(false)
 
   const actions = [
     { label: t('search'), icon: Search, onPress: () => navigate(Path.SEARCH) },
-    { label: t('newDirectory'), icon: DirectoryPlus, onPress: () => setIsNamingDirectory(true) },
+    { label: t('newDirectory'), icon: DirectoryPlus, onPress: () => setIsDialogOpen(true) },
     !isEmpty && { label: t('edit'), icon: ListChecks, onPress: onEdit }
   ].filter(Boolean)
 
   return (
     <>
-      {hasRoomForIcons
+      {showsIcons
         ? actions.map((action) => <IconButton key={action.label} {...action} />)
         : <IconButton label={t('more')} icon={Ellipsis} onPress={() => setIsMenuOpen(true)} />}
       {isMenuOpen && <MenuSheet title={t('tabs.library')} actions={actions} onClose={() => setIsMenuOpen(false)} />}
-      {isNamingDirectory && <NewDirectoryDialog parentId={directoryId} onClose={() => setIsNamingDirectory(false)} />}
+      {isDialogOpen && <NewDirectoryDialog parentId={directoryId} onClose={() => setIsDialogOpen(false)} />}
     </>
   )
 }

@@ -49,12 +49,12 @@ function RowMenu ({ itemId, showsLocation, onClose }) {
   const item = useSelector((state) => selectItem(state, itemId))
   if (!item) return null
 
-  const showAction = {
+  const showInDirectoryAction = {
     label: t('showInDirectory'),
     icon: DirectoryOpen,
     onPress: () => navigate(getDirectoryPath(item.parentId))
   }
-  return <ItemMenuSheet item={item} firstAction={showsLocation && showAction} onClose={onClose} />
+  return <ItemMenuSheet item={item} firstAction={showsLocation && showInDirectoryAction} onClose={onClose} />
 }
 
 /**

@@ -6,7 +6,7 @@ import { isDirectory } from '#core/library/index.js'
 import { getDirectoryPath, getViewerPath } from '#views/paths.js'
 import { useIsSplitLayout } from './split-layout.js'
 
-/** A directory opens as a page. So does a file on a phone, whereas on a tablet it becomes `openFileId`, for the SplitView. */
+/** `openItem` navigates to the item's page, except that in the split layout a file becomes the SplitView's `openFileId`. */
 export function useItemOpener () {
   const navigate = useNavigate()
   const isSplitLayout = useIsSplitLayout()

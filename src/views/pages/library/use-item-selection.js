@@ -11,10 +11,10 @@ export function useItemSelection (items) {
     [items, selectedKeys]
   )
 
-  const isSelectionGone = isSelecting && (items.length === 0 || (selectedKeys.size > 0 && selectedIds.length === 0))
+  const isSelectionStale = isSelecting && (items.length === 0 || (selectedKeys.size > 0 && selectedIds.length === 0))
   useLayoutEffect(() => {
-    if (isSelectionGone) endSelection()
-  }, [isSelectionGone, endSelection])
+    if (isSelectionStale) endSelection()
+  }, [isSelectionStale, endSelection])
 
   return { ...selection, selectedIds }
 }

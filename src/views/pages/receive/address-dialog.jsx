@@ -14,11 +14,11 @@ export function AddressDialog ({ initialText }) {
   const dispatch = useDispatch()
   const problem = useTransportProblem(TransportKind.WIFI)
   const [text, setText] = useState(initialText)
-  const [wasSubmitted, setWasSubmitted] = useState(false)
+  const [isSubmitted, setIsSubmitted] = useState(false)
   const address = parseAddress(text)
 
   function submitAddress () {
-    setWasSubmitted(true)
+    setIsSubmitted(true)
     if (!address) return
     const endpoint = { addresses: [address.host], port: address.port }
     dispatch(joinRequested({ transport: TransportKind.WIFI, endpoint, summary: null }))
@@ -37,7 +37,7 @@ export function AddressDialog ({ initialText }) {
         placeholder={t('address.example')}
         value={text}
         onChangeText={setText}
-        error={wasSubmitted && !address && t('address.invalid')}
+        error={isSubmitted && !address && t('address.invalid')}
         autoFocus={!initialText}
         keyboardType='numbers-and-punctuation'
         enterKeyHint='go'

@@ -68,7 +68,7 @@ function Rings ({ sessionCount }) {
   )
 }
 
-/** On a phone in landscape or with large text, the rings give way to the list. */
+/** On a phone in landscape or with large text, the rings are omitted so that the list fits. */
 export function DiscoveryPanel ({ label, sessionCount }) {
   const { deviceName } = useSelector(selectSettings)
   const { height, fontScale } = useWindowDimensions()

@@ -39,7 +39,7 @@ function JoiningSection ({ senderName }) {
   )
 }
 
-/** Receive until an offer is accepted. `session` is the join in progress, if any. */
+/** The Receive page until an offer is accepted. `session` is the join in progress, if any. */
 export function DiscoveryView ({ session, transport, onTransportChange }) {
   const { t } = useTranslation('receive')
   const dispatch = useDispatch()

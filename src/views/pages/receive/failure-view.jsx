@@ -14,9 +14,9 @@ import { formatBytes, joinSentences } from '#views/format.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useBackButton } from '#views/hooks/use-back-button.js'
 
-const DEFAULT_OUTCOME = { icon: Unplug, canRejoin: true }
+const DEFAULT_DESCRIPTION = { icon: Unplug, canRejoin: true }
 
-const OUTCOMES = {
+const DESCRIPTIONS_BY_REASON = {
   [TransferReason.CANCELLED]: { icon: Ban },
   [TransferReason.DISK_FULL]: { icon: HardDrive, canRejoin: true },
   [TransferReason.NEWER_VERSION]: { icon: RefreshCw },
@@ -31,7 +31,7 @@ export function FailureView ({ session: { state, reason, target, missingBytes } 
   const { t } = useTranslation('receive')
   const dispatch = useDispatch()
   const storedFileCount = useSelector(selectStoredFileCount)
-  const { icon, canRejoin } = OUTCOMES[reason] ?? DEFAULT_OUTCOME
+  const { icon, canRejoin } = DESCRIPTIONS_BY_REASON[reason] ?? DEFAULT_DESCRIPTION
   const message = joinSentences(
     t(`reasons.${reason}`),
     storedFileCount > 0 && t('failure.kept', { count: storedFileCount }),

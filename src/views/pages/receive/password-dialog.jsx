@@ -7,14 +7,14 @@ import { passwordSchema } from '#shared/password.js'
 import { PasswordField } from '#views/components/form/password-field.jsx'
 import { ConfirmDialog } from '#views/components/overlay/dialog.jsx'
 
-/** Stays open while a password is verified. One of an impossible length is not sent, so it costs no attempt. */
+/** Stays open while a password is verified. A password of invalid length is not sent, so it uses no attempt. */
 export function PasswordDialog ({ session: { senderName, state, passwordRequest } }) {
   const { t } = useTranslation('receive')
   const dispatch = useDispatch()
   const [password, setPassword] = useState('')
   const [hasInvalidLength, setHasInvalidLength] = useState(false)
   const isVerifying = state !== ReceiverState.AWAITING_PASSWORD
-  const refusal = passwordRequest.isRetry && t('password.wrong', { count: passwordRequest.remainingAttempts })
+  const retryErrorText = passwordRequest.isRetry && t('password.wrong', { count: passwordRequest.remainingAttempts })
 
   function submitPassword () {
     const isValid = passwordSchema.safeParse(password).success
@@ -36,7 +36,7 @@ export function PasswordDialog ({ session: { senderName, state, passwordRequest 
         isLabelHidden
         value={password}
         onChangeText={setPassword}
-        error={hasInvalidLength ? t('errors.password-length') : refusal}
+        error={hasInvalidLength ? t('errors.password-length') : retryErrorText}
         autoFocus
         enterKeyHint='go'
         submitBehavior='submit'

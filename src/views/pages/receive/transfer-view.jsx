@@ -30,7 +30,7 @@ function TransferBanner ({ session: { state, senderName } }) {
   )
 }
 
-/** Receive from Accept until the files are stored. */
+/** The Receive page from Accept until the files are stored. */
 export function TransferView ({ session }) {
   const { t } = useTranslation('receive')
   const { state, reason, offer, target } = session

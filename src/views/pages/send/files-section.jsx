@@ -27,13 +27,13 @@ const DraftRow = memo(function DraftRow ({ item }) {
   const dispatch = useDispatch()
   const itemIds = useMemo(() => [item.id], [item.id])
   const { files, totalBytes, excludedCount } = useSelector((state) => selectExportPlan(state, itemIds))
-  const size = isDirectory(item) ? describeContent({ fileCount: files.length, totalBytes }) : formatBytes(totalBytes)
+  const sizeText = isDirectory(item) ? describeContent({ fileCount: files.length, totalBytes }) : formatBytes(totalBytes)
   const removeItem = () => dispatch(sendItemRemoved(item.id))
   return (
     <Row
       leading={<ItemIcon item={item} />}
       title={<FileName name={item.name} />}
-      subtitle={files.length === 0 && excludedCount > 0 ? t('files.leftOut') : size}
+      subtitle={files.length === 0 && excludedCount > 0 ? t('files.leftOut') : sizeText}
       accessory={<IconButton label={t('files.remove', { name: item.name })} icon={X} onPress={removeItem} />}
     />
   )

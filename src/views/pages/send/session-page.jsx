@@ -45,8 +45,12 @@ function OpenSession ({ session }) {
   const unfinishedCount = useSelector(selectUnfinishedPeerCount)
   const { hasStarted } = session
 
+  function requestEnd () {
+    if (unfinishedCount > 0) setIsStopDialogOpen(true)
+    else dispatch(sendSessionEnded())
+  }
+
   const minimizeSession = () => navigate(Path.LIBRARY)
-  const requestEnd = () => unfinishedCount > 0 ? setIsStopDialogOpen(true) : dispatch(sendSessionEnded())
   useBackButton(hasStarted ? minimizeSession : requestEnd)
 
   const minimizeButton = <IconButton label={t('session.minimize')} icon={ChevronDown} onPress={minimizeSession} />

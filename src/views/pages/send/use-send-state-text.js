@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux'
 
 import { PeerStatus, selectPeerCount, selectSendState, SendState } from '#core/send-session/index.js'
 
-/** One line about the whole session. Peers that wait for the user outrank earlier results. */
+/** One line about the whole session. Peers that wait for the user take precedence over earlier results. */
 export function useSendStateText ({ transport }) {
   const { t } = useTranslation('send')
   const sendState = useSelector(selectSendState)

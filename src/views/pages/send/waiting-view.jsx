@@ -26,10 +26,10 @@ function VisibilityBanner ({ session, problem }) {
 export function WaitingView ({ session, problem }) {
   const { t } = useTranslation('send')
   const peerIds = useSelector(selectPeerIds, shallowEqual)
-  const departedCount = useSelector((state) => selectPeerCount(state, [PeerStatus.REFUSED, PeerStatus.FAILED]))
-  const count = peerIds.length - departedCount
+  const inactiveCount = useSelector((state) => selectPeerCount(state, [PeerStatus.REFUSED, PeerStatus.FAILED]))
+  const activeCount = peerIds.length - inactiveCount
   const limit = RECOMMENDED_LIMITS[session.transport].peerCount
-  const detail = count > limit ? count : t('peers.count', { count, limit })
+  const detail = activeCount > limit ? activeCount : t('peers.count', { count: activeCount, limit })
   return (
     <PageContent header={<VisibilityBanner session={session} problem={problem} />}>
       <SessionNotices session={session} problem={problem} />

@@ -28,7 +28,7 @@ function UnknownHostKeyDialog ({ server, failure: { details: hostKey }, onClose 
   )
 }
 
-/** It offers no way to go on. Forgetting the saved key is a separate step in Edit server. */
+/** Has no button that connects. The saved host key can only be removed in Edit server. */
 function ChangedHostKeyDialog ({ server, failure: { details: hostKey }, onClose }) {
   const { t } = useTranslation('servers')
   const message = t('hostKey.changedMessage', { name: server.name })
@@ -50,19 +50,17 @@ function FailureDialog ({ server, failure, onClose }) {
   const [primaryAction, secondaryAction] = actions
   useAnnouncement(description.message)
 
-  const addClose = ({ label, onPress }) => ({
-    label,
-    onPress () {
-      onClose()
-      onPress()
-    }
-  })
+  function runAction (action) {
+    onClose()
+    action.onPress()
+  }
+
   return (
     <Dialog {...description} iconColor='error' onClose={onClose}>
       <ButtonRow>
         <Button label={t('close')} onPress={onClose} />
-        {secondaryAction && <Button {...addClose(secondaryAction)} />}
-        <Button variant='filled' {...addClose(primaryAction)} />
+        {secondaryAction && <Button label={secondaryAction.label} onPress={() => runAction(secondaryAction)} />}
+        <Button variant='filled' label={primaryAction.label} onPress={() => runAction(primaryAction)} />
       </ButtonRow>
     </Dialog>
   )

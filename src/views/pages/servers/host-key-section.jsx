@@ -12,10 +12,10 @@ import { Fingerprint } from './fingerprint.jsx'
 export function HostKeySection ({ server }) {
   const { t } = useTranslation('servers')
   const dispatch = useDispatch()
-  const [isConfirming, setIsConfirming] = useState(false)
+  const [isDialogOpen, setIsDialogOpen] = useState(false)
 
   function removeHostKey () {
-    setIsConfirming(false)
+    setIsDialogOpen(false)
     dispatch(hostKeyRemovalRequested(server.id))
   }
 
@@ -23,8 +23,8 @@ export function HostKeySection ({ server }) {
     <Section title={t('hostKey.fingerprint')}>
       <SectionBody>
         <Fingerprint label={server.hostKeyAlgorithm} fingerprint={server.hostKeyFingerprint} />
-        <Button label={t('hostKey.forget')} onPress={() => setIsConfirming(true)} />
-        {isConfirming && (
+        <Button label={t('hostKey.forget')} onPress={() => setIsDialogOpen(true)} />
+        {isDialogOpen && (
           <ConfirmDialog
             icon={ShieldAlert}
             iconColor='error'
@@ -32,7 +32,7 @@ export function HostKeySection ({ server }) {
             message={t('hostKey.forgetMessage', { name: server.name })}
             confirmLabel={t('hostKey.forgetConfirm')}
             onConfirm={removeHostKey}
-            onClose={() => setIsConfirming(false)}
+            onClose={() => setIsDialogOpen(false)}
           />
         )}
       </SectionBody>

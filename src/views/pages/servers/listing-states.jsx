@@ -27,11 +27,11 @@ export function FailedListing ({ server, listing: { remotePath, failure }, onRet
   const { isFocused } = usePage()
   const isInSubdirectory = remotePath.length > 0
   const { actions, ...description } = useFailureDescription({ failure, serverId: server.id, isInSubdirectory, onRetry })
-  const isBackOnline = useSelector(selectIsOnline) && failure.code === AuthorizationErrorCode.OFFLINE
+  const shouldRetry = useSelector(selectIsOnline) && failure.code === AuthorizationErrorCode.OFFLINE
   useAnnouncement(description.message)
   useEffect(() => {
-    if (isBackOnline) onRetry()
-  }, [isBackOnline, onRetry])
+    if (shouldRetry) onRetry()
+  }, [shouldRetry, onRetry])
 
   return (
     <>

@@ -17,12 +17,12 @@ function formatKeys (keys) {
   return text.length > MAX_KEY_LIST_LENGTH ? `${text.slice(0, MAX_KEY_LIST_LENGTH)}…` : text
 }
 
-function DropRulesDialog ({ source: { address, serverName }, onClose }) {
+function PolicyRemovalDialog ({ source: { address, serverName }, onClose }) {
   const { t } = useTranslation('servers')
   const dispatch = useDispatch()
   const fileCount = useSelector((state) => selectDownloadedFileCount(state, address))
 
-  function dropRules () {
+  function removePolicy () {
     onClose()
     dispatch(policyRemovalRequested(address))
   }
@@ -32,16 +32,16 @@ function DropRulesDialog ({ source: { address, serverName }, onClose }) {
       title={t('rules.dropTitle')}
       message={t('rules.dropMessage', { name: serverName, count: fileCount })}
       confirmLabel={t('rules.dropConfirm')}
-      onConfirm={dropRules}
+      onConfirm={removePolicy}
       onClose={onClose}
     />
   )
 }
 
-/** One server's part of Office rules: when it was checked, its problems, and the step for one that is no longer saved. */
+/** One server's part of Office rules: when it was checked, its problems, and a removal button once the server is removed. */
 export function PolicySource ({ source }) {
   const { t } = useTranslation('servers')
-  const [isDropping, setIsDropping] = useState(false)
+  const [isDialogOpen, setIsDialogOpen] = useState(false)
   const { serverName: name, fetchedAt, isSaved, restrictedKeys, problem, invalidKeys, unknownKeys } = source
   const hasRestrictions = restrictedKeys.length > 0
   const problemTexts = [
@@ -60,8 +60,8 @@ export function PolicySource ({ source }) {
       )}
       {isSaved
         ? problemTexts.map((text) => <Notice key={text} text={text} />)
-        : <Button label={t('rules.drop')} aria-label={t('rules.dropFor', { name })} onPress={() => setIsDropping(true)} />}
-      {isDropping && <DropRulesDialog source={source} onClose={() => setIsDropping(false)} />}
+        : <Button label={t('rules.drop')} aria-label={t('rules.dropFor', { name })} onPress={() => setIsDialogOpen(true)} />}
+      {isDialogOpen && <PolicyRemovalDialog source={source} onClose={() => setIsDialogOpen(false)} />}
     </SectionBody>
   )
 }

@@ -18,14 +18,14 @@ import { RemoteList } from './remote-list.jsx'
 import { RemoteToolbar } from './remote-toolbar.jsx'
 import { useDownloadAction, useUploadAction } from './use-transfer-actions.jsx'
 
-function UploadButton ({ upload: { isVisible, isEnabled, openPicker }, isCompact }) {
+function UploadButton ({ uploadAction: { isVisible, isEnabled, openPicker }, isCompact }) {
   const { t } = useTranslation('servers')
   if (!isVisible) return null
   return <Button isCompact={isCompact} variant='filled' label={t('upload.action')} disabled={!isEnabled} onPress={openPicker} />
 }
 
 /** The header and footer of the Page, while browsing and while selecting. */
-function usePageProps ({ entries, selection, download, upload, onRefresh }) {
+function usePageProps ({ entries, selection, downloadAction, uploadAction, onRefresh }) {
   const { t } = useTranslation('servers')
   const { isNarrow } = useLayout()
   const { isSelecting, selectedKeys, selectKeys } = selection
@@ -34,22 +34,22 @@ function usePageProps ({ entries, selection, download, upload, onRefresh }) {
   const selectionHeader = useSelectionHeader({ selection, selectedCount: selectedEntries.length })
 
   if (isSelecting) {
-    const downloadSelection = () => download.openPicker(selectedEntries)
-    const isDisabled = !download.isEnabled || selectedEntries.length === 0
+    const downloadSelection = () => downloadAction.openPicker(selectedEntries)
+    const isDisabled = !downloadAction.isEnabled || selectedEntries.length === 0
     return {
       ...selectionHeader,
       hidesTabBar: true,
       footer: <Button variant='filled' label={t('download.action')} disabled={isDisabled} onPress={downloadSelection} />
     }
   }
-  const canSelect = hasEntries && download.isVisible
-  const hasRoomForRefresh = !isNarrow || !hasEntries
+  const canSelect = hasEntries && downloadAction.isVisible
+  const hasWidthForRefresh = !isNarrow || !hasEntries
   return {
     title: t('tabs.servers'),
-    primaryAction: hasEntries && <UploadButton isCompact upload={upload} />,
+    primaryAction: hasEntries && <UploadButton isCompact uploadAction={uploadAction} />,
     actions: (
       <>
-        {entries && hasRoomForRefresh && <IconButton label={t('browser.refresh')} icon={RefreshCw} onPress={onRefresh} />}
+        {entries && hasWidthForRefresh && <IconButton label={t('browser.refresh')} icon={RefreshCw} onPress={onRefresh} />}
         {canSelect && <IconButton label={t('browser.select')} icon={ListChecks} onPress={() => selectKeys([])} />}
       </>
     )
@@ -62,8 +62,9 @@ export function RemoteDirectory ({ server, listing }) {
   const { remotePath, entries, failure } = listing
   const selection = useSelection()
   const { selectedKeys, toggleKey, endSelection } = selection
-  const download = useDownloadAction({ remotePath, onStart: endSelection })
-  const upload = useUploadAction({ remotePath })
+  const downloadAction = useDownloadAction({ remotePath, onStart: endSelection })
+  const uploadAction = useUploadAction({ remotePath })
+  const { openPicker: openDownloadPicker } = downloadAction
 
   const refreshListing = useCallback(() => dispatch(listingRequested({ remotePath, isRefreshing: true })), [dispatch, remotePath])
   const openDirectory = useCallback((name) => {
@@ -71,26 +72,27 @@ export function RemoteDirectory ({ server, listing }) {
     navigate(getBrowserPath(remotePath.length + 1))
   }, [dispatch, navigate, remotePath])
 
-  const pageProps = usePageProps({ entries, selection, download, upload, onRefresh: refreshListing })
-  const downloadProps = { showsDownload: download.isVisible, canDownload: download.isEnabled, onDownload: download.openPicker }
+  const pageProps = usePageProps({ entries, selection, downloadAction, uploadAction, onRefresh: refreshListing })
   return (
     <Page {...pageProps}>
       <RemoteToolbar server={server} listing={listing} selection={selection} />
       {failure && <FailedListing server={server} listing={listing} onRetry={refreshListing} />}
       {!failure && !entries && <SkeletonRows />}
-      {entries?.length === 0 && <EmptyListing><UploadButton upload={upload} /></EmptyListing>}
+      {entries?.length === 0 && <EmptyListing><UploadButton uploadAction={uploadAction} /></EmptyListing>}
       {entries?.length > 0 && (
         <RemoteList
           listing={listing}
           selectedNames={selectedKeys}
+          showsDownload={downloadAction.isVisible}
+          canDownload={downloadAction.isEnabled}
           onRefresh={refreshListing}
           onOpen={openDirectory}
           onToggle={toggleKey}
-          {...downloadProps}
+          onDownload={openDownloadPicker}
         />
       )}
-      {download.picker}
-      {upload.picker}
+      {downloadAction.picker}
+      {uploadAction.picker}
     </Page>
   )
 }

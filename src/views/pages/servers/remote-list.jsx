@@ -30,11 +30,13 @@ const RemoteRow = memo(function RemoteRow ({ entry, isChecked, showsDownload, ca
   }
 
   if (isChecked !== undefined) return <Row {...rowProps} isChecked={isChecked} onPress={toggleEntry} onLongPress={toggleEntry} />
+
+  const handleFilePress = canDownload ? downloadEntry : undefined
   return (
     <Row
       {...rowProps}
-      {...(canDownload && { onPress: downloadEntry, onLongPress: toggleEntry })}
-      {...(entry.isDirectory && { onPress: () => onOpen(entry.name) })}
+      onPress={entry.isDirectory ? () => onOpen(entry.name) : handleFilePress}
+      onLongPress={canDownload ? toggleEntry : undefined}
       accessory={showsDownload && (
         <IconButton label={t('download.actionFor', { name })} icon={Download} disabled={!canDownload} onPress={downloadEntry} />
       )}

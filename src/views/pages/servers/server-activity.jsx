@@ -13,7 +13,7 @@ import { getProgressFraction } from '#views/components/transfer/progress-fractio
 import { ProgressSummary } from '#views/components/transfer/progress-summary.jsx'
 import { getTabPath, Path } from '#views/paths.js'
 
-// In a lower window the full panel would leave too little of the list.
+// In a shorter window the full panel would leave too little of the list.
 const MIN_FULL_PANEL_WINDOW_HEIGHT = 640
 
 /** Returns the function that opens the Server tab where it was left, or undefined while that tab is open. */
@@ -41,9 +41,9 @@ export function ServerActivity () {
     ? t(`${direction}.running`, { number: Math.min(completedCount + 1, fileCount), total: fileCount })
     : t(`${direction}.preparing`)
   const cancelTransfer = () => dispatch(transferCancelled())
-  const isOnOwnPage = [Path.SERVERS, Path.REMOTE_BROWSER].some((path) => matchPath(path, pathname))
+  const isServerPageOpen = [Path.SERVERS, Path.REMOTE_BROWSER].some((path) => matchPath(path, pathname))
 
-  if (!isOnOwnPage || height / fontScale < MIN_FULL_PANEL_WINDOW_HEIGHT) {
+  if (!isServerPageOpen || height / fontScale < MIN_FULL_PANEL_WINDOW_HEIGHT) {
     return (
       <CompactStatusPanel
         text={text}

@@ -40,20 +40,20 @@ function getInitialValues ({ name = '', protocol = ServerProtocol.SSH, host = ''
 function GuardedBackButton ({ isDirty }) {
   const { t } = useTranslation('servers')
   const { goBack } = usePage()
-  const [isConfirming, setIsConfirming] = useState(false)
-  const confirmDiscard = () => setIsConfirming(true)
-  useCloseGuard(isDirty && confirmDiscard)
+  const [isDialogOpen, setIsDialogOpen] = useState(false)
+  const openDialog = () => setIsDialogOpen(true)
+  useCloseGuard(isDirty && openDialog)
   return (
     <>
-      <IconButton label={t('back')} icon={ChevronLeft} onPress={isDirty ? confirmDiscard : goBack} />
-      {isConfirming && (
+      <IconButton label={t('back')} icon={ChevronLeft} onPress={isDirty ? openDialog : goBack} />
+      {isDialogOpen && (
         <ConfirmDialog
           title={t('form.discardTitle')}
           message={t('form.discardMessage')}
           confirmLabel={t('form.discard')}
           cancelLabel={t('form.keepEditing')}
           onConfirm={goBack}
-          onClose={() => setIsConfirming(false)}
+          onClose={() => setIsDialogOpen(false)}
         />
       )}
     </>

@@ -68,8 +68,12 @@ export function ServerRow ({ server, isOnline, isConnecting }) {
   const { colors } = useTheme()
   const dispatch = useDispatch()
   const [isMenuOpen, setIsMenuOpen] = useState(false)
-  const [isRemoving, setIsRemoving] = useState(false)
+  const [isDialogOpen, setIsDialogOpen] = useState(false)
   useAnnouncement(isConnecting && t('connecting'))
+
+  function connectToServer () {
+    if (!isConnecting) dispatch(connectRequested(server.id))
+  }
 
   const accessoryProps = isConnecting
     ? { label: t('stopConnecting'), icon: X, onPress: () => dispatch(disconnectRequested()) }
@@ -83,12 +87,17 @@ export function ServerRow ({ server, isOnline, isConnecting }) {
         accessory={<IconButton {...accessoryProps} />}
         aria-busy={isConnecting}
         disabled={!isOnline}
-        onPress={() => isConnecting || dispatch(connectRequested(server.id))}
+        onPress={connectToServer}
       />
       {isMenuOpen && (
-        <ServerMenu server={server} isOnline={isOnline} onRemove={() => setIsRemoving(true)} onClose={() => setIsMenuOpen(false)} />
+        <ServerMenu
+          server={server}
+          isOnline={isOnline}
+          onRemove={() => setIsDialogOpen(true)}
+          onClose={() => setIsMenuOpen(false)}
+        />
       )}
-      {isRemoving && <RemovalDialog server={server} onClose={() => setIsRemoving(false)} />}
+      {isDialogOpen && <RemovalDialog server={server} onClose={() => setIsDialogOpen(false)} />}
     </>
   )
 }

@@ -19,7 +19,7 @@ import { OfficeRulesSection } from './office-rules-section.jsx'
 import { ServerIllustration } from './server-illustration.jsx'
 import { ServerRow } from './server-row.jsx'
 
-/** The outcome of a connection waits while another page is on screen. */
+/** The failure dialog and the navigation to the remote browser are deferred until this page is focused. */
 function SavedServers ({ servers }) {
   const { t } = useTranslation('servers')
   const { isFocused } = usePage()

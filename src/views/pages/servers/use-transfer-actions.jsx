@@ -40,15 +40,15 @@ export function useDownloadAction ({ remotePath, onStart }) {
 export function useUploadAction ({ remotePath }) {
   const { t } = useTranslation('servers')
   const dispatch = useDispatch()
-  const [isPicking, setIsPicking] = useState(false)
-  const closePicker = () => setIsPicking(false)
+  const [isPickerOpen, setIsPickerOpen] = useState(false)
+  const closePicker = () => setIsPickerOpen(false)
 
   function startUpload (itemIds) {
     dispatch(uploadRequested({ remotePath, itemIds }))
     closePicker()
   }
 
-  const picker = isPicking && (
+  const picker = isPickerOpen && (
     <ItemPickerSheet
       title={t('upload.pickerTitle')}
       confirmLabel={t('upload.confirm')}
@@ -56,5 +56,5 @@ export function useUploadAction ({ remotePath }) {
       onClose={closePicker}
     />
   )
-  return { ...useAvailability(Operation.UPLOAD), openPicker: () => setIsPicking(true), picker }
+  return { ...useAvailability(Operation.UPLOAD), openPicker: () => setIsPickerOpen(true), picker }
 }

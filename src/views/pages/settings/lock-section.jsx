@@ -16,7 +16,7 @@ export function LockSection () {
   const [change, setChange] = useState(null)
   const closeDialog = useCallback(() => setChange(null), [])
 
-  // A typed password does not wait beneath the lock.
+  // Locking closes the dialog, which discards any password typed into it.
   if (isLocked && change) closeDialog()
 
   function openDialog (lockChange) {

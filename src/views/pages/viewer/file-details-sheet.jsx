@@ -37,9 +37,10 @@ function useRestrictionNotice (item) {
 export function FileDetailsSheet ({ item, onClose }) {
   const { t } = useTranslation('viewer')
   const pathItems = useSelector((state) => selectPathItems(state, item.id))
+  const restrictionNotice = useRestrictionNotice(item)
   const directoryNames = [t('library:allFiles'), ...pathItems.slice(0, -1).map(({ name }) => name)]
   return (
-    <Sheet title={t('details.title')} footer={useRestrictionNotice(item)} onClose={onClose}>
+    <Sheet title={t('details.title')} footer={restrictionNotice} onClose={onClose}>
       <Detail label={t('details.name')} value={item.name} />
       <Detail label={t('details.size')} value={formatBytes(item.sizeBytes)} />
       <Detail label={t('details.directory')} value={formatDirectoryPath(directoryNames)} />

@@ -28,8 +28,8 @@ export function FilePreview ({ item, initialPosition, sessionRef, bottomInset, o
 
   // A hidden WebView would keep the document in memory, and may be destroyed anyway. The session restores a new one.
   const isLocked = useSelector(selectIsLocked)
-  const isOnScreen = usePage().isFocused && !isLocked
-  if (!isOnScreen) return null
+  const isVisible = usePage().isFocused && !isLocked
+  if (!isVisible) return null
 
   if (state.status === ViewerStatus.FAILED) {
     return <PreviewFailure item={item} errorCode={state.errorCode} onReload={resetStatus} onClose={onClose} />
@@ -46,9 +46,9 @@ export function FilePreview ({ item, initialPosition, sessionRef, bottomInset, o
         onMessage={session.handleMessage}
         onTerminated={session.handleTermination}
       />
-      {state.status === ViewerStatus.LOADING && <View style={styles.cover}><PageSkeleton /></View>}
+      {state.status === ViewerStatus.LOADING && <View style={styles.overlay}><PageSkeleton /></View>}
       {state.status === ViewerStatus.PASSWORD_REQUIRED && (
-        <View style={styles.cover}>
+        <View style={styles.overlay}>
           <PasswordPrompt isChecking={state.isCheckingPassword} isWrong={state.isPasswordWrong} onSubmit={submitPassword} />
         </View>
       )}
@@ -64,6 +64,6 @@ export function FilePreview ({ item, initialPosition, sessionRef, bottomInset, o
 
 const useStyles = createUseStyles(({ colors }) => ({
   preview: { flex: 1, backgroundColor: colors.navigationBackground },
-  cover: { position: 'absolute', inset: 0, backgroundColor: colors.background },
+  overlay: { position: 'absolute', inset: 0, backgroundColor: colors.background },
   controls: { position: 'absolute', bottom: 0, alignSelf: 'center' }
 }))

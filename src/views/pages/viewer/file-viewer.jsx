@@ -22,7 +22,7 @@ import { useOpenFile } from './use-open-file.js'
 
 const OverlayName = Object.freeze({ RENAME: 'rename', DETAILS: 'details', EXPORT_MENU: 'exportMenu' })
 
-/** A phone in landscape is lower than this. There the actions move into a menu, which leaves the height to the document. */
+// In a shorter window, such as a phone in landscape, the actions move into a menu and the document gets their height.
 const MIN_HEIGHT_FOR_ACTION_BAR = 480
 
 function useExportActions (itemId) {

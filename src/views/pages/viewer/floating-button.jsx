@@ -11,7 +11,7 @@ export function FloatingButton ({ text, icon, ...props }) {
   const styles = useStyles()
   return (
     <Touchable style={styles.target} pressedStyle={styles.pressed} {...props}>
-      <View style={styles.face}>
+      <View style={styles.frame}>
         <Text variant='secondary' color='secondaryText'>{text}</Text>
         {icon && <Icon icon={icon} size={14} />}
       </View>
@@ -22,7 +22,7 @@ export function FloatingButton ({ text, icon, ...props }) {
 const useStyles = createUseStyles(({ colors }) => ({
   target: { justifyContent: 'center' },
   pressed: { opacity: opacities.pressed },
-  face: {
+  frame: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -9,11 +9,11 @@ import { FloatingButton } from './floating-button.jsx'
 function GoToPageDialog ({ pageNumber, pageCount, onPageChosen, onClose }) {
   const { t } = useTranslation('viewer')
   const [text, setText] = useState('')
-  const [hasSubmitted, setHasSubmitted] = useState(false)
+  const [isSubmitted, setIsSubmitted] = useState(false)
   const { success: isValid, data: chosenNumber } = z.coerce.number().int().min(1).max(pageCount).safeParse(text)
 
   function submitPageNumber () {
-    setHasSubmitted(true)
+    setIsSubmitted(true)
     if (!isValid) return
     onPageChosen(chosenNumber)
     onClose()
@@ -26,7 +26,7 @@ function GoToPageDialog ({ pageNumber, pageCount, onPageChosen, onClose }) {
         label={t('pages.field')}
         placeholder={String(pageNumber)}
         hint={t('pages.range', { pageCount })}
-        error={hasSubmitted && !isValid ? t('pages.invalid', { pageCount }) : null}
+        error={isSubmitted && !isValid ? t('pages.invalid', { pageCount }) : null}
         inputMode='numeric'
         enterKeyHint='go'
         value={text}

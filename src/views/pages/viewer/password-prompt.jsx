@@ -40,7 +40,7 @@ function PasswordDialog ({ isChecking, isWrong, onSubmit, onClose }) {
   )
 }
 
-/** Asks at once. After Cancel, the state beneath offers to ask again. */
+/** Opens the dialog on mount. After Cancel, it shows a StateView whose button reopens the dialog. */
 export function PasswordPrompt (props) {
   const { t } = useTranslation('viewer')
   const [isDialogOpen, setIsDialogOpen] = useState(true)

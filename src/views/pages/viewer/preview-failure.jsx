@@ -16,8 +16,8 @@ import { formatBytes, joinSentences } from '#views/format.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { FileIllustration } from './file-illustration.jsx'
 
-// Any other code describes the file, not a fault, and shows the file instead.
-const FAULT_ICONS = {
+// The other codes (unsupported type, too large, empty) show a FileIllustration.
+const ICONS_BY_CODE = {
   [ViewerErrorCode.DAMAGED_FILE]: FileX,
   [ViewerErrorCode.OUTDATED_WEB_VIEW]: Smartphone,
   [ViewerErrorCode.READ_FAILED]: FileExclamationPoint,
@@ -48,7 +48,7 @@ export function PreviewFailure ({ item, errorCode, onReload, onClose }) {
     return { variant: 'filled', label: t('openInOtherApp'), onPress: () => dispatch(openInRequested({ itemId: item.id })) }
   }
 
-  const icon = FAULT_ICONS[errorCode]
+  const icon = ICONS_BY_CODE[errorCode]
   return (
     <StateView icon={icon} illustration={icon ? null : <FileIllustration name={item.name} />} title={title} message={message}>
       <Button {...getButtonProps()} />

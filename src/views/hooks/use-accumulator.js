@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react'
 
-/** A sum that effects contribute to. `addAmount` returns the cleanup that subtracts `amount` again. */
-export function useTotal () {
+/** Returns `[total, addAmount]`. An effect calls `addAmount(amount)` and returns its result, which subtracts `amount`. */
+export function useAccumulator () {
   const [total, setTotal] = useState(0)
   const addAmount = useCallback((amount = 1) => {
     setTotal((currentTotal) => currentTotal + amount)
