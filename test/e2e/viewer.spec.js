@@ -1,5 +1,6 @@
 // The viewer inside the app, with the real page.
 import { lockChangeRequested } from '#core/app-lock/index.js'
+import { PageMessage } from '#shared/viewer-messages.js'
 import { createTextPdf, ENCRYPTED_PDF_PASSWORD, readEncryptedPdf, SHIFT_JIS_MINUTES } from '#test/support/viewer/documents.js'
 import { getDarkPixelFraction, locatePdfPage } from '#test/support/viewer/rendered-pages.js'
 import { expect, test } from './support/fixtures.js'
@@ -12,11 +13,22 @@ async function openFile (openDevice, { name, content, viewport }) {
   return { device, frame: device.page.frameLocator('iframe') }
 }
 
+/** Runs in the app's window, and records the last position that the viewer page has reported. */
+function recordPositions (messageType) {
+  window.addEventListener('message', ({ data }) => {
+    const message = JSON.parse(data)
+    if (message.type === messageType) window.reportedPosition = message.position
+  })
+}
+
+/** The viewer page throttles its position reports, so this also waits until the app has received the new position. */
 async function goToPage (device, pageNumber) {
+  await device.page.evaluate(recordPositions, PageMessage.POSITION_CHANGED)
   await device.press(/^Page 1 of/)
   await device.typeText('Page number', String(pageNumber))
   await device.press('Go')
   await expect(device.page.frameLocator('iframe').getByText(`Agenda item ${pageNumber}`)).toBeInViewport()
+  await expect.poll(() => device.page.evaluate(() => window.reportedPosition?.anchor.blockIndex)).toBe(pageNumber - 1)
 }
 
 async function enterPdfPassword (device, password) {
@@ -39,7 +51,7 @@ test('returns to the same page after the lock', async ({ openDevice }) => {
   await expect.poll(() => device.evaluate(({ store }) => store.getState().appLock.isEnabled)).toBe(true)
   await goToPage(device, 17)
 
-  await device.leaveAndReturn()
+  await device.suspendAndResumeApp()
   await device.typeText('Password', 'office42')
   await device.press('Unlock')
 
@@ -69,7 +81,7 @@ test('keeps the file open at its page when a rotation leaves no room for the tab
   await expect(frame.getByText('Agenda item 17')).toBeInViewport()
 })
 
-test('opens an encrypted PDF after a wrong and then the right password', async ({ openDevice }) => {
+test('opens an encrypted PDF with the correct password after an incorrect one', async ({ openDevice }) => {
   const { device, frame } = await openFile(openDevice, { name: 'a.pdf', content: readEncryptedPdf() })
 
   await enterPdfPassword(device, 'wrong1')
