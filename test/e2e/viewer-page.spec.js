@@ -1,5 +1,5 @@
 // The built viewer page on its own, loaded from a file: URL as on a phone.
-import { sum } from 'es-toolkit'
+import { range, sum } from 'es-toolkit'
 
 import { ViewerStatus } from '#core/viewer/index.js'
 import { MAX_RANGE_BYTES, ViewerErrorCode } from '#shared/viewer-messages.js'
@@ -43,7 +43,7 @@ async function pinchScreen (page, { x, y, scale }) {
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
 }
 
-/** The events carry their own timestamps, so a slow machine does not pull the taps apart. */
+/** The events carry their own timestamps, so a slow machine does not lengthen the interval between the taps. */
 async function doubleTapScreen (page, point) {
   const session = await page.context().newCDPSession(page)
   const startSeconds = Date.now() / 1000
@@ -197,7 +197,17 @@ test('keeps the pinched point under the fingers', async ({ page }) => {
   await expect.poll(() => heading.boundingBox()).toMatchObject(expectedBox)
 })
 
-test('zooms in on a double tap, and out on the next', async ({ page }) => {
+test('zooms in on a double tap', async ({ page }) => {
+  await openTextPdf(page)
+  const pdfPage = locatePdfPage(page, 1)
+  const fittedWidth = await getWidth(pdfPage)
+
+  await doubleTapScreen(page, { x: 200, y: 300 })
+
+  await expect.poll(() => getWidth(pdfPage)).toBeGreaterThan(2 * fittedWidth)
+})
+
+test('zooms out on a second double tap', async ({ page }) => {
   await openTextPdf(page)
   const pdfPage = locatePdfPage(page, 1)
   const fittedWidth = await getWidth(pdfPage)
@@ -221,7 +231,7 @@ test('stays on its page when the device rotates', async ({ page }) => {
 })
 
 test('restores the position in a text after a reload', async ({ page }) => {
-  const content = Array.from({ length: 5000 }, (_, lineIndex) => `Line ${lineIndex}.`).join('\n')
+  const content = range(5000).map((lineIndex) => `Line ${lineIndex}.`).join('\n')
   const { session, loadPage } = await openFile(page, { name: 'a.txt', content })
   const block = page.getByText('Line 3000.')
   await block.evaluate((element) => element.scrollIntoView({ block: 'center' }))

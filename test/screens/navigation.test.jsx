@@ -1,11 +1,8 @@
-import { storeItems } from '#test/support/library.js'
 import { renderApp } from '#test/support/render-app.jsx'
-import { startDevice } from '#test/support/test-device.js'
+import { renderLibrary } from '#test/support/render-library.js'
 
 async function openNestedDirectory () {
-  const device = await startDevice()
-  await storeItems(device, { 'Top.txt': 'top', Minutes: { 'May.txt': 'may' } })
-  const app = await renderApp(device)
+  const { app } = await renderLibrary({ 'Top.txt': 'top', Minutes: { 'May.txt': 'may' } })
   await app.press(/^Minutes/)
   return app
 }
@@ -17,6 +14,7 @@ test('Back closes a sheet and leaves its page open', async () => {
 
   await app.pressBack()
 
+  expect(app.queryByRole('radio')).toBeNull()
   expect(app.getByRole('tab', { name: 'Settings' })).toBeSelected()
 })
 
@@ -28,7 +26,7 @@ test('Back returns to the previous page', async () => {
   expect(app.getByText('Top.txt')).toBeOnTheScreen()
 })
 
-test('Back leaves the first page of another tab for the Library', async () => {
+test('Back on the first page of another tab opens the Library', async () => {
   const app = await renderApp()
   await app.openTab('Settings')
 

@@ -29,11 +29,11 @@ export async function renderApp (device = createDevice()) {
   return {
     ...createDriver(queries, device),
 
-    /** Kills the app and launches it again. `whileClosed` runs in between. */
-    async relaunchApp (whileClosed) {
+    /** Kills the app and launches it again. `onStopped` runs in between. */
+    async relaunchApp (onStopped) {
       queries.unmount()
       device.stopApp()
-      await whileClosed?.()
+      await onStopped?.()
       await device.startApp()
       return renderApp(device)
     }

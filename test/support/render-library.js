@@ -3,7 +3,7 @@ import { storeItems } from './library.js'
 import { renderApp } from './render-app.jsx'
 import { startDevice } from './test-device.js'
 
-const VIEW_LIMIT_MS = 10 * 60_000
+export const VIEW_LIMIT_MS = 10 * 60_000
 
 /** The Item fields of a file that "Front desk" has just sent with a viewing limit of 10 minutes. */
 export function getExpiringFields () {

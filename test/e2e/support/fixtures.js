@@ -16,9 +16,9 @@ export function createGestures ({ page, root = page }) {
     /** Pages stay mounted while they are hidden, so text is looked up among the visible ones. */
     findText: (text) => root.getByText(text).filter({ visible: true }),
 
-    /** Presses `buttonName` and answers the picker with `{ name: content }`. */
-    async importFiles (contentByName, buttonName = 'Import') {
-      const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), press(buttonName)])
+    /** Presses Import and answers the picker with `{ name: content }`. */
+    async importFiles (contentByName) {
+      const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), press('Import')])
       await fileChooser.setFiles(Object.entries(contentByName).map(([name, content]) => (
         { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) }
       )))
@@ -45,7 +45,10 @@ async function openDevice (context, { name = 'Meeting room A', hasSamples = fals
     evaluate,
     // Playwright's own serialization takes seconds for a large action.
     dispatch: (action) => evaluate(({ store }, json) => { store.dispatch(JSON.parse(json)) }, JSON.stringify(action)),
-    leaveAndReturn: () => evaluate(({ services }) => ['background', 'active'].forEach(services.appState.setState)),
+    suspendAndResumeApp: () => evaluate(({ services }) => {
+      services.appState.setState('background')
+      services.appState.setState('active')
+    }),
     contentDirectory: `${process.env.PREVIEW_DATA_DIRECTORY}/devices/${deviceId}/content`
   }
 }
@@ -57,7 +60,9 @@ export const test = baseTest.extend({
   /** Any error or warning in the console fails the test. */
   consoleProblems: [async ({ context }, provide) => {
     const problems = []
-    context.on('console', (message) => ['error', 'warning'].includes(message.type()) && problems.push(message.text()))
+    context.on('console', (message) => {
+      if (['error', 'warning'].includes(message.type())) problems.push(message.text())
+    })
     context.on('weberror', (webError) => problems.push(webError.error().stack))
     await provide(problems)
     expect(problems).toEqual([])

@@ -35,7 +35,7 @@ test('the chosen sort survives a relaunch', async () => {
   expect(getFileNames(relaunchedApp)).toEqual(['small.txt', 'large.txt'])
 })
 
-test('the page of a deleted directory leads back to the top level', async () => {
+test('the page of a deleted directory links to the root directory', async () => {
   const { app, items } = await renderLibrary({ Minutes: {}, 'a.txt': '' })
   await app.press(/^Minutes/)
 

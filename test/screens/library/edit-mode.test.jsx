@@ -71,7 +71,7 @@ describe('Move', () => {
     expect(app.getByText('a.pdf')).toBeOnTheScreen()
   })
 
-  test('Undo brings the item back', async () => {
+  test('Undo restores the original parent', async () => {
     const app = await openMovePicker({ 'a.pdf': '', Old: {} }, /^a\.pdf/)
     await app.press('Old')
 

@@ -18,7 +18,7 @@ async function expectEmptyLibrary () {
   await expectConsistentLibrary(app.device)
 }
 
-/** Imports two files, and holds the copy of the second until the returned function is called. */
+/** Imports two files, and blocks the copy of the second until the returned function is called. */
 async function startStalledImport () {
   const { externalFiles } = app.device.services
   const { copyFile } = externalFiles

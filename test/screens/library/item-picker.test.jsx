@@ -8,7 +8,7 @@ async function openItemPicker (tree, fields) {
   return app
 }
 
-test('adds up the files that are checked in different directories', async () => {
+test('sums the files that are checked in different directories', async () => {
   const app = await openItemPicker({ 'a.txt': '123', Minutes: { 'May.txt': '4567' } })
 
   await app.press(/^a\.txt/, 'checkbox')

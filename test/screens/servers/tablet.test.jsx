@@ -9,7 +9,7 @@ async function openServerForm () {
   return app
 }
 
-test('the open tab asks before it discards typed text', async () => {
+test('pressing the open tab asks before it discards typed text', async () => {
   const app = await openServerForm()
   await app.typeText('Host', 'nas')
 
@@ -19,7 +19,7 @@ test('the open tab asks before it discards typed text', async () => {
   expect(app.getByLabelText('Host')).toHaveDisplayValue('nas')
 })
 
-test('the open tab closes an unchanged form', async () => {
+test('pressing the open tab closes an unchanged form', async () => {
   const app = await openServerForm()
 
   await app.openTab('Server')
@@ -27,7 +27,7 @@ test('the open tab closes an unchanged form', async () => {
   expect(app.getByText('No server yet')).toBeOnTheScreen()
 })
 
-test('typed text survives a visit to another tab', async () => {
+test('typed text persists across a tab switch', async () => {
   const app = await openServerForm()
   await app.typeText('Host', 'nas')
 

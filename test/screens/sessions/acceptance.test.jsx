@@ -98,7 +98,7 @@ test('acceptance 8: 1.5 MB over Bluetooth shows a size warning and is still sent
   await acceptOffer(receiver)
   await sender.press('Start')
 
-  await sender.findByText('1 file received and checked')
+  expect(await sender.findByText('1 file received and checked')).toBeOnTheScreen()
 })
 
 test('acceptance 10: Receive with Bluetooth off asks to turn on Bluetooth and Wi-Fi', async () => {
@@ -108,5 +108,5 @@ test('acceptance 10: Receive with Bluetooth off asks to turn on Bluetooth and Wi
   await app.openTab('Receive')
   await app.press('Bluetooth', 'radio')
 
-  await app.findByText('Turn on Bluetooth and Wi-Fi (no network needed)')
+  expect(await app.findByText('Turn on Bluetooth and Wi-Fi (no network needed)')).toBeOnTheScreen()
 })

@@ -30,5 +30,5 @@ test('an offer shows the capped limit before Accept', async () => {
   await app.openTab('Receive')
   await app.press(/^Meeting room/)
 
-  await app.findByText(/^This file is deleted 10 min after it arrives/)
+  expect(await app.findByText(/^This file is deleted 10 min after it arrives/)).toBeOnTheScreen()
 })

@@ -36,7 +36,7 @@ describe('transport states', () => {
 
     app.device.services.network.setState(WIFI_CONNECTED)
 
-    await app.findByText('Looking nearby')
+    expect(await app.findByText('Looking nearby')).toBeOnTheScreen()
   })
 
   test('lists a session once Bluetooth is turned on', async () => {
@@ -48,7 +48,7 @@ describe('transport states', () => {
 
     receiver.services.radio.setState(BluetoothState.ON)
 
-    await app.findByRole('button', { name: /^Meeting room/ })
+    expect(await app.findByRole('button', { name: /^Meeting room/ })).toBeOnTheScreen()
   })
 
   test.each([
@@ -71,7 +71,7 @@ describe('transport states', () => {
 
     await app.press('Use Wi-Fi')
 
-    await app.findByText('Looking nearby')
+    expect(await app.findByText('Looking nearby')).toBeOnTheScreen()
   })
 
   test('explains an empty list after 10 s', async () => {
@@ -97,7 +97,7 @@ describe('joining without discovery', () => {
     await app.typeText('Address', `127.0.0.1:${port}`)
     await app.press('Join')
 
-    await app.findByText('wants to send 1 file · 10 KB')
+    expect(await app.findByText('wants to send 1 file · 10 KB')).toBeOnTheScreen()
   })
 
   test('a link only fills in the prompt', async () => {
@@ -114,7 +114,7 @@ describe('joining without discovery', () => {
 
     app.device.services.links.emitEvent('handout://join?host=localhost&port=47120')
 
-    await app.findByText('Couldn’t open the link. It isn’t the link of a Handout session.')
+    expect(await app.findByText('Couldn’t open the link. It isn’t the link of a Handout session.')).toBeOnTheScreen()
   })
 
   test('a link waits for the unlock', async () => {
@@ -125,7 +125,7 @@ describe('joining without discovery', () => {
     await app.typeText('Password', LOCK_PASSWORD)
     await app.press('Unlock')
 
-    await app.findByDisplayValue('127.0.0.1:47120')
+    expect(await app.findByDisplayValue('127.0.0.1:47120')).toBeOnTheScreen()
   })
 })
 
@@ -139,7 +139,7 @@ describe('results', () => {
 
     await app.press('Join again')
 
-    await app.findByRole('button', { name: 'Accept' })
+    expect(await app.findByRole('button', { name: 'Accept' })).toBeOnTheScreen()
   })
 
   test('returns to the list after Decline', async () => {
@@ -150,7 +150,7 @@ describe('results', () => {
     await app.press('Decline')
 
     await app.findByText('You declined the files.')
-    await app.findByText('Looking nearby')
+    expect(await app.findByText('Looking nearby')).toBeOnTheScreen()
   })
 
   test('says that the sender cancelled', async () => {
@@ -159,7 +159,7 @@ describe('results', () => {
 
     devices.sender.dispatch(sendSessionEnded())
 
-    await app.findByText(/^The sender cancelled the session/)
+    expect(await app.findByText(/^The sender cancelled the session/)).toBeOnTheScreen()
   })
 
   test('asks for Retry after an interruption', async () => {
@@ -168,7 +168,7 @@ describe('results', () => {
 
     devices.sender.services.appState.setState(AppState.BACKGROUND)
 
-    await app.findByText(/went to the background.*tap Retry/)
+    expect(await app.findByText(/went to the background.*tap Retry/)).toBeOnTheScreen()
   })
 
   test('"Show files" opens a received directory', async () => {
@@ -178,7 +178,7 @@ describe('results', () => {
 
     await app.press('Show files')
 
-    await app.findByRole('button', { name: 'More actions for May.txt' })
+    expect(await app.findByRole('button', { name: 'More actions for May.txt' })).toBeOnTheScreen()
   })
 
   test('searches again after "Show files"', async () => {
@@ -188,7 +188,7 @@ describe('results', () => {
     await app.press('Show files')
     await app.openTab('Receive')
 
-    await app.findByText('Looking nearby')
+    expect(await app.findByText('Looking nearby')).toBeOnTheScreen()
   })
 
   test('marks a received file that has expired as deleted', async () => {
@@ -198,10 +198,10 @@ describe('results', () => {
     devices.receiver.services.clock.advanceTime(60_000)
     devices.receiver.dispatch(expiryCheckRequested())
 
-    await app.findByText('Deleted')
+    expect(await app.findByText('Deleted')).toBeOnTheScreen()
   })
 
-  test('leads to the files of a transfer that finishes on another tab', async () => {
+  test('"Show" opens the files of a transfer that finishes on another tab', async () => {
     const { app, ...devices } = await renderReceiverNearSender()
     const { releaseReads } = await startHeldTransfer(devices, { afterBytes: 4000 })
     await app.openTab('Settings')
@@ -210,6 +210,6 @@ describe('results', () => {
     releaseReads()
     await app.press('Show')
 
-    await app.findByRole('button', { name: /^a\.txt/ })
+    expect(await app.findByRole('button', { name: /^a\.txt/ })).toBeOnTheScreen()
   })
 })

@@ -6,9 +6,8 @@ import { WIFI_DISCONNECTED } from '#dev/stand-ins/device-state.js'
 import { Permission, PermissionStatus } from '#shared/services.js'
 import { storeItems } from '#test/support/library.js'
 import { renderApp } from '#test/support/render-app.jsx'
+import { getExpiringFields } from '#test/support/render-library.js'
 import { createDevice, startDevice } from '#test/support/test-device.js'
-
-const EXPIRING = { expiresAt: '2099-01-01T00:00:00.000Z' }
 
 async function renderSendSetup (tree = { 'a.pdf': 'text' }, fields) {
   const device = await startDevice()
@@ -40,7 +39,7 @@ test('estimates the time over Bluetooth', async () => {
 
   await app.press('Bluetooth', 'radio')
 
-  await app.findByText('Takes about 20 s for each device.')
+  expect(await app.findByText('Takes about 20 s for each device.')).toBeOnTheScreen()
 })
 
 test.each([
@@ -60,15 +59,15 @@ test.each([
 
 test('says how many expiring files are left out', async () => {
   const app = await renderSendSetup()
-  const items = await storeItems(app.device, { Old: { 'b.pdf': 'b', 'c.pdf': 'c' } }, EXPIRING)
+  const items = await storeItems(app.device, { Old: { 'b.pdf': 'b', 'c.pdf': 'c' } }, getExpiringFields())
 
   app.device.dispatch(sendItemsAdded([items.Old.id]))
 
-  await app.findByText(/^2 files have a viewing limit/)
+  expect(await app.findByText(/^2 files have a viewing limit/)).toBeOnTheScreen()
 })
 
 test('cannot continue with only an expiring file', async () => {
-  const app = await renderSendSetup({ 'a.pdf': 'text' }, EXPIRING)
+  const app = await renderSendSetup({ 'a.pdf': 'text' }, getExpiringFields())
 
   expect(getContinueButton(app)).toBeDisabled()
 })
@@ -78,7 +77,7 @@ test('warns about a limit on a type that the viewer cannot show', async () => {
 
   await app.press('30 min', 'radio')
 
-  await app.findByText(/can’t show “a\.docx”/)
+  expect(await app.findByText(/can’t show “a\.docx”/)).toBeOnTheScreen()
 })
 
 test('cannot continue with content over a limit of the protocol', async () => {
@@ -123,5 +122,5 @@ test.each([
   await app.openTab('Send')
   await app.press(transportName, 'radio')
 
-  await app.findByText(expectedText)
+  expect(await app.findByText(expectedText)).toBeOnTheScreen()
 })

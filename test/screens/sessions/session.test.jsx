@@ -33,13 +33,20 @@ async function addReceiver ({ bus, sender, deviceName }) {
   await joinAndAccept({ sender, receiver: await startDevice({ bus, deviceName }) })
 }
 
-test('shows the address and the QR code of a Wi-Fi session', async () => {
+test('shows the address of a Wi-Fi session', async () => {
   const { app, sender } = await renderSender()
 
   await openSession(sender)
 
-  await app.findByText(/^127\.0\.0\.1:\d+$/)
-  expect(app.getByLabelText('QR code to join this session')).toBeVisible()
+  expect(await app.findByText(/^127\.0\.0\.1:\d+$/)).toBeOnTheScreen()
+})
+
+test('shows the QR code of a Wi-Fi session', async () => {
+  const { app, sender } = await renderSender()
+
+  await openSession(sender)
+
+  expect(await app.findByLabelText('QR code to join this session')).toBeOnTheScreen()
 })
 
 test('shows a peer that declined as refused', async () => {
@@ -50,7 +57,7 @@ test('shows a peer that declined as refused', async () => {
 
   devices.receiver.dispatch(offerDeclined())
 
-  await app.findByLabelText('Front desk: Refused · Declined the files')
+  expect(await app.findByLabelText('Front desk: Refused · Declined the files')).toBeOnTheScreen()
 })
 
 test('removes a peer', async () => {
@@ -64,7 +71,7 @@ test('removes a peer', async () => {
   expect((await waitForReceiverState(devices.receiver, ReceiverState.REFUSED)).reason).toBe(TransferReason.REMOVED)
 })
 
-test('holds the fourth Bluetooth peer until the warning is confirmed', async () => {
+test('admits a fourth Bluetooth peer only after the warning is confirmed', async () => {
   const { app, bus, sender } = await renderSender()
   await openSession(sender, { transport: TransportKind.BLUETOOTH })
   for (const index of range(4)) await addReceiver({ bus, sender, deviceName: `Phone ${index}` })
@@ -74,7 +81,7 @@ test('holds the fourth Bluetooth peer until the warning is confirmed', async () 
 
   await app.press('Let it join')
 
-  await app.findByLabelText('Sent to 4 devices')
+  expect(await app.findByLabelText('Sent to 4 devices')).toBeOnTheScreen()
 })
 
 test('warns when a sixth Wi-Fi peer joins', async () => {
@@ -83,27 +90,27 @@ test('warns when a sixth Wi-Fi peer joins', async () => {
 
   for (const index of range(6)) await addReceiver({ bus, sender, deviceName: `Phone ${index}` })
 
-  await app.findByText(/^1 more device wants to join\. Wi-Fi works best with up to 5/)
+  expect(await app.findByText(/^1 more device wants to join\. Wi-Fi works best with up to 5/)).toBeOnTheScreen()
 })
 
-test('serves a late joiner with one tap', async () => {
+test('sends to a late joiner with one tap', async () => {
   const { app, bus, sender, receiver } = await renderSender()
   await completeTransfer({ sender, receiver })
   await addReceiver({ bus, sender, deviceName: 'Sales iPad' })
 
   await app.press('Send to Sales iPad')
 
-  await app.findByLabelText('Sent to 2 devices')
+  expect(await app.findByLabelText('Sent to 2 devices')).toBeOnTheScreen()
 })
 
-test('serves several late joiners with one tap', async () => {
+test('sends to several late joiners with one tap', async () => {
   const { app, bus, sender, receiver } = await renderSender()
   await completeTransfer({ sender, receiver })
   for (const deviceName of ['Sales iPad', 'Pixel 9']) await addReceiver({ bus, sender, deviceName })
 
   await app.press('Send to 2 more')
 
-  await app.findByLabelText('Sent to 3 devices')
+  expect(await app.findByLabelText('Sent to 3 devices')).toBeOnTheScreen()
 })
 
 test('announces the result of each peer', async () => {
@@ -125,7 +132,7 @@ test('retries a failed peer', async () => {
 
   await app.press('Retry 1 failed')
 
-  await app.findByLabelText('Sent to 1 device')
+  expect(await app.findByLabelText('Sent to 1 device')).toBeOnTheScreen()
 })
 
 test('stops a transfer after a confirmation', async () => {
@@ -155,7 +162,7 @@ test('reopens a minimized session from its compact panel', async () => {
   await app.press('Minimize')
   await app.press('Sending over Wi-Fi')
 
-  await app.findByLabelText('Front desk: Sending')
+  expect(await app.findByLabelText('Front desk: Sending')).toBeOnTheScreen()
 })
 
 test('reports that too many wrong passwords have locked the session', async () => {
@@ -164,7 +171,7 @@ test('reports that too many wrong passwords have locked the session', async () =
 
   sender.dispatch(peersChanged({ peers: [], isLocked: true }))
 
-  await app.findByText(/^Too many wrong passwords were tried/)
+  expect(await app.findByText(/^Too many wrong passwords were tried/)).toBeOnTheScreen()
 })
 
 test('re-renders only the row of the peer whose progress changed', async () => {

@@ -122,5 +122,5 @@ test('a toast waits for the unlock', async () => {
   expect(app.queryByText(/a\.pdf/, { includeHiddenElements: true })).toBeNull()
   await enterPassword(app, LOCK_PASSWORD)
 
-  await app.findByText('Imported “a.pdf”.')
+  expect(await app.findByText('Imported “a.pdf”.')).toBeOnTheScreen()
 })

@@ -13,7 +13,7 @@ test('imports the file that launched the app', async () => {
   expect(readLibraryTree(device)).toEqual({ 'a.txt': 'content' })
 })
 
-test('leads from another tab to files that arrive while the app runs', async () => {
+test('"Show" opens the files that arrive while another tab is open', async () => {
   const app = await renderApp()
   await app.openTab('Settings')
 

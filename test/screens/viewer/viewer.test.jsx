@@ -5,10 +5,8 @@ import { PageMessage } from '#shared/viewer-messages.js'
 import { storeItems } from '#test/support/library.js'
 import { applyPolicy } from '#test/support/policy.js'
 import { renderApp } from '#test/support/render-app.jsx'
-import { getExpiringFields } from '#test/support/render-library.js'
+import { getExpiringFields, VIEW_LIMIT_MS } from '#test/support/render-library.js'
 import { startDevice } from '#test/support/test-device.js'
-
-const VIEW_LIMIT_MS = 10 * 60_000
 
 function FakeWebView ({ onMessage, onTerminated, isTextSelectable }) {
   return <View testID='web-view' {...{ onMessage, onTerminated, isTextSelectable }} />
@@ -93,10 +91,15 @@ test('rejects a page number beyond the last page', async () => {
 })
 
 describe('an expiring file', () => {
-  test('has a countdown and no export action', async () => {
+  test('has a countdown', async () => {
     const app = await openViewer(getExpiringFields())
 
     expect(app.getByRole('heading', { name: 'Deletes in' })).toBeVisible()
+  })
+
+  test('has no export action', async () => {
+    const app = await openViewer(getExpiringFields())
+
     expect(listExportActions(app)).toEqual([])
   })
 
@@ -106,7 +109,7 @@ describe('an expiring file', () => {
     expect(app.getByTestId('web-view')).toHaveProp('isTextSelectable', false)
   })
 
-  test('closes with the reason when its time runs out', async () => {
+  test('closes with the reason when it expires', async () => {
     const app = await openViewer(getExpiringFields())
 
     app.device.services.clock.advanceTime(VIEW_LIMIT_MS)
@@ -115,7 +118,7 @@ describe('an expiring file', () => {
     expect(await app.findByText('No files yet — import or receive one.')).toBeVisible()
   })
 
-  test('is never loaded when its time ran out before it was opened', async () => {
+  test('is never loaded when it expired before it was opened', async () => {
     const app = await renderLibraryWithFile(getExpiringFields())
     const row = await app.findByRole('button', { name: /^a\./ })
 

@@ -25,13 +25,15 @@ async function createPdf ({ pageCount = 1, drawPage }) {
 
 function fillPageWithImage (page, { bytes, ...imageEntries }) {
   const { context } = page.doc
-  const imageRef = context.register(context.stream(bytes, { Type: 'XObject', Subtype: 'Image', ColorSpace: 'DeviceGray', ...imageEntries }))
+  const dictionary = { Type: 'XObject', Subtype: 'Image', ColorSpace: 'DeviceGray', ...imageEntries }
+  const imageRef = context.register(context.stream(bytes, dictionary))
   page.pushOperators(scale(...PAGE_SIZE), drawObject(page.node.newXObject('Image', imageRef)))
 }
 
 /** Page N reads "Agenda item N", in a font that is not embedded. */
 export function createTextPdf (pageCount) {
-  return createPdf({ pageCount, drawPage: (page, pageNumber) => page.drawText(`Agenda item ${pageNumber}`, { x: 60, y: 740, size: 40 }) })
+  const drawPage = (page, pageNumber) => page.drawText(`Agenda item ${pageNumber}`, { x: 60, y: 740, size: 40 })
+  return createPdf({ pageCount, drawPage })
 }
 
 /** `createTextPdf(1)` after `qpdf --encrypt meet42 meet42 256`. */
@@ -53,7 +55,8 @@ const HALF_BLACK_IMAGES = {
 /** One page, half of which is black. `imageFormat` is "JBIG2" or "JPEG 2000". */
 export function createHalfBlackPdf (imageFormat) {
   const { fixtureName, ...imageEntries } = HALF_BLACK_IMAGES[imageFormat]
-  return createPdf({ drawPage: (page) => fillPageWithImage(page, { bytes: readFixture(fixtureName), Width: 64, Height: 64, ...imageEntries }) })
+  const image = { bytes: readFixture(fixtureName), Width: 64, Height: 64, ...imageEntries }
+  return createPdf({ drawPage: (page) => fillPageWithImage(page, image) })
 }
 
 /** Reads "議事録", in Shift_JIS codes that only the CMap 90ms-RKSJ-H resolves, and embeds no font. */

@@ -27,8 +27,11 @@ export async function createViewerHost (page, { name, content, expiresAt = null 
         return createNodeFileSystem(directory).readRange(range)
       }
     },
-    // A WebView drops a message for a page that has gone, and so does this.
-    postMessage: (data) => attemptAsync(() => page.evaluate(`document.dispatchEvent(new MessageEvent('message', ${JSON.stringify({ data })}))`))
+    postMessage (data) {
+      const script = `document.dispatchEvent(new MessageEvent('message', ${JSON.stringify({ data })}))`
+      // As in a WebView, a message for a page that has unloaded is dropped.
+      attemptAsync(() => page.evaluate(script))
+    }
   })
   session.setAppearance({ ...lightTheme, fontScale: 1, bottomPadding: 0 })
   await page.exposeFunction('postMessageToApp', session.handleMessage)
@@ -37,7 +40,11 @@ export async function createViewerHost (page, { name, content, expiresAt = null 
   /** Resolves when the page has rendered, failed or asked for a password. */
   async function loadPage () {
     session.resetStatus()
-    const loadEnd = new Promise((resolve) => session.subscribe(() => session.getState().status !== ViewerStatus.LOADING && resolve()))
+    const loadEnd = new Promise((resolve) => {
+      session.subscribe(() => {
+        if (session.getState().status !== ViewerStatus.LOADING) resolve()
+      })
+    })
     await page.goto(PAGE_URL)
     await loadEnd
   }
