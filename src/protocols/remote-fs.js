@@ -31,8 +31,23 @@ export const RemoteErrorCode = Object.freeze({
 /**
  * @typedef {string[]} RemotePath Names below the start directory, which is `[]`.
  * @typedef {{ algorithm: string, fingerprint: string }} HostKey
- * @typedef {{ host: string, port: number, basePath: string, username: string, password: string, hostKey: HostKey | null, signal?: AbortSignal }} ConnectOptions
- * @typedef {{ remotePath: RemotePath, localPath: string, sizeBytes: number, signal?: AbortSignal, onProgress?: (transferredBytes: number) => void }} FileTransferOptions
+ * @typedef {{ remotePath: RemotePath, signal?: AbortSignal }} DirectoryOptions
+ *
+ * @typedef {object} ConnectOptions
+ * @property {string} host
+ * @property {number} port
+ * @property {string} basePath
+ * @property {string} username
+ * @property {string} password
+ * @property {HostKey | null} hostKey
+ * @property {AbortSignal} [signal]
+ *
+ * @typedef {object} FileTransferOptions
+ * @property {RemotePath} remotePath
+ * @property {string} localPath
+ * @property {number} sizeBytes
+ * @property {AbortSignal} [signal]
+ * @property {(transferredBytes: number) => void} [onProgress]
  *
  * @typedef {object} RemoteEntry
  * @property {string} name Untrusted, but never empty, "." or "..", and without "/".
@@ -49,8 +64,8 @@ export const RemoteErrorCode = Object.freeze({
  * @property {(options: ConnectOptions) => Promise<void>} connectServer Sends no credentials unless the host key equals `hostKey`.
  * @property {(options?: { signal?: AbortSignal }) => Promise<{ bytes: Uint8Array, location: string } | null>} fetchPolicy
  *   Reads POLICY_FILE_NAME at the server's root, and otherwise in the start directory. Null when neither has it.
- * @property {(options: { remotePath: RemotePath, signal?: AbortSignal }) => Promise<RemoteEntry[]>} listDirectory
- * @property {(options: { remotePath: RemotePath, signal?: AbortSignal }) => Promise<void>} createDirectory Rejects with ALREADY_EXISTS.
+ * @property {(options: DirectoryOptions) => Promise<RemoteEntry[]>} listDirectory
+ * @property {(options: DirectoryOptions) => Promise<void>} createDirectory Rejects with ALREADY_EXISTS.
  * @property {(options: FileTransferOptions) => Promise<{ sizeBytes: number }>} downloadFile
  *   The option `sizeBytes` is only a hint from the listing. The caller removes `localPath` after a failure.
  * @property {(options: FileTransferOptions) => Promise<void>} uploadFile

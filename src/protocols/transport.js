@@ -4,7 +4,12 @@ export const TransportKind = Object.freeze({ WIFI: 'wifi', BLUETOOTH: 'bluetooth
 
 /**
  * What a receiver sees of a session before it joins. Nothing in it is authenticated.
- * @typedef {{ sessionId: string, senderName: string, fileCount: number, totalBytes: number, passwordRequired: boolean }} SessionSummary
+ * @typedef {object} SessionSummary
+ * @property {string} sessionId
+ * @property {string} senderName
+ * @property {number} fileCount
+ * @property {number} totalBytes
+ * @property {boolean} passwordRequired
  *
  * `endpoint` is serializable and particular to the transport. Wi-Fi uses `{ addresses, port }`.
  * @typedef {SessionSummary & { endpoint: object }} DiscoveredSession
@@ -15,7 +20,21 @@ export const TransportKind = Object.freeze({ WIFI: 'wifi', BLUETOOTH: 'bluetooth
  * A failure after that goes to `onError`. Aborting either may end the Connections that it led to,
  * so a receiver keeps discovery running for as long as it is joined.
  * @typedef {object} Transport
- * @property {(options: { summary: SessionSummary, preferredPort?: number, onConnection: (connection: import('#shared/services.js').Connection) => void, onError: (error: Error) => void, signal: AbortSignal }) => Promise<{ port: number | null }>} advertiseSession
- * @property {(options: { onSessions: (sessions: DiscoveredSession[]) => void, onError: (error: Error) => void, signal: AbortSignal }) => Promise<void>} discoverSessions Reports the whole list on each change.
- * @property {(options: { endpoint: object, signal: AbortSignal }) => Promise<import('#shared/services.js').Connection>} joinSession Rejects with UNREACHABLE.
+ * @property {(options: AdvertiseOptions) => Promise<{ port: number | null }>} advertiseSession
+ * @property {(options: DiscoverOptions) => Promise<void>} discoverSessions
+ * @property {(options: { endpoint: object, signal: AbortSignal }) => Promise<Connection>} joinSession Rejects with UNREACHABLE.
+ *
+ * @typedef {object} AdvertiseOptions
+ * @property {SessionSummary} summary
+ * @property {number} [preferredPort]
+ * @property {(connection: Connection) => void} onConnection
+ * @property {(error: Error) => void} onError
+ * @property {AbortSignal} signal
+ *
+ * @typedef {object} DiscoverOptions
+ * @property {(sessions: DiscoveredSession[]) => void} onSessions Receives the whole list on each change.
+ * @property {(error: Error) => void} onError
+ * @property {AbortSignal} signal
+ *
+ * @typedef {import('#shared/services.js').Connection} Connection
  */

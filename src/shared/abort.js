@@ -1,3 +1,5 @@
+import pTimeout from 'p-timeout'
+
 /**
  * Calls `listener(signal.reason)` when `signal` aborts, or at once if it already has.
  * @param {AbortSignal} [signal]
@@ -8,4 +10,12 @@ export function addAbortListener (signal, listener) {
   if (signal?.aborted) handleAbort()
   signal?.addEventListener('abort', handleAbort, { once: true })
   return () => signal?.removeEventListener('abort', handleAbort)
+}
+
+/**
+ * Settles like `promise`, or rejects with `signal.reason` when `signal` aborts first.
+ * Unlike a `Promise.race` with a long-lived promise, it does not keep the result in memory.
+ */
+export function rejectOnAbort (promise, signal) {
+  return pTimeout(promise, { milliseconds: Infinity, signal })
 }

@@ -9,7 +9,9 @@ import { createCancellation, createLocalPath, downloadText, listEntryNames, uplo
 import { waitUntil } from '#test/support/wait-until.js'
 
 const LARGE_CONTENT = randomBytes(3_000_001)
-const SPECIAL_NAMES = ['file#1234.txt', 'Job 100% CD', 'Plus+file.txt', '007', 'a:b<c>.txt', "R&D; Q1's %41?.txt", '議事録 📎.txt']
+const SPECIAL_NAMES = [
+  'file#1234.txt', 'Job 100% CD', 'Plus+file.txt', '007', 'a:b<c>.txt', "R&D; Q1's %41?.txt", '議事録 📎.txt'
+]
 const PATH_NOT_FOUND = { code: RemoteErrorCode.PATH_NOT_FOUND }
 const ALREADY_EXISTS = { code: RemoteErrorCode.ALREADY_EXISTS }
 

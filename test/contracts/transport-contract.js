@@ -5,7 +5,7 @@ import { createScopedController, registerCleanup } from '#test/support/cleanup.j
 import { readBuffer } from '#test/support/read-buffer.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
-const SUMMARY = {
+const ADVERTISED_SUMMARY = {
   sessionId: 'a1'.repeat(16),
   senderName: 'Zoë 会議室 📎',
   fileCount: 3,
@@ -26,7 +26,7 @@ function throwError (error) {
 export function describeTransportContract (createNetwork) {
   let createTransport
 
-  async function startAdvertising (summary = SUMMARY) {
+  async function startAdvertising (summary = ADVERTISED_SUMMARY) {
     const controller = createScopedController()
     const connections = []
     const onConnection = (connection) => { connections.push(connection) }
@@ -64,25 +64,26 @@ export function describeTransportContract (createNetwork) {
 
       await waitUntil(() => receiver.sessions.length > 0)
 
-      expect(receiver.sessions).toEqual([{ ...SUMMARY, endpoint: expect.anything() }])
+      expect(receiver.sessions).toEqual([{ ...ADVERTISED_SUMMARY, endpoint: expect.anything() }])
     })
 
     test('lists a session that starts after discovery', async () => {
       const receiver = await startDiscovery()
       await startAdvertising()
 
-      expect(await waitUntil(() => receiver.sessions[0])).toMatchObject(SUMMARY)
+      expect(await waitUntil(() => receiver.sessions[0])).toMatchObject(ADVERTISED_SUMMARY)
     })
 
     test('lists the sessions of two senders', async () => {
-      const otherSummary = { ...SUMMARY, sessionId: 'b2'.repeat(16) }
+      const otherSummary = { ...ADVERTISED_SUMMARY, sessionId: 'b2'.repeat(16) }
       await startAdvertising()
       await startAdvertising(otherSummary)
       const receiver = await startDiscovery()
 
       await waitUntil(() => receiver.sessions.length === 2)
 
-      expect(receiver.sessions.map(({ sessionId }) => sessionId).sort()).toEqual([SUMMARY.sessionId, otherSummary.sessionId])
+      const sessionIds = receiver.sessions.map(({ sessionId }) => sessionId)
+      expect(sessionIds.sort()).toEqual([ADVERTISED_SUMMARY.sessionId, otherSummary.sessionId])
     })
 
     test('reports a JSON-serializable endpoint', async () => {

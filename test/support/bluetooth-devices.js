@@ -5,7 +5,7 @@ import { createSimulatedRadio } from '#dev/stand-ins/simulated-radio/index.js'
 import { createBluetoothTransport } from '#protocols/bluetooth/index.js'
 import { createId } from '#shared/create-id.js'
 import { createScopedController } from './cleanup.js'
-import { SUMMARY } from './session-summary.js'
+import { SESSION_SUMMARY } from './session-summary.js'
 
 /** The production Bluetooth transport on a simulated radio with `radioOptions`. */
 export function createBluetoothDevice (radioOptions) {
@@ -23,7 +23,7 @@ function createRole (device) {
 
 /** Collects the sender's `connections`, unless `options` has its own `onConnection`. */
 export async function startAdvertising (device, options) {
-  const summary = { ...SUMMARY, sessionId: createId(crypto) }
+  const summary = { ...SESSION_SUMMARY, sessionId: createId(crypto) }
   const sender = { ...createRole(device), summary, connections: [] }
   const onConnection = (connection) => sender.connections.push(connection)
   await device.transport.advertiseSession({ summary, onConnection, onError: sender.onError, signal: sender.signal, ...options })

@@ -44,7 +44,7 @@ export function createConnectionPair () {
   return [{ read: backward.read, write: forward.write, close }, { read: forward.read, write: backward.write, close }]
 }
 
-/** An in-process network. Each `createTransport()` is one device, whose `dropConnections()` cuts its links. */
+/** An in-process network. Each `createTransport()` is one device, whose `dropConnections()` closes its links. */
 export function createFakeTransportNetwork () {
   const advertisements = new Map()
   const emitter = createNanoEvents()

@@ -1,4 +1,4 @@
-export const SUMMARY = Object.freeze({
+export const SESSION_SUMMARY = Object.freeze({
   sessionId: 'a1'.repeat(16),
   senderName: 'Aiko',
   fileCount: 3,

@@ -1,4 +1,4 @@
-import { stallAfter } from './tcp-proxy.js'
+import { createStallFault } from './tcp-proxy.js'
 import { waitUntil } from './wait-until.js'
 
 const FAKE_TIME_STEP_MS = 30_000
@@ -10,7 +10,7 @@ const FAKE_TIME_STEP_MS = 30_000
 export function runUntilTimeout ({ faults, direction, offset }, runOperation) {
   let isStalled = false
   let operationError = null
-  faults[direction] = stallAfter(offset, () => { isStalled = true })
+  faults[direction] = createStallFault(offset, () => { isStalled = true })
   runOperation().catch((error) => { operationError = error })
   return waitUntil(() => {
     if (isStalled) jest.advanceTimersByTime(FAKE_TIME_STEP_MS)

@@ -4,7 +4,7 @@ import net from 'node:net'
 import { LOOPBACK_ADDRESS } from '#dev/node/loopback.js'
 import { registerCleanup } from './cleanup.js'
 
-/** @typedef {(chunk: Buffer, link: { forward: (bytes: Uint8Array) => void, cut: () => void }) => void} Fault */
+/** @typedef {(chunk: Buffer, link: { forward: (bytes: Uint8Array) => void, disconnect: () => void }) => void} Fault */
 
 /** Forwards `byteCount` bytes, and then passes the rest to `fault`. */
 function applyFaultAfter (byteCount, fault) {
@@ -17,16 +17,16 @@ function applyFaultAfter (byteCount, fault) {
   }
 }
 
-export function cutAfter (byteCount) {
-  return applyFaultAfter(byteCount, (_chunk, link) => link.cut())
+export function createDisconnectFault (byteCount) {
+  return applyFaultAfter(byteCount, (_chunk, link) => link.disconnect())
 }
 
 /** Discards everything after `byteCount` bytes, and keeps the connection open. */
-export function stallAfter (byteCount, onStall = () => {}) {
+export function createStallFault (byteCount, onStall = () => {}) {
   return applyFaultAfter(byteCount, () => onStall())
 }
 
-export function invertByteAt (offset) {
+export function createCorruptionFault (offset) {
   let isInverted = false
   return applyFaultAfter(offset, (chunk, link) => {
     if (!isInverted) chunk[0] ^= 0xff
@@ -39,15 +39,15 @@ function relayChunks ({ source, destination, delayMs, getFault }) {
   const runAfterDelay = (action) => delayMs > 0 ? setTimeout(action, delayMs) : action()
   const link = {
     forward: (bytes) => runAfterDelay(() => destination.writable && destination.write(bytes)),
-    cut: () => runAfterDelay(() => destination.writable && destination.destroySoon())
+    disconnect: () => runAfterDelay(() => destination.writable && destination.destroySoon())
   }
   source.on('data', (chunk) => {
     const applyFault = getFault()
     if (applyFault) applyFault(chunk, link)
     else link.forward(chunk)
   })
-  source.on('error', link.cut)
-  source.on('close', link.cut)
+  source.on('error', link.disconnect)
+  source.on('close', link.disconnect)
 }
 
 /**

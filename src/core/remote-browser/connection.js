@@ -1,5 +1,4 @@
 // No caller gets a RemoteFs before that server's policy has been fetched and applied.
-import pTimeout from 'p-timeout'
 import { call, select } from 'redux-saga/effects'
 
 import { AuthorizationErrorCode } from '#core/authorization/index.js'
@@ -7,7 +6,7 @@ import { ensurePermission, selectIsOnline } from '#core/connectivity/index.js'
 import { getProtocols, getServices } from '#core/effects.js'
 import { refreshPolicy } from '#core/policy/index.js'
 import { RemoteErrorCode, ServerErrorCode, updateServer } from '#core/servers/index.js'
-import { addAbortListener } from '#shared/abort.js'
+import { addAbortListener, rejectOnAbort } from '#shared/abort.js'
 import { createTimestamp } from '#shared/create-timestamp.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { Permission, PermissionStatus } from '#shared/services.js'
@@ -80,7 +79,7 @@ export function createConnection ({ server, runSaga, signal }) {
     } catch (error) {
       if (error.code !== ErrorCode.CONNECTION_LOST || signal.aborted || !canRetry()) throw error
     }
-    return operation(await pTimeout(openConnection(), { milliseconds: Infinity, signal: callSignal }))
+    return operation(await rejectOnAbort(openConnection(), callSignal))
   }
 
   /** Calls `operation(remoteFs)`. A refused password is not sent again, because a few more refusals can lock the account. */

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit'
 import { createNanoEvents } from 'nanoevents'
-import pTimeout from 'p-timeout'
 
+import { rejectOnAbort } from '#shared/abort.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { CloseReason } from './packets.js'
 
@@ -54,7 +54,7 @@ export function createSessionList ({ onSessions }) {
   function waitForChange (signal) {
     let unsubscribe
     const changed = new Promise((resolve) => { unsubscribe = emitter.on('change', resolve) })
-    return pTimeout(changed, { milliseconds: Infinity, signal }).finally(unsubscribe)
+    return rejectOnAbort(changed, signal).finally(unsubscribe)
   }
 
   /** Resolves to the Connection of the session's next idle link. Rejects with UNREACHABLE once it is not listed. */

@@ -21,7 +21,8 @@ export async function connectSftp ({ tcp, crypto }, { host, port, basePath, user
   const closeConnection = () => connection.close()
   addAbortListener(closeSignal, closeConnection)
 
-  const channel = await openSshSubsystem({ connection, crypto, trustedHostKey: hostKey, username, password, subsystemName: 'sftp' })
+  const sshOptions = { connection, crypto, trustedHostKey: hostKey, username, password }
+  const channel = await openSshSubsystem({ ...sshOptions, subsystemName: 'sftp' })
   const session = await openSftpSession({ channel, closeConnection })
   const [limits, startDirectory] = await Promise.all([fetchLimits({ session }), resolveStartDirectory({ session }, basePath)])
   return { session, limits, startDirectory }

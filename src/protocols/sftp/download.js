@@ -3,7 +3,7 @@ import { OpenFlag } from './packets.js'
 import { joinPath } from './paths.js'
 import { BLOCK_BYTES, createPipeline, LOCAL_BUFFER_BYTES } from './pipeline.js'
 import { readRange } from './ranges.js'
-import { readAndClose } from './read-handle.js'
+import { consumeHandle } from './read-handle.js'
 import { openFile } from './requests.js'
 
 /** Only EOF ends the file. `expectedBytes` limits how far it reads ahead. */
@@ -46,7 +46,7 @@ async function storeBlocks ({ fileSystem, signal }, { readBlock, localPath, onPr
 
 export async function downloadFile (context, { remotePath, localPath, sizeBytes, onProgress }) {
   const handle = await openFile(context, joinPath(context.startDirectory, ...remotePath), OpenFlag.READ)
-  return readAndClose(context, handle, (handleContext) => {
+  return consumeHandle(context, handle, (handleContext) => {
     const readBlock = createBlockReader(handleContext, { handle, expectedBytes: sizeBytes })
     return storeBlocks(context, { readBlock, localPath, onProgress })
   })

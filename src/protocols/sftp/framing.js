@@ -1,6 +1,8 @@
 // The packet format of §3, on an SSH channel.
 import { createProtocolError } from '#protocols/ssh/errors.js'
-import { countBytes, createWireReader, decodeUint32, encodeByte, encodeUint32, joinChunks, UINT32_BYTES } from '#protocols/ssh/wire.js'
+import {
+  countBytes, createWireReader, decodeUint32, encodeByte, encodeUint32, joinChunks, UINT32_BYTES
+} from '#protocols/ssh/wire.js'
 import { PacketType } from './packets.js'
 
 // OpenSSH's limit.

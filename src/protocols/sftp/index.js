@@ -47,7 +47,8 @@ export function createSftpRemoteFs (services) {
 
   async function runOperation (operation, options = {}) {
     if (!connectedServer) throw new AppError(ErrorCode.CONNECTION_LOST, 'no server is connected')
-    return operation({ ...connectedServer, fileSystem: services.fileSystem, crypto: services.crypto, signal: options.signal }, options)
+    const { crypto, fileSystem } = services
+    return operation({ ...connectedServer, crypto, fileSystem, signal: options.signal }, options)
   }
 
   function runTransfer (transferFile, options) {

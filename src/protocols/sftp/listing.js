@@ -6,7 +6,7 @@ import { AppError } from '#shared/errors.js'
 import { FileType, isStatusError } from './packets.js'
 import { isWithinDirectory, joinPath } from './paths.js'
 import { createPipeline } from './pipeline.js'
-import { readAndClose } from './read-handle.js'
+import { consumeHandle } from './read-handle.js'
 import { fetchAttributes, openDirectory, readDirectoryPage, resolveRealPath } from './requests.js'
 
 const MAX_ENTRY_COUNT = 100_000
@@ -55,7 +55,7 @@ async function resolveLink (context, { name, path, getVisitedPaths }) {
 export async function listDirectory (context, { remotePath }) {
   const directory = joinPath(context.startDirectory, ...remotePath)
   const handle = await openDirectory(context, directory)
-  const entries = await readAndClose(context, handle, (handleContext) => readAllEntries(handleContext, handle))
+  const entries = await consumeHandle(context, handle, (handleContext) => readAllEntries(handleContext, handle))
 
   // Any name of remotePath can itself be a link, so each level has its own real path.
   const getVisitedPaths = once(() => Promise.all(range(remotePath.length + 1).map((depth) => (

@@ -13,7 +13,7 @@ export function createPipeline () {
     isEmpty: () => promises.length === 0,
     isFull: () => promises.length >= MAX_IN_FLIGHT_COUNT,
     addRequest (promise) {
-      // takeResult reports a rejection. Until then, and after an earlier one has ended the caller, it must not count as unhandled.
+      // Avoids an unhandled rejection while `promise` is queued. `takeResult` still reports it.
       promise.catch(noop)
       promises.push(promise)
     },

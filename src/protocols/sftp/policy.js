@@ -4,7 +4,7 @@ import { AppError } from '#shared/errors.js'
 import { OpenFlag } from './packets.js'
 import { joinPath } from './paths.js'
 import { readRange } from './ranges.js'
-import { readAndClose } from './read-handle.js'
+import { consumeHandle } from './read-handle.js'
 import { openFile } from './requests.js'
 
 const { ACCESS_DENIED, PATH_NOT_FOUND } = RemoteErrorCode
@@ -13,7 +13,7 @@ async function readPolicyFile (context, directory) {
   const path = joinPath(directory, POLICY_FILE_NAME)
   const handle = await openFile(context, path, OpenFlag.READ)
   const policyRange = { handle, offset: 0, length: MAX_POLICY_BYTES + 1 }
-  const { chunks, isEndOfFile } = await readAndClose(context, handle, (handleContext) => readRange(handleContext, policyRange))
+  const { chunks, isEndOfFile } = await consumeHandle(context, handle, (handleContext) => readRange(handleContext, policyRange))
   if (!isEndOfFile) throw new AppError(RemoteErrorCode.POLICY_TOO_LARGE, `${path} exceeds MAX_POLICY_BYTES ${MAX_POLICY_BYTES}`)
   return joinChunks(chunks)
 }

@@ -3,8 +3,8 @@ import { noop } from 'es-toolkit'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { closeHandle } from './requests.js'
 
-/** Runs `read(handleContext)` and then closes `handle`. Nothing was written, so the outcome of closing is not worth a round trip. */
-export async function readAndClose (context, handle, read) {
+/** Runs `read(handleContext)` and then closes `handle`. Nothing was written, so it does not wait for the CLOSE response. */
+export async function consumeHandle (context, handle, read) {
   let isClosed = false
 
   // §6 forbids a request with a closed handle, and pipelined reads outlive a `read` that has failed.

@@ -32,7 +32,9 @@ async function sendRequest ({ session, signal }, type, fields, { responseType = 
   if (statusCode !== StatusCode.OK) {
     throw createStatusError({ requestType: type, statusCode, statusText: reader.isAtEnd() ? '' : reader.readText() })
   }
-  if (response.type !== responseType) throw createProtocolError(`SFTP request type ${type} was answered with type ${response.type}`)
+  if (response.type !== responseType) {
+    throw createProtocolError(`SFTP request type ${type} was answered with type ${response.type}`)
+  }
   return response
 }
 

@@ -68,7 +68,8 @@ async function dispatchResponses (state, readPacket) {
  * @param {{ channel: import('#protocols/ssh/channel.js').Channel, closeConnection: () => void }} options
  */
 export async function openSftpSession ({ channel, closeConnection }) {
-  const state = { channel, closeConnection, pendingRequests: createPendingRequests(), idleMs: 0, watchdog: null, closeError: null }
+  const pendingRequests = createPendingRequests()
+  const state = { channel, closeConnection, pendingRequests, idleMs: 0, watchdog: null, closeError: null }
   const readPacket = createSftpPacketReader({ channel, onActivity: () => { state.idleMs = 0 } })
   const extensions = await negotiateVersion(channel, readPacket)
   state.watchdog = startWatchdog(state)

@@ -59,7 +59,9 @@ async function writeBlocks (context, { handle, localPath, sizeBytes, onProgress 
   for (let offset = 0; offset < sizeBytes; offset += LOCAL_BUFFER_BYTES) {
     const length = Math.min(LOCAL_BUFFER_BYTES, sizeBytes - offset)
     const content = await context.fileSystem.readRange({ path: localPath, offset, length })
-    for (const start of range(0, length, BLOCK_BYTES)) await writeBlock(offset + start, content.subarray(start, start + BLOCK_BYTES))
+    for (const start of range(0, length, BLOCK_BYTES)) {
+      await writeBlock(offset + start, content.subarray(start, start + BLOCK_BYTES))
+    }
   }
   while (!pipeline.isEmpty()) await awaitAcknowledgement()
 }

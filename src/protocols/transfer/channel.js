@@ -2,12 +2,12 @@
 // and the end that reads it closes.
 import { noop } from 'es-toolkit'
 
+import { rejectOnAbort } from '#shared/abort.js'
 import { AppError } from '#shared/errors.js'
 import { FrameType } from './frames.js'
 import { addHeartbeat } from './heartbeat.js'
 import { AUTHENTICATION_TIMEOUT_MS, LINGER_TIMEOUT_MS } from './limits.js'
 import { createMessageStream } from './message-stream.js'
-import { raceSignal } from './race-signal.js'
 import { createProtocolError, getReason, TransferReason } from './reasons.js'
 
 const ABORT_TYPES = [FrameType.REJECT, FrameType.ABORT]
@@ -41,7 +41,7 @@ export function createChannel (transportConnection) {
 
   async function peekMessage (expectedTypes) {
     pendingRead ??= receiveMessage()
-    const message = await raceSignal(pendingRead, signal)
+    const message = await rejectOnAbort(pendingRead, signal)
     if (expectedTypes.includes(message.type)) return message
     throw createProtocolError(`frame type ${message.type} is not in expectedTypes [${expectedTypes}]`)
   }

@@ -52,7 +52,9 @@ export function createFrameReader (connection) {
     const header = await readBytes(HEADER_BYTES)
     const type = header[TYPE_OFFSET]
     const frameLength = new DataView(header.buffer, header.byteOffset).getUint32(0)
-    if (frameLength > maxFrameBytes) throw createProtocolError(`frameLength ${frameLength} exceeds maxFrameBytes ${maxFrameBytes}`)
+    if (frameLength > maxFrameBytes) {
+      throw createProtocolError(`frameLength ${frameLength} exceeds maxFrameBytes ${maxFrameBytes}`)
+    }
     const payloadLength = isEncryptedType(type) ? Math.max(0, frameLength - TAG_BYTES) : frameLength
     if (payload.length !== payloadLength) payload = new Uint8Array(payloadLength)
     await readInto(payload)

@@ -1,5 +1,4 @@
 // The nearby transfer protocol, over any Connection. docs/transfer-protocol.md describes the wire format.
-export { MAX_DIRECTORY_DEPTH, MAX_FILE_BYTES, MAX_FILE_COUNT } from './limits.js'
 export { findExceededLimit, ManifestLimit } from './manifest.js'
 export { TransferReason } from './reasons.js'
 export { createReceiver } from './receiver/receiver.js'

@@ -3,7 +3,7 @@ import { createStatusError, HttpStatus } from './http-status.js'
 import { assertRemoteSize } from './propfind.js'
 
 /**
- * The Http service rejects a body that is shorter than its Content-Length. Without that header, a cut connection
+ * The Http service rejects a body that is shorter than its Content-Length. Without that header, a lost connection
  * looks like the end of the body, so the listing or the file's current properties decide.
  */
 async function getVerifiedSize (client, { response: { url, headers }, fileSystem, localPath, listedBytes, signal }) {

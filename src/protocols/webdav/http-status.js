@@ -66,5 +66,6 @@ export function isWriteSuccessful (response) {
 export function createStatusError ({ method, url, status, headers }, methodErrorCodes = {}) {
   if (status === HttpStatus.UNAUTHORIZED) return createAuthenticationError(headers)
   const defaultCode = status < HttpStatus.BAD_REQUEST ? RemoteErrorCode.NOT_WEBDAV : RemoteErrorCode.SERVER_FAILED
-  return new AppError(methodErrorCodes[status] ?? ERROR_CODES[status] ?? defaultCode, `${method} ${url} returned status ${status}`)
+  const code = methodErrorCodes[status] ?? ERROR_CODES[status] ?? defaultCode
+  return new AppError(code, `${method} ${url} returned status ${status}`)
 }

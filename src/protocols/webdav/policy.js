@@ -20,7 +20,8 @@ async function fetchPolicyFile (client, { directoryUrl, location, signal }) {
   if (status >= HttpStatus.INTERNAL_SERVER_ERROR) throw createStatusError(response)
   if (status !== HttpStatus.OK || isMarkup(bytes)) return null
   if (bytes.length > MAX_POLICY_BYTES) {
-    throw new AppError(RemoteErrorCode.POLICY_TOO_LARGE, `policy size ${bytes.length} exceeds MAX_POLICY_BYTES ${MAX_POLICY_BYTES}`)
+    const message = `policy size ${bytes.length} exceeds MAX_POLICY_BYTES ${MAX_POLICY_BYTES}`
+    throw new AppError(RemoteErrorCode.POLICY_TOO_LARGE, message)
   }
   return { bytes, location }
 }

@@ -36,7 +36,9 @@ export async function fetchResource (client, { url, depth = 0, signal, timeoutMs
 
   const resources = await parseMultistatus(response.body, { signal })
   const resource = findRequestedResource(resources, url)
-  if (resource?.status !== HttpStatus.OK) throw createStatusError({ ...response, status: resource?.status ?? HttpStatus.NOT_FOUND })
+  if (resource?.status !== HttpStatus.OK) {
+    throw createStatusError({ ...response, status: resource?.status ?? HttpStatus.NOT_FOUND })
+  }
   const children = resources.filter(({ path, status }) => status === HttpStatus.OK && isChildPath(path, resource.path))
   return { ...resource, children }
 }

@@ -42,7 +42,7 @@ function decodeSegment (segment) {
   }
 }
 
-/** Returns the names in an href. A URL parser would cut them at "#" and "?", which webdav-server leaves unescaped. */
+/** Returns the names in an href. A URL parser would truncate them at "#" and "?", which webdav-server leaves unescaped. */
 export function parseHref (href) {
   return href.trim().replace(ORIGIN_PATTERN, '').split('/').filter(Boolean).map(decodeSegment)
 }

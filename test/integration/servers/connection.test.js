@@ -13,7 +13,7 @@ import {
   addServer, connectServer, downloadAll, HOST_KEY, listDirectory, startConnectedDevice, uploadItems
 } from '#test/support/servers.js'
 import { startDevelopmentSftpServer } from '#test/support/ssh/development-server.js'
-import { cutAfter, startTcpProxy } from '#test/support/tcp-proxy.js'
+import { createDisconnectFault, startTcpProxy } from '#test/support/tcp-proxy.js'
 import { startDevice } from '#test/support/test-device.js'
 import { waitUntil } from '#test/support/wait-until.js'
 import { CREDENTIALS } from '#test/support/webdav/client.js'
@@ -38,7 +38,7 @@ async function connectThroughProxy ({ startServer = startDevelopmentSftpServer, 
 function dropIdleConnection (proxy) {
   proxy.faults.toServer = (_chunk, link) => {
     proxy.faults.toServer = null
-    link.cut()
+    link.disconnect()
   }
 }
 
@@ -82,9 +82,9 @@ describe('after an idle connection is dropped', () => {
 test.each([
   ['SFTP', startDevelopmentSftpServer],
   ['WebDAV', startWebDavServer]
-])('a %s download that is cut mid-file leaves no row and no temporary file', async (_protocolName, startServer) => {
+])('a %s download that is interrupted mid-file leaves no row and no temporary file', async (_protocolName, startServer) => {
   const { device, proxy } = await connectThroughProxy({ startServer, content: Buffer.alloc(6_000_000) })
-  proxy.faults.toClient = cutAfter(5_990_000)
+  proxy.faults.toClient = createDisconnectFault(5_990_000)
 
   expect(await downloadAll(device)).toMatchObject({ errorCode: ErrorCode.CONNECTION_LOST })
   expect(readLibraryTree(device)).toEqual({})

@@ -8,7 +8,7 @@ import { downloadText, uploadContent } from '#test/support/remote-files.js'
 import { startDevelopmentSftpServer } from '#test/support/ssh/development-server.js'
 import { addProxy, createSftpClient } from '#test/support/ssh/sftp-client.js'
 import { runUntilTimeout } from '#test/support/stalled-connection.js'
-import { cutAfter } from '#test/support/tcp-proxy.js'
+import { createDisconnectFault } from '#test/support/tcp-proxy.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const CONTENT = randomBytes(150_000).toString('hex')
@@ -58,10 +58,10 @@ function fragmentReads (connection, fragmentLengths) {
   return { ...connection, read }
 }
 
-test('a cut connection fails and leaves no truncated file, socket or timer', () => {
+test('a lost connection fails and leaves no truncated file, socket or timer', () => {
   return assertProperty(faultPositionArbitrary, async ({ direction, offset }) => {
     const server = await addProxy(await startDevelopmentSftpServer())
-    server.proxy.faults[direction] = cutAfter(offset)
+    server.proxy.faults[direction] = createDisconnectFault(offset)
     await expect(runRoundTrip(server)).rejects.toMatchObject({ code: ErrorCode.CONNECTION_LOST })
     await expectCleanFailure(server)
   })

@@ -5,7 +5,7 @@ import { CONNECT_TIMEOUT_MS, RemoteErrorCode } from '#protocols/remote-fs.js'
 import { ErrorCode } from '#shared/errors.js'
 import { startDevelopmentSftpServer } from '#test/support/ssh/development-server.js'
 import { addProxy, connectClient } from '#test/support/ssh/sftp-client.js'
-import { stallAfter } from '#test/support/tcp-proxy.js'
+import { createStallFault } from '#test/support/tcp-proxy.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const generateEcdsaKey = () => ssh2.utils.generateKeyPairSync('ecdsa', { bits: 256 }).private
@@ -56,7 +56,7 @@ describe('an unresponsive server', () => {
   async function startStalledConnection ({ forwardedBytes = 0, signal } = {}) {
     const server = await addProxy(await startDevelopmentSftpServer())
     const onStall = jest.fn()
-    server.proxy.faults.toClient = stallAfter(forwardedBytes, onStall)
+    server.proxy.faults.toClient = createStallFault(forwardedBytes, onStall)
     const connectPromise = connectClient(server, { signal })
     await waitUntil(() => onStall.mock.calls.length > 0)
     return { connectPromise }

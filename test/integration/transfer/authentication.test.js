@@ -9,7 +9,9 @@ import { createId } from '#shared/create-id.js'
 import { registerCleanup } from '#test/support/cleanup.js'
 import { createConnectionPair } from '#test/support/fake-transport.js'
 import { advanceUntil, installFakeTime } from '#test/support/transfer/fake-time.js'
-import { createFrameCut, createMessagePatch, createRecorder, encodeFrame, parseFrameBody } from '#test/support/transfer/links.js'
+import {
+  createFrameDisconnect, createMessagePatch, createRecorder, encodeFrame, parseFrameBody
+} from '#test/support/transfer/links.js'
 import {
   createFile, DONE_OUTCOME, hasReceiverEnded, joinReceiver, PASSWORD, runTransfer, startReceiver, startSender, waitForOutcome
 } from '#test/support/transfer/peers.js'
@@ -18,7 +20,7 @@ const WRONG_PASSWORDS = ['wrong1', 'wrong1', 'wrong1']
 
 installFakeTime()
 
-async function runUntilEnded (sender, options) {
+async function runReceiver (sender, options) {
   const receiver = startReceiver(sender, options)
   await advanceUntil(() => hasReceiverEnded(receiver))
   return receiver
@@ -55,9 +57,9 @@ describe('password', () => {
 
   test('keeps refusing that peerId on a new connection', async () => {
     const sender = await startSender({ password: PASSWORD })
-    const { peerId } = await runUntilEnded(sender, { passwords: WRONG_PASSWORDS })
+    const { peerId } = await runReceiver(sender, { passwords: WRONG_PASSWORDS })
 
-    const receiver = await runUntilEnded(sender, { peerId })
+    const receiver = await runReceiver(sender, { peerId })
 
     expect(receiver.reason).toBe(TransferReason.WRONG_PASSWORD)
   })
@@ -65,7 +67,7 @@ describe('password', () => {
   test('does not even decrypt the proof of a parallel connection once its peerId is refused', async () => {
     const sender = await startSender({ password: PASSWORD })
     const waitingReceiver = startReceiver(sender, { requestPassword: () => delay(5000).then(() => PASSWORD) })
-    await runUntilEnded(sender, { peerId: waitingReceiver.peerId, passwords: WRONG_PASSWORDS })
+    await runReceiver(sender, { peerId: waitingReceiver.peerId, passwords: WRONG_PASSWORDS })
     const createDecipheriv = jest.spyOn(crypto, 'createDecipheriv')
     registerCleanup(() => createDecipheriv.mockRestore())
 
@@ -75,13 +77,21 @@ describe('password', () => {
     expect(createDecipheriv).not.toHaveBeenCalled()
   })
 
-  test('admits no one new after 30 wrong proofs, and tells the sender', async () => {
+  test('reports the session as locked after 30 wrong proofs', async () => {
+    const sender = await startSender({ password: PASSWORD })
+
+    await sendThirtyWrongProofs(sender)
+
+    expect(sender.isLocked).toBe(true)
+  })
+
+  test('refuses a new peer after 30 wrong proofs', async () => {
     const sender = await startSender({ password: PASSWORD })
     await sendThirtyWrongProofs(sender)
 
-    const receiver = await runUntilEnded(sender)
+    const receiver = await runReceiver(sender)
 
-    expect([receiver.reason, sender.isLocked]).toEqual([TransferReason.SESSION_LOCKED, true])
+    expect(receiver.reason).toBe(TransferReason.SESSION_LOCKED)
   })
 
   test('lets a listed peer reconnect after 30 wrong proofs', async () => {
@@ -104,7 +114,8 @@ describe('password', () => {
     await advanceUntil(() => sender.peers[0]?.hasAccepted)
 
     const { CONNECTING, AWAITING_PASSWORD, REVIEWING, AWAITING_START } = ReceiverState
-    expect(onState.mock.calls.map(([{ state }]) => state)).toEqual([CONNECTING, AWAITING_PASSWORD, CONNECTING, REVIEWING, AWAITING_START])
+    const states = onState.mock.calls.map(([{ state }]) => state)
+    expect(states).toEqual([CONNECTING, AWAITING_PASSWORD, CONNECTING, REVIEWING, AWAITING_START])
   })
 
   test('closes a connection that only sends heartbeats after 60 s', async () => {
@@ -124,7 +135,7 @@ describe('password', () => {
 
 describe('challenge', () => {
   test('aborts when a session that showed a lock asks for no password', async () => {
-    const receiver = await runUntilEnded(await startSender(), { summary: { passwordRequired: true } })
+    const receiver = await runReceiver(await startSender(), { summary: { passwordRequired: true } })
 
     expect(receiver.reason).toBe(TransferReason.PASSWORD_DOWNGRADE)
   })
@@ -144,13 +155,13 @@ describe('challenge', () => {
   test('rejects a salt with another bcrypt cost', async () => {
     const wrapSenderEnd = createMessagePatch(FrameType.CHALLENGE, { salt: `$2b$31$${'a'.repeat(22)}` })
 
-    const receiver = await runUntilEnded(await startSender({ password: PASSWORD }), { wrapSenderEnd })
+    const receiver = await runReceiver(await startSender({ password: PASSWORD }), { wrapSenderEnd })
 
     expect(receiver.reason).toBe(TransferReason.PROTOCOL_VIOLATION)
   })
 
   test('does not join another session at the same endpoint', async () => {
-    const receiver = await runUntilEnded(await startSender(), { summary: { sessionId: createId(crypto) } })
+    const receiver = await runReceiver(await startSender(), { summary: { sessionId: createId(crypto) } })
 
     expect(receiver.reason).toBe(TransferReason.CANCELLED)
   })
@@ -158,7 +169,7 @@ describe('challenge', () => {
   test('fails when the hello was altered on the way', async () => {
     const wrapReceiverEnd = createMessagePatch(FrameType.HELLO, { peerName: 'Someone else' })
 
-    const receiver = await runUntilEnded(await startSender(), { wrapReceiverEnd })
+    const receiver = await runReceiver(await startSender(), { wrapReceiverEnd })
 
     expect(receiver.reason).toBe(TransferReason.PROTOCOL_VIOLATION)
   })
@@ -179,13 +190,16 @@ describe('confidentiality', () => {
     const frames = []
     const file = createFile({ name: 'Salaries.pdf', directoryPath: ['Personnel'], content: Buffer.from('confidential figures') })
     const sender = await startSender({ files: [file], password: PASSWORD })
-    const { receiver } = await runTransfer(sender, { wrapSenderEnd: createRecorder(frames), wrapReceiverEnd: createRecorder(frames) })
+    const recordFrames = createRecorder(frames)
+    const { receiver } = await runTransfer(sender, { wrapSenderEnd: recordFrames, wrapReceiverEnd: recordFrames })
 
     const { salt, nonce } = parseFrameBody(frames.find(({ type }) => type === FrameType.CHALLENGE).bytes)
     const passwordHash = hashPassword({ password: PASSWORD, salt })
-    const proof = calculateProof({ passwordHash, nonce })
-    const secrets = ['Salaries', 'Personnel', file.content, PASSWORD, passwordHash, Buffer.from(proof, 'hex'), receiver.resumeToken]
-    const encodedSecrets = secrets.map((secret) => Buffer.from(secret)).flatMap((bytes) => [bytes, toHex(bytes), bytes.toString('base64')])
+    const proof = Buffer.from(calculateProof({ passwordHash, nonce }), 'hex')
+    const secrets = ['Salaries', 'Personnel', file.content, PASSWORD, passwordHash, proof, receiver.resumeToken]
+    const encodedSecrets = secrets
+      .map((secret) => Buffer.from(secret))
+      .flatMap((bytes) => [bytes, toHex(bytes), bytes.toString('base64')])
 
     const recording = Buffer.concat(frames.map(({ bytes }) => bytes))
     expect(receiver.storedFileCount).toBe(1)
@@ -194,25 +208,27 @@ describe('confidentiality', () => {
 
   test('the sender encrypts nothing for a peer with a wrong password', async () => {
     const frames = []
+    const sender = await startSender({ password: PASSWORD })
 
-    await runUntilEnded(await startSender({ password: PASSWORD }), { passwords: WRONG_PASSWORDS, wrapSenderEnd: createRecorder(frames) })
+    await runReceiver(sender, { passwords: WRONG_PASSWORDS, wrapSenderEnd: createRecorder(frames) })
 
     expect(frames.filter(({ type }) => isEncryptedType(type))).toEqual([])
   })
 
   test('the receiver gives five proofs at most to a sender that answers none', async () => {
     const frames = []
-    const wrapSenderEnd = flow(...range(10).map(() => createFrameCut(FrameType.WELCOME)))
+    const wrapSenderEnd = flow(...range(10).map(() => createFrameDisconnect(FrameType.WELCOME)))
 
-    await runUntilEnded(await startSender({ password: PASSWORD }), { wrapSenderEnd, wrapReceiverEnd: createRecorder(frames) })
+    await runReceiver(await startSender({ password: PASSWORD }), { wrapSenderEnd, wrapReceiverEnd: createRecorder(frames) })
 
     expect(frames.filter(({ type }) => type === FrameType.AUTH)).toHaveLength(5)
   })
 
   test('each attempt gets a new nonce and key share', async () => {
     const frames = []
+    const sender = await startSender({ password: PASSWORD })
 
-    await runUntilEnded(await startSender({ password: PASSWORD }), { passwords: WRONG_PASSWORDS, wrapSenderEnd: createRecorder(frames) })
+    await runReceiver(sender, { passwords: WRONG_PASSWORDS, wrapSenderEnd: createRecorder(frames) })
 
     const challenges = frames.filter(({ type }) => type === FrameType.CHALLENGE).map(({ bytes }) => parseFrameBody(bytes))
     expect(new Set(challenges.flatMap(({ nonce, keyShare }) => [nonce, keyShare])).size).toBe(6)

@@ -12,7 +12,8 @@ function createFiles (sizes) {
 }
 
 test('delivers identical files with their directory paths', async () => {
-  const sender = await startSender({ files: [createFile({ sizeBytes: 500_000 }), createFile({ directoryPath: ['Minutes', '2027'] })] })
+  const files = [createFile({ sizeBytes: 500_000 }), createFile({ directoryPath: ['Minutes', '2027'] })]
+  const sender = await startSender({ files })
 
   const { receiver, outcome } = await runTransfer(sender)
 
@@ -81,7 +82,8 @@ test('sends 7,000 small files with no frame per file', async () => {
   const frames = []
   const sender = await startSender({ files: createFiles(Array(7000).fill(20)) })
 
-  const { receiver } = await runTransfer(sender, { wrapSenderEnd: createRecorder(frames), wrapReceiverEnd: createRecorder(frames) })
+  const recordFrames = createRecorder(frames)
+  const { receiver } = await runTransfer(sender, { wrapSenderEnd: recordFrames, wrapReceiverEnd: recordFrames })
 
   expect(receiver.storedFileCount).toBe(7000)
   expect(frames.length).toBeLessThan(50)

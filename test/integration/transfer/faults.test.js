@@ -4,16 +4,16 @@ import fc from 'fast-check'
 import { PeerState, ReceiverState, TransferReason } from '#protocols/transfer/index.js'
 import { getPropertyOptions } from '#test/support/property-options.js'
 import { advanceUntil, installFakeTime } from '#test/support/transfer/fake-time.js'
-import { createCut, createFragmenter, createStall } from '#test/support/transfer/links.js'
+import { createDisconnectWrapper, createFragmenter, createStallWrapper } from '#test/support/transfer/links.js'
 import { createFile, describeFiles, hasReceiverEnded, startReceiver, startSender } from '#test/support/transfer/peers.js'
 
-const FAULT_FACTORIES = { cut: createCut, stall: createStall }
+const FAULT_FACTORIES = { disconnect: createDisconnectWrapper, stall: createStallWrapper }
 const TEST_TIMEOUT_MS = 3_600_000
 
 installFakeTime()
 
 function createLinkArbitrary (offsetArbitrary) {
-  const faultArbitrary = fc.record({ kind: fc.constantFrom('cut', 'stall'), offset: offsetArbitrary })
+  const faultArbitrary = fc.record({ kind: fc.constantFrom('disconnect', 'stall'), offset: offsetArbitrary })
   return fc.record({ faults: fc.array(faultArbitrary, { maxLength: 2 }), maxChunkBytes: fc.integer({ min: 20, max: 5000 }) })
 }
 
@@ -36,7 +36,8 @@ function createFaultyLink ({ faults, maxChunkBytes }, openConnections) {
       }
     }
   }
-  return flow(createFragmenter(maxChunkBytes), ...faults.map(({ kind, offset }) => FAULT_FACTORIES[kind](offset)), trackConnection)
+  const faultWrappers = faults.map(({ kind, offset }) => FAULT_FACTORIES[kind](offset))
+  return flow(createFragmenter(maxChunkBytes), ...faultWrappers, trackConnection)
 }
 
 /** Acts as a user who taps Start, taps Retry up to `retryCount` times, and then ends the session. */
@@ -64,15 +65,22 @@ async function runScenario ({ fileSizes, senderLink, receiverLink, freeBytes, re
   return { sender, receiver, openConnections }
 }
 
-test('under cuts, stalls, fragments and a full disk, a transfer ends whole or with a reason, and leaves nothing behind', async () => {
+test('under link faults and a full disk, a transfer ends with identical bytes or with a reason', async () => {
   await fc.assert(fc.asyncProperty(scenarioArbitrary, async (scenario) => {
-    const { sender, receiver, openConnections } = await runScenario(scenario)
+    const { sender, receiver } = await runScenario(scenario)
 
     const isDone = receiver.state === ReceiverState.DONE || sender.findPeer(receiver)?.state === PeerState.DONE
     const expectedFiles = sender.files.filter((_, fileIndex) => isDone || fileIndex in receiver.storedFiles)
     const expectedReasons = isDone ? [null] : [TransferReason.CONNECTION_LOST, TransferReason.DISK_FULL, TransferReason.CANCELLED]
     expect(describeFiles(receiver.storedFiles.filter(Boolean))).toEqual(describeFiles(expectedFiles))
     expect(expectedReasons).toContain(receiver.reason)
+  }), getPropertyOptions(25))
+}, TEST_TIMEOUT_MS)
+
+test('under link faults and a full disk, a transfer leaves no connection or temporary file', async () => {
+  await fc.assert(fc.asyncProperty(scenarioArbitrary, async (scenario) => {
+    const { receiver, openConnections } = await runScenario(scenario)
+
     expect([openConnections.size, receiver.fileSystem.contents.size]).toEqual([0, 0])
   }), getPropertyOptions(25))
 }, TEST_TIMEOUT_MS)

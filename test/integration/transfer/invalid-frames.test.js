@@ -3,7 +3,9 @@ import { TransferReason } from '#protocols/transfer/index.js'
 import { MAX_FRAME_BYTES, MAX_HANDSHAKE_FRAME_BYTES } from '#protocols/transfer/limits.js'
 import { installFakeTime } from '#test/support/transfer/fake-time.js'
 import { createFrameTransform, createMessagePatch, encodeFrame } from '#test/support/transfer/links.js'
-import { createFile, DONE_OUTCOME, joinReceiver, startReceiver, startSender, waitForOutcome } from '#test/support/transfer/peers.js'
+import {
+  createFile, DONE_OUTCOME, joinReceiver, startReceiver, startSender, waitForOutcome
+} from '#test/support/transfer/peers.js'
 
 const { ACCEPT, CHALLENGE, DATA, HEARTBEAT, KEY_SHARE, MANIFEST, REJECT, START } = FrameType
 

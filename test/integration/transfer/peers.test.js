@@ -16,7 +16,7 @@ const CANCELLED_OUTCOME = {
 
 installFakeTime()
 
-function waitForever () {
+function createPendingPromise () {
   return new Promise(() => {})
 }
 
@@ -29,7 +29,7 @@ describe('joining', () => {
     expect(receiver).toMatchObject({ state: ReceiverState.AWAITING_START, receivedBytes: 0 })
   })
 
-  test.each([TransferReason.DECLINED, TransferReason.DISK_FULL])('tells both ends of a decline with reason %s', async (reason) => {
+  test.each([TransferReason.DECLINED, TransferReason.DISK_FULL])('reports decline reason %s to both ends', async (reason) => {
     const sender = await startSender()
     const receiver = startReceiver(sender, { reviewManifest: async () => ({ declineReason: reason }) })
 
@@ -91,7 +91,9 @@ describe('joining', () => {
   })
 
   test('fails at once when the first connection cannot be opened', async () => {
-    const receiver = startReceiver(null, { openConnection: () => Promise.reject(new AppError(ErrorCode.UNREACHABLE, 'port is closed')) })
+    const openConnection = () => Promise.reject(new AppError(ErrorCode.UNREACHABLE, 'port is closed'))
+
+    const receiver = startReceiver(null, { openConnection })
 
     expect(await receiver.result).toEqual({ state: ReceiverState.FAILED, reason: TransferReason.UNREACHABLE })
   })
@@ -114,13 +116,22 @@ describe('leaving', () => {
     return { sender, receiver }
   }
 
-  test('tells a removed peer, and drops it from the list', async () => {
+  test('reports the removal to a removed peer', async () => {
     const { sender, receiver } = await startSlowTransfer()
 
     sender.removePeer(receiver.peerId)
     await advanceUntil(() => hasReceiverEnded(receiver))
 
-    expect([receiver.reason, sender.peers]).toEqual([TransferReason.REMOVED, []])
+    expect(receiver.reason).toBe(TransferReason.REMOVED)
+  })
+
+  test('drops a removed peer from the list', async () => {
+    const { sender, receiver } = await startSlowTransfer()
+
+    sender.removePeer(receiver.peerId)
+    await advanceUntil(() => hasReceiverEnded(receiver))
+
+    expect(sender.peers).toEqual([])
   })
 
   test('refuses a removed peer that returns with its resume token', async () => {
@@ -172,7 +183,7 @@ describe('leaving', () => {
     ['reviewManifest', ReceiverState.REVIEWING]
   ])('ends the receiver when the session closes during %s', async (callbackName, state) => {
     const sender = await startSender({ password: PASSWORD })
-    const receiver = startReceiver(sender, { [callbackName]: waitForever })
+    const receiver = startReceiver(sender, { [callbackName]: createPendingPromise })
     await advanceUntil(() => receiver.state === state)
 
     await sender.close()
@@ -182,7 +193,7 @@ describe('leaving', () => {
 
   test('drops a peer that cancels at the password prompt', async () => {
     const sender = await startSender({ password: PASSWORD })
-    const receiver = startReceiver(sender, { requestPassword: waitForever })
+    const receiver = startReceiver(sender, { requestPassword: createPendingPromise })
     await advanceUntil(() => sender.findPeer(receiver)?.state === PeerState.AUTHENTICATING)
 
     receiver.cancel()

@@ -5,7 +5,9 @@ import { PeerState, ReceiverState, TransferReason } from '#protocols/transfer/in
 import { RETRY_TIMEOUT_MS } from '#protocols/transfer/limits.js'
 import { TransportKind } from '#protocols/transport.js'
 import { advanceUntil, installFakeTime } from '#test/support/transfer/fake-time.js'
-import { createCut, createFrameCut, createRateLimit, createRecorder, createStall } from '#test/support/transfer/links.js'
+import {
+  createDisconnectWrapper, createFrameDisconnect, createRateLimit, createRecorder, createStallWrapper
+} from '#test/support/transfer/links.js'
 import {
   createFile, createInterruptedOutcome, describeFiles, DONE_OUTCOME, hasReceiverEnded, joinReceiver, PASSWORD, runTransfer,
   startReceiver, startSender, waitForOutcome
@@ -17,9 +19,9 @@ function startSenderOfFourFiles (options) {
   return startSender({ files: range(4).map(() => createFile({ sizeBytes: 50_000 })), ...options })
 }
 
-async function runCutTransfer (options) {
+async function runInterruptedTransfer (options) {
   const sender = await startSenderOfFourFiles(options)
-  return { sender, ...await runTransfer(sender, { wrapSenderEnd: createCut(130_000) }) }
+  return { sender, ...await runTransfer(sender, { wrapSenderEnd: createDisconnectWrapper(130_000) }) }
 }
 
 function retryTransfer (sender, receiver) {
@@ -29,14 +31,14 @@ function retryTransfer (sender, receiver) {
 
 describe('a lost connection', () => {
   test('is reported on both ends', async () => {
-    const { outcome } = await runCutTransfer()
+    const { outcome } = await runInterruptedTransfer()
 
     expect(outcome).toEqual(createInterruptedOutcome(TransferReason.CONNECTION_LOST))
   })
 
   test('is detected within 15 s when the peer goes silent', async () => {
     const sender = await startSenderOfFourFiles()
-    await joinReceiver(sender, { wrapSenderEnd: createStall(100_000) })
+    await joinReceiver(sender, { wrapSenderEnd: createStallWrapper(100_000) })
 
     sender.startTransfer()
     await jest.advanceTimersByTimeAsync(15_000)
@@ -45,7 +47,7 @@ describe('a lost connection', () => {
   })
 
   test('stays failed until Retry', async () => {
-    const { sender, receiver } = await runCutTransfer()
+    const { sender, receiver } = await runInterruptedTransfer()
 
     await jest.advanceTimersByTimeAsync(60_000)
 
@@ -67,14 +69,14 @@ describe('a lost connection', () => {
   test.each(['CHALLENGE', 'WELCOME', 'MANIFEST'])('at %s goes unnoticed', async (typeName) => {
     const sender = await startSender()
 
-    await runTransfer(sender, { wrapSenderEnd: createFrameCut(FrameType[typeName]) })
+    await runTransfer(sender, { wrapSenderEnd: createFrameDisconnect(FrameType[typeName]) })
 
     expect(sender.peers).toMatchObject([{ state: PeerState.DONE }])
   })
 
   test('at COMPLETE ends as done without Retry', async () => {
     const sender = await startSender()
-    await runTransfer(sender, { wrapReceiverEnd: createFrameCut(FrameType.COMPLETE) })
+    await runTransfer(sender, { wrapReceiverEnd: createFrameDisconnect(FrameType.COMPLETE) })
 
     await jest.advanceTimersByTimeAsync(1000)
 
@@ -82,7 +84,7 @@ describe('a lost connection', () => {
   })
 
   test('ends the receiver, without its partial file, when the sender does not return', async () => {
-    const { sender, receiver } = await runCutTransfer()
+    const { sender, receiver } = await runInterruptedTransfer()
 
     sender.acceptConnection = (connection) => connection.close()
     await advanceUntil(() => hasReceiverEnded(receiver))
@@ -95,10 +97,11 @@ describe('Retry', () => {
   test.each([
     [TransportKind.WIFI, 2_000_000],
     [TransportKind.BLUETOOTH, 100_000]
-  ])('sends at most 15 percent again after a cut at 90 percent over %s', async (transportKind, sizeBytes) => {
+  ])('sends at most 15 percent again after a disconnect at 90 percent over %s', async (transportKind, sizeBytes) => {
     const frames = []
     const sender = await startSender({ transportKind, files: [createFile({ sizeBytes })] })
-    const { receiver } = await runTransfer(sender, { wrapSenderEnd: flow(createCut(0.9 * sizeBytes), createRecorder(frames)) })
+    const wrapSenderEnd = flow(createDisconnectWrapper(0.9 * sizeBytes), createRecorder(frames))
+    const { receiver } = await runTransfer(sender, { wrapSenderEnd })
     frames.length = 0
 
     await retryTransfer(sender, receiver)
@@ -108,7 +111,7 @@ describe('Retry', () => {
   })
 
   test('stores each file once', async () => {
-    const { sender, receiver } = await runCutTransfer()
+    const { sender, receiver } = await runInterruptedTransfer()
 
     await retryTransfer(sender, receiver)
 
@@ -116,14 +119,14 @@ describe('Retry', () => {
   })
 
   test('does not ask for the password again', async () => {
-    const { sender, receiver } = await runCutTransfer({ password: PASSWORD })
+    const { sender, receiver } = await runInterruptedTransfer({ password: PASSWORD })
 
     expect(await retryTransfer(sender, receiver)).toEqual(DONE_OUTCOME)
     expect(receiver.passwordRequests).toHaveLength(1)
   })
 
   test('stops waiting for an absent receiver after its timeout', async () => {
-    const { sender, receiver } = await runCutTransfer()
+    const { sender, receiver } = await runInterruptedTransfer()
     receiver.interrupt()
     const startTimeMs = Date.now()
 
@@ -133,16 +136,17 @@ describe('Retry', () => {
   })
 
   test('reaches a restarted receiver that kept its resume token', async () => {
-    const { sender, receiver: { cancel, peerId, resumeToken } } = await runCutTransfer()
+    const { sender, receiver: { cancel, peerId, resumeToken } } = await runInterruptedTransfer()
     cancel()
 
-    const receiver = startReceiver(sender, { peerId, resumeToken, reviewManifest: async () => ({ completedFileIndexes: [0, 1] }) })
+    const reviewManifest = async () => ({ completedFileIndexes: [0, 1] })
+    const receiver = startReceiver(sender, { peerId, resumeToken, reviewManifest })
 
     expect(await retryTransfer(sender, receiver)).toEqual(DONE_OUTCOME)
   })
 
   test('does not reach a receiver that has only the peerId', async () => {
-    const { sender, receiver: { cancel, peerId } } = await runCutTransfer()
+    const { sender, receiver: { cancel, peerId } } = await runInterruptedTransfer()
     cancel()
 
     startReceiver(sender, { peerId })

@@ -5,7 +5,7 @@ import { ErrorCode } from '#shared/errors.js'
 import { getPropertyOptions } from '#test/support/property-options.js'
 import { downloadText, uploadContent } from '#test/support/remote-files.js'
 import { runUntilTimeout } from '#test/support/stalled-connection.js'
-import { cutAfter, startTcpProxy } from '#test/support/tcp-proxy.js'
+import { createDisconnectFault, startTcpProxy } from '#test/support/tcp-proxy.js'
 import { createWebDavClient } from '#test/support/webdav/client.js'
 import { startDevelopmentWebDavServer } from '#test/support/webdav/servers.js'
 
@@ -22,30 +22,30 @@ async function assertForOffsets (checkTransfer) {
   }), getPropertyOptions(10))
 }
 
-function assertForCutOffsets (direction, checkTransfer) {
+function assertForDisconnectOffsets (direction, checkTransfer) {
   return assertForOffsets((context) => {
-    context.faults[direction] = cutAfter(context.offset)
+    context.faults[direction] = createDisconnectFault(context.offset)
     return checkTransfer(context)
   })
 }
 
-test('rejects a download whose connection is cut', async () => {
-  await assertForCutOffsets('toClient', async ({ remoteFs, tree, name }) => {
+test('rejects a download whose connection is lost', async () => {
+  await assertForDisconnectOffsets('toClient', async ({ remoteFs, tree, name }) => {
     tree.writeFile(name, CONTENT)
     await expect(downloadText(remoteFs, { remotePath: [name] })).rejects.toMatchObject({ code: ErrorCode.CONNECTION_LOST })
   })
 })
 
-test('leaves nothing under the final name when an upload is cut', async () => {
-  await assertForCutOffsets('toServer', async ({ remoteFs, tree, name }) => {
+test('leaves nothing under the final name when an upload is interrupted', async () => {
+  await assertForDisconnectOffsets('toServer', async ({ remoteFs, tree, name }) => {
     await expect(uploadContent(remoteFs, { remotePath: [name], content: CONTENT }))
       .rejects.toMatchObject({ code: ErrorCode.CONNECTION_LOST })
     expect(tree.listNames('')).not.toContain(name)
   })
 })
 
-test('stores identical content when a cut upload is repeated', async () => {
-  await assertForCutOffsets('toServer', async ({ remoteFs, tree, faults, name }) => {
+test('stores identical content when an interrupted upload is repeated', async () => {
+  await assertForDisconnectOffsets('toServer', async ({ remoteFs, tree, faults, name }) => {
     await Promise.allSettled([uploadContent(remoteFs, { remotePath: [name], content: CONTENT })])
     faults.toServer = null
     await uploadContent(remoteFs, { remotePath: [name], content: CONTENT })

@@ -9,7 +9,7 @@ import { createWifiTransport } from '#protocols/wifi/index.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { describeTransportContract } from '#test/contracts/transport-contract.js'
 import { createScopedController } from '#test/support/cleanup.js'
-import { SUMMARY } from '#test/support/session-summary.js'
+import { SESSION_SUMMARY } from '#test/support/session-summary.js'
 import { createFile, describeFiles, startReceiver, startSender } from '#test/support/transfer/peers.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
@@ -20,7 +20,7 @@ function createTransport ({ bus = createMessageBus(), ...services } = {}) {
 async function startAdvertising ({ transport = createTransport(), ...options } = {}) {
   const controller = createScopedController()
   const onConnection = (connection) => connection.close()
-  const defaultOptions = { summary: SUMMARY, onConnection, onError: noop, signal: controller.signal }
+  const defaultOptions = { summary: SESSION_SUMMARY, onConnection, onError: noop, signal: controller.signal }
   const { port } = await transport.advertiseSession({ ...defaultOptions, ...options })
   return { port, stop: () => controller.abort() }
 }

@@ -6,7 +6,7 @@ import { createDiskTree } from '#test/support/disk-tree.js'
 import { downloadText, listEntryNames, uploadContent } from '#test/support/remote-files.js'
 import { startOpenSsh } from '#test/support/ssh/interop-servers.js'
 import { addProxy, connectClient } from '#test/support/ssh/sftp-client.js'
-import { cutAfter } from '#test/support/tcp-proxy.js'
+import { createDisconnectFault } from '#test/support/tcp-proxy.js'
 
 test('lists a directory that takes many READDIR responses', async () => {
   const server = await startOpenSsh()
@@ -37,10 +37,10 @@ test('reports a server that allows no session', async () => {
     .rejects.toMatchObject({ code: RemoteErrorCode.SERVER_FAILED })
 })
 
-test('leaves only a temporary file when the connection is cut during an upload', async () => {
+test('leaves only a temporary file when the connection is lost during an upload', async () => {
   const server = await addProxy(await startOpenSsh())
   const remoteFs = await connectClient(server)
-  server.proxy.faults.toServer = cutAfter(1_000_000)
+  server.proxy.faults.toServer = createDisconnectFault(1_000_000)
   await Promise.allSettled([uploadContent(remoteFs, { remotePath: ['a.bin'], content: Buffer.alloc(2_000_000) })])
   expect(server.tree.listNames('')).toEqual([expect.stringMatching(/^handout-upload-.*\.tmp$/)])
 })

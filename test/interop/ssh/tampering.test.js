@@ -5,7 +5,7 @@ import { downloadText } from '#test/support/remote-files.js'
 import { CIPHER_CASES, HOST_KEY_CASES } from '#test/support/ssh/algorithm-cases.js'
 import { startOpenSsh } from '#test/support/ssh/interop-servers.js'
 import { addProxy, connectClient } from '#test/support/ssh/sftp-client.js'
-import { invertByteAt } from '#test/support/tcp-proxy.js'
+import { createCorruptionFault } from '#test/support/tcp-proxy.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const LENGTH_FIELD_BYTES = 4
@@ -87,7 +87,7 @@ test.each([
 test.each(CIPHER_CASES)('an altered packet under %s ends the connection', async (_name, serverOptions) => {
   const server = await addProxy(await startOpenSsh(serverOptions))
   const remoteFs = await connectClient(server)
-  server.proxy.faults.toClient = invertByteAt(20)
+  server.proxy.faults.toClient = createCorruptionFault(20)
   await expectConnectionEnded(server, downloadText(remoteFs, { remotePath: ['a.txt'] }), /invalid (authentication tag|MAC)/)
 })
 
@@ -100,6 +100,6 @@ test('an oversized length during the key exchange ends the connection', async ()
 test.each(CIPHER_CASES)('an oversized length under %s ends the connection', async (_name, serverOptions) => {
   const server = await addProxy(await startOpenSsh(serverOptions))
   const remoteFs = await connectClient(server)
-  server.proxy.faults.toClient = invertByteAt(0)
+  server.proxy.faults.toClient = createCorruptionFault(0)
   await expectConnectionEnded(server, remoteFs.listDirectory({ remotePath: [] }), /exceeds MAX_PACKET_BYTES/)
 })

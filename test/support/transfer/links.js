@@ -34,7 +34,7 @@ export function createMessagePatch (type, fields) {
 }
 
 /** Closes the connection instead of writing the first frame of `type`. */
-export function createFrameCut (type) {
+export function createFrameDisconnect (type) {
   return createFrameTransform(type, (frame, connection) => {
     connection.close()
     return []
@@ -53,7 +53,7 @@ export function createRecorder (frames) {
 }
 
 /** Delivers `offset` bytes in total, and from then on discards what is written to that one connection. */
-export function createStall (offset, onStall) {
+export function createStallWrapper (offset, onStall) {
   let remainingBytes = offset
   let stalledConnection = null
   return (connection) => ({
@@ -71,8 +71,8 @@ export function createStall (offset, onStall) {
 }
 
 /** Delivers `offset` bytes in total, and closes that one connection when the other end has had time to read them. */
-export function createCut (offset) {
-  return createStall(offset, async (connection) => {
+export function createDisconnectWrapper (offset) {
+  return createStallWrapper(offset, async (connection) => {
     await delay(0)
     connection.close()
   })

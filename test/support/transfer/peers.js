@@ -12,8 +12,8 @@ import { createMemoryFileSystem } from './memory-file-system.js'
 
 export const PASSWORD = 'meet42'
 
-export function createFile ({ name = 'a.pdf', sizeBytes = 1000, directoryPath = [], content = crypto.randomBytes(sizeBytes) } = {}) {
-  return { name, directoryPath, content }
+export function createFile ({ name = 'a.pdf', sizeBytes = 1000, directoryPath = [], content } = {}) {
+  return { name, directoryPath, content: content ?? crypto.randomBytes(sizeBytes) }
 }
 
 /** Replaces the content with its digest, which compares quickly and prints briefly. */
@@ -52,7 +52,8 @@ export async function startSender ({ files = [createFile()], ...options } = {}) 
  * Returns a Receiver that types `passwords` in turn and accepts. It also has its `storedFiles` by file index,
  * and the fields of its latest status and progress. It connects in process, unless `openConnection` is given.
  */
-export function startReceiver (sender, { passwords = [PASSWORD], wrapSenderEnd = identity, wrapReceiverEnd = identity, ...options } = {}) {
+export function startReceiver (sender, testOptions = {}) {
+  const { passwords = [PASSWORD], wrapSenderEnd = identity, wrapReceiverEnd = identity, ...options } = testOptions
   const fileSystem = createMemoryFileSystem()
   const peerId = options.peerId ?? createId(crypto)
   const receiver = { peerId, fileSystem, storedFiles: [], storedBatches: [], passwordRequests: [] }

@@ -5,7 +5,7 @@ import { encodeUint16 } from '#protocols/bluetooth/packets.js'
 import { BluetoothErrorCode } from '#shared/bluetooth-services.js'
 import { createChunkQueue } from '#shared/chunk-queue.js'
 import { getPropertyOptions } from '#test/support/property-options.js'
-import { SUMMARY } from '#test/support/session-summary.js'
+import { SESSION_SUMMARY } from '#test/support/session-summary.js'
 
 const INVALID_HANDSHAKE = { code: BluetoothErrorCode.INVALID_HANDSHAKE }
 
@@ -25,15 +25,15 @@ test('rejects an oversized summary before its bytes arrive', async () => {
 })
 
 test('rejects a summary with a negative totalBytes', async () => {
-  await expect(readSummaryFrom(JSON.stringify({ ...SUMMARY, totalBytes: -1 }))).rejects.toMatchObject(INVALID_HANDSHAKE)
+  await expect(readSummaryFrom(JSON.stringify({ ...SESSION_SUMMARY, totalBytes: -1 }))).rejects.toMatchObject(INVALID_HANDSHAKE)
 })
 
 test('drops unknown fields of a summary', async () => {
-  expect(await readSummaryFrom(JSON.stringify({ ...SUMMARY, endpoint: 'other' }))).toEqual(SUMMARY)
+  expect(await readSummaryFrom(JSON.stringify({ ...SESSION_SUMMARY, endpoint: 'other' }))).toEqual(SESSION_SUMMARY)
 })
 
 test('removes a bidirectional override from senderName', async () => {
-  expect(await readSummaryFrom(JSON.stringify({ ...SUMMARY, senderName: 'Ai\u202eko' }))).toEqual(SUMMARY)
+  expect(await readSummaryFrom(JSON.stringify({ ...SESSION_SUMMARY, senderName: 'Ai\u202eko' }))).toEqual(SESSION_SUMMARY)
 })
 
 test('rejects a message other than JOIN', async () => {

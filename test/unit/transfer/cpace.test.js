@@ -9,6 +9,7 @@ import { TransferReason } from '#protocols/transfer/index.js'
 const fixture = JSON.parse(readFileSync('test/fixtures/cpace-ristretto255.json', 'utf8'))
 const vectors = mapValues(fixture.G_Coffee25519, (hex) => fromHex(hex))
 const points = fixture.G_Coffee25519_points
+const validScalar = bytesToNumberLE(fromHex(points.Valid.s))
 const generatorInput = { secret: vectors.PRS, channelId: vectors.CI, nonce: vectors.sid }
 
 test('derives the published generator', () => {
@@ -22,7 +23,9 @@ test.each([['Ya', 'ya'], ['Yb', 'yb']])('derives the published key share %s', (k
 })
 
 test.each([['ya', 'Yb'], ['yb', 'Ya']])('derives the published shared point from %s and %s', (scalarName, keyShareName) => {
-  expect(calculateSharedPoint({ scalar: bytesToNumberLE(vectors[scalarName]), keyShare: vectors[keyShareName] })).toEqual(vectors.K)
+  const sharedPoint = calculateSharedPoint({ scalar: bytesToNumberLE(vectors[scalarName]), keyShare: vectors[keyShareName] })
+
+  expect(sharedPoint).toEqual(vectors.K)
 })
 
 test('derives the published initiator-responder session key', () => {
@@ -37,13 +40,13 @@ test('derives the published initiator-responder session key', () => {
 })
 
 test('multiplies the published valid point', () => {
-  const sharedPoint = calculateSharedPoint({ scalar: bytesToNumberLE(fromHex(points.Valid.s)), keyShare: fromHex(points.Valid.X) })
+  const sharedPoint = calculateSharedPoint({ scalar: validScalar, keyShare: fromHex(points.Valid.X) })
 
   expect(sharedPoint).toEqual(fromHex(points.Valid['G.scalar_mult_vfy(s,X)']))
 })
 
 test.each(['Invalid Y1', 'Invalid Y2'])('rejects the published point "%s"', (pointName) => {
-  const input = { scalar: bytesToNumberLE(fromHex(points.Valid.s)), keyShare: fromHex(points[pointName]) }
+  const input = { scalar: validScalar, keyShare: fromHex(points[pointName]) }
 
   expect(() => calculateSharedPoint(input)).toThrow(expect.objectContaining({ code: TransferReason.PROTOCOL_VIOLATION }))
 })

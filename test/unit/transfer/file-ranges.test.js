@@ -15,7 +15,8 @@ test.each([
   ['an offset beyond the end of the file', { completedFileIndexes: [], partialFileOffset: 11 }],
   ['an offset although no file is missing', { completedFileIndexes: [0], partialFileOffset: 1 }]
 ])('the sender rejects an accept with %s', (_, acceptMessage) => {
-  const outgoingFiles = createOutgoingFiles({ fileSystem: createMemoryFileSystem(), files: FILES, transportKind: TransportKind.WIFI })
+  const fileSystem = createMemoryFileSystem()
+  const outgoingFiles = createOutgoingFiles({ fileSystem, files: FILES, transportKind: TransportKind.WIFI })
 
   expect(() => outgoingFiles.getMissingRanges(acceptMessage)).toThrow(expect.objectContaining(PROTOCOL_VIOLATION))
 })

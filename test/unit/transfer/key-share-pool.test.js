@@ -8,7 +8,7 @@ function createPool () {
   return { randomBytes, ...createKeySharePool({ crypto: { randomBytes }, passwordHash: new Uint8Array(0) }) }
 }
 
-test.each(['nonce', 'scalar', 'keyShare'])('never repeats a %s, also when more are taken than were prepared', async (fieldName) => {
+test.each(['nonce', 'scalar', 'keyShare'])('never repeats a %s, also after the pool is empty', async (fieldName) => {
   const { fillPool, takeKeyShare } = createPool()
   await fillPool(2)
 

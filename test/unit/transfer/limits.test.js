@@ -3,6 +3,8 @@ import { range } from 'es-toolkit'
 import { findExceededLimit, ManifestLimit } from '#protocols/transfer/index.js'
 import { createFile, startSender } from '#test/support/transfer/peers.js'
 
+const NESTED_DIRECTORIES = range(313).map((index) => Array(32).fill(`${index}`))
+
 function createContent ({ fileCount = 1, emptyDirectories = [], ...fields }) {
   const file = { path: '/content/0', name: 'a.pdf', sizeBytes: 1, mimeType: 'application/pdf', directoryPath: [], ...fields }
   return { files: Array(fileCount).fill(file), emptyDirectories }
@@ -20,7 +22,7 @@ test.each([
 test.each([
   ['10,001 files', { fileCount: 10_001 }, ManifestLimit.TOO_MANY_FILES],
   ['10,001 empty directories', { emptyDirectories: Array(10_001).fill(['a']) }, ManifestLimit.TOO_MANY_FILES],
-  ['10,016 nested directories', { emptyDirectories: range(313).map((index) => Array(32).fill(`${index}`)) }, ManifestLimit.TOO_MANY_FILES],
+  ['10,016 nested directories', { emptyDirectories: NESTED_DIRECTORIES }, ManifestLimit.TOO_MANY_FILES],
   ['a file over 2,000 MB', { sizeBytes: 2_000_000_001 }, ManifestLimit.FILE_TOO_LARGE],
   ['a file below 33 directory levels', { directoryPath: Array(33).fill('a') }, ManifestLimit.DIRECTORY_TOO_DEEP],
   ['an empty directory at level 33', { emptyDirectories: [Array(33).fill('a')] }, ManifestLimit.DIRECTORY_TOO_DEEP],

@@ -76,14 +76,19 @@ describe('fuzzing', () => {
   }, FUZZ_TIMEOUT_MS)
 
   test('arbitrary frames and bytes raise only coded errors', async () => {
-    const payloadArbitrary = fc.oneof(fc.uint8Array(), fc.json({ maxDepth: 2 }), fc.constant('{}')).map((payload) => Buffer.from(payload))
-    const framesArbitrary = fc.array(fc.record({ type: fc.nat(FrameType.ABORT + 1), payload: payloadArbitrary }), { maxLength: 3 })
+    const payloadArbitrary = fc.oneof(fc.uint8Array(), fc.json({ maxDepth: 2 }), fc.constant('{}'))
+      .map((payload) => Buffer.from(payload))
+    const frameArbitrary = fc.record({ type: fc.nat(FrameType.ABORT + 1), payload: payloadArbitrary })
+    const framesArbitrary = fc.array(frameArbitrary, { maxLength: 3 })
 
     await fc.assert(fc.asyncProperty(framesArbitrary, fc.uint8Array(), async (frames, trailingBytes) => {
       const encryptFrame = createEncryptor({ crypto, key: KEY })
-      const chunks = frames.map(({ type, payload }) => isEncryptedType(type) ? encryptFrame(type, [payload]) : encodeFrame(type, payload))
+      const chunks = frames.map(({ type, payload }) => (
+        isEncryptedType(type) ? encryptFrame(type, [payload]) : encodeFrame(type, payload)
+      ))
 
-      return readUntilError([...chunks, trailingBytes]).catch((error) => [CONNECTION_LOST, PROTOCOL_VIOLATION].includes(error.code))
+      return readUntilError([...chunks, trailingBytes])
+        .catch((error) => [CONNECTION_LOST, PROTOCOL_VIOLATION].includes(error.code))
     }), getPropertyOptions(500))
   }, FUZZ_TIMEOUT_MS)
 })

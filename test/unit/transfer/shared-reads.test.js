@@ -8,7 +8,8 @@ const CONTENT = Uint8Array.of(1, 2, 3)
 /** The result sends the only file to a new peer, and resolves to the parts that this peer got. */
 function createFileSender (readRange) {
   const files = [{ path: '/content/0', sizeBytes: CONTENT.length }]
-  const { getMissingRanges, sendRanges } = createOutgoingFiles({ fileSystem: { readRange }, files, transportKind: TransportKind.WIFI })
+  const fileSystem = { readRange }
+  const { getMissingRanges, sendRanges } = createOutgoingFiles({ fileSystem, files, transportKind: TransportKind.WIFI })
   const ranges = getMissingRanges({ completedFileIndexes: [], partialFileOffset: 0 })
   return async function sendFile () {
     const sentParts = []

@@ -1,13 +1,14 @@
 import { orderAddresses } from '#protocols/wifi/addresses.js'
 import { encodeTxtRecord, parseService } from '#protocols/wifi/service-record.js'
-import { SUMMARY } from '#test/support/session-summary.js'
+import { SESSION_SUMMARY } from '#test/support/session-summary.js'
 
 function createService ({ txt, ...fields }) {
-  return { name: 'handout', addresses: ['192.168.1.2'], port: 50000, txt: { ...encodeTxtRecord(SUMMARY), ...txt }, ...fields }
+  const txtRecord = { ...encodeTxtRecord(SESSION_SUMMARY), ...txt }
+  return { name: 'handout', addresses: ['192.168.1.2'], port: 50000, txt: txtRecord, ...fields }
 }
 
 test('parses the summary that it encoded', () => {
-  expect(parseService(createService({}))).toEqual({ ...SUMMARY, endpoint: { addresses: ['192.168.1.2'], port: 50000 } })
+  expect(parseService(createService({}))).toEqual({ ...SESSION_SUMMARY, endpoint: { addresses: ['192.168.1.2'], port: 50000 } })
 })
 
 test.each([

@@ -7,7 +7,8 @@ import { createProtocolError, TransferReason } from '#protocols/transfer/reasons
 import { AppError } from '#shared/errors.js'
 
 /** Authenticates each connection of one receiver. An open prompt and a typed password outlive a connection. */
-export function createAuthenticator ({ services: { crypto }, peerId, peerName, summary, requestPassword, onResumeToken, ...options }) {
+export function createAuthenticator (options) {
+  const { services: { crypto }, peerId, peerName, summary, requestPassword, onResumeToken } = options
   const hello = { protocolVersion: PROTOCOL_VERSION, peerId, peerName: sanitizeDeviceName(peerName) }
   let expectedSession = summary ?? {}
   let resumeToken = options.resumeToken ?? null
@@ -30,18 +31,19 @@ export function createAuthenticator ({ services: { crypto }, peerId, peerName, s
   }
 
   async function answerChallenge ({ channel, challenge, hasManifest }) {
-    const { sessionId, passwordRequired, salt, nonce } = challenge
+    const { sessionId, passwordRequired, salt, nonce, keyShare: remoteKeyShare } = challenge
     const password = passwordRequired ? await channel.waitWhileIdle(passwordRequest) : null
     const passwordHash = hashPassword({ password, salt })
     const { scalar, keyShare } = await createKeyShare({ crypto, passwordHash, nonce })
     // Sent first, so that both ends derive the keys at the same time.
     channel.sendMessage(FrameType.KEY_SHARE, { keyShare })
-    const keys = await deriveFrameKeys({ hello, challenge, receiverKeyShare: keyShare, scalar, remoteKeyShare: challenge.keyShare })
+    const keys = await deriveFrameKeys({ hello, challenge, receiverKeyShare: keyShare, scalar, remoteKeyShare })
     channel.setCiphers({
       encryptFrame: createEncryptor({ crypto, key: keys.receiverKey }),
       decryptFrame: createDecryptor({ crypto, key: keys.senderKey })
     })
-    channel.sendMessage(FrameType.AUTH, { sessionId, proof: calculateProof({ passwordHash, nonce }), nonce, resumeToken, hasManifest })
+    const proof = calculateProof({ passwordHash, nonce })
+    channel.sendMessage(FrameType.AUTH, { sessionId, proof, nonce, resumeToken, hasManifest })
     unansweredProofCount += 1
   }
 
@@ -64,7 +66,9 @@ export function createAuthenticator ({ services: { crypto }, peerId, peerName, s
         onResumeToken?.({ sessionId: challenge.sessionId, resumeToken })
         return challenge
       }
-      if (hasAuthenticated || !challenge.passwordRequired) throw createProtocolError('sender refused a proof that cannot be wrong')
+      if (hasAuthenticated || !challenge.passwordRequired) {
+        throw createProtocolError('sender refused a proof that cannot be wrong')
+      }
       channel.setCiphers({})
       remainingAttempts = body.remainingAttempts
       passwordRequest = null

@@ -19,7 +19,8 @@ function createStorageError (cause) {
 }
 
 /** Splits the bytes of DATA frames into the manifest's files. It outlives a connection, with its partial file. */
-export function createIncomingFiles ({ services: { crypto, fileSystem }, manifest, completedFileIndexes, storeFiles, onProgress }) {
+export function createIncomingFiles ({ services, manifest, completedFileIndexes, storeFiles, onProgress }) {
+  const { crypto, fileSystem } = services
   const directory = `${fileSystem.temporaryDirectory}/${createId(crypto)}`
   const files = manifest.files.map((file, fileIndex) => ({ ...file, fileIndex, temporaryPath: `${directory}/${fileIndex}` }))
   const totalBytes = sumBy(files, (file) => file.sizeBytes)
@@ -27,7 +28,7 @@ export function createIncomingFiles ({ services: { crypto, fileSystem }, manifes
   const limitConcurrency = pLimit(MAX_CONCURRENT_WRITES)
   const frameWrites = []
   const verifiedFiles = []
-  const scheduleStoreSoon = throttle(scheduleStore, STORE_INTERVAL_MS, { edges: ['trailing'] })
+  const scheduleThrottledStore = throttle(scheduleStore, STORE_INTERVAL_MS, { edges: ['trailing'] })
   let lastStore = Promise.resolve()
   /** In reverse order, so that the file that is arriving is the last one. */
   let missingFiles
@@ -65,11 +66,12 @@ export function createIncomingFiles ({ services: { crypto, fileSystem }, manifes
 
   function addVerifiedFile (file) {
     verifiedFiles.push(file)
-    scheduleStoreSoon()
+    scheduleThrottledStore()
   }
 
   function writePart (file, bytes) {
-    const { offset, hash, lastWrite } = partialFile ?? { offset: 0, hash: crypto.createHash('sha256'), lastWrite: Promise.resolve() }
+    partialFile ??= { offset: 0, hash: crypto.createHash('sha256'), lastWrite: Promise.resolve() }
+    const { offset, hash, lastWrite } = partialFile
     const writeBytes = offset === 0 ? fileSystem.writeFile : fileSystem.appendFile
     const write = lastWrite.then(() => limitConcurrency(writeBytes, file.temporaryPath, bytes))
     hash.update(bytes)
@@ -105,7 +107,7 @@ export function createIncomingFiles ({ services: { crypto, fileSystem }, manifes
 
   async function waitForPendingWork () {
     await Promise.all(frameWrites.splice(0))
-    scheduleStoreSoon.cancel()
+    scheduleThrottledStore.cancel()
     scheduleStore()
     await lastStore
   }
@@ -116,7 +118,9 @@ export function createIncomingFiles ({ services: { crypto, fileSystem }, manifes
     while (missingFiles.length > 0) await writeData(await readData())
     await waitForPendingWork()
     const { emptyDirectories } = manifest
-    if (!failure && emptyDirectories.length > 0) await storeFiles({ manifest, files: [], emptyDirectories }).catch(recordStorageError)
+    if (!failure && emptyDirectories.length > 0) {
+      await storeFiles({ manifest, files: [], emptyDirectories }).catch(recordStorageError)
+    }
     if (failure) throw failure
   }
 

@@ -2,10 +2,9 @@ import { delay } from 'es-toolkit'
 
 import { createChannel } from '#protocols/transfer/channel.js'
 import { REJOIN_TIMEOUT_MS, RESUME_TIMEOUT_MS } from '#protocols/transfer/limits.js'
-import { raceSignal } from '#protocols/transfer/race-signal.js'
 import { getReason, isRefusal, isResumable, isTransient, TransferReason } from '#protocols/transfer/reasons.js'
 import { ReceiverState } from '#protocols/transfer/states.js'
-import { addAbortListener } from '#shared/abort.js'
+import { addAbortListener, rejectOnAbort } from '#shared/abort.js'
 import { AppError } from '#shared/errors.js'
 import { createReceiverTransfer } from './transfer.js'
 
@@ -64,9 +63,9 @@ export function createReceiver (options) {
   async function waitBeforeReconnect (error) {
     const { signal } = lifetimeController
     if (transfer.hasAccepted()) transfer.setState(ReceiverState.INTERRUPTED, getReason(error))
-    await raceSignal(Promise.all([channel?.closed, delay(reconnectDelayMs, { signal })]), signal)
+    await rejectOnAbort(Promise.all([channel?.closed, delay(reconnectDelayMs, { signal })]), signal)
     reconnectDelayMs = Math.min(2 * reconnectDelayMs, MAX_RECONNECT_DELAY_MS)
-    await raceSignal(foreground, signal)
+    await rejectOnAbort(foreground, signal)
     const timeoutMs = transfer.hasState(ReceiverState.INTERRUPTED) ? RESUME_TIMEOUT_MS : REJOIN_TIMEOUT_MS
     reconnectTimer ??= setTimeout(() => abortReceiver(error), timeoutMs)
   }
@@ -99,7 +98,10 @@ export function createReceiver (options) {
 
   return {
     result: runReceiver(),
-    cancel: (reason = TransferReason.CANCELLED) => abortReceiver(new AppError(reason, `receiver was cancelled with reason ${reason}`)),
+
+    cancel (reason = TransferReason.CANCELLED) {
+      abortReceiver(new AppError(reason, `receiver was cancelled with reason ${reason}`))
+    },
 
     interrupt () {
       if (resolveForeground) return

@@ -65,7 +65,9 @@ export function createReceiverTransfer (options) {
     await channel.readMessage(FrameType.START)
     hasStarted = true
     setState(ReceiverState.RECEIVING)
-    if (!hasState(ReceiverState.DONE)) await incomingFiles.receiveFiles(async () => (await channel.readMessage(FrameType.DATA)).body)
+    if (!hasState(ReceiverState.DONE)) {
+      await incomingFiles.receiveFiles(async () => (await channel.readMessage(FrameType.DATA)).body)
+    }
     channel.sendMessage(FrameType.COMPLETE)
     await setFinalState(ReceiverState.DONE)
     await channel.readMessage(FrameType.CONFIRM)

@@ -18,7 +18,9 @@ export function createAccessControl ({ onLock }) {
 
   function assertNotRefused (peerId) {
     if (removedPeerIds.has(peerId)) throw new AppError(TransferReason.REMOVED, `peerId ${peerId} was removed`)
-    if (getRemainingAttempts(peerId) === 0) throw new AppError(TransferReason.WRONG_PASSWORD, `peerId ${peerId} has no attempts left`)
+    if (getRemainingAttempts(peerId) === 0) {
+      throw new AppError(TransferReason.WRONG_PASSWORD, `peerId ${peerId} has no attempts left`)
+    }
   }
 
   function assertNotLocked () {

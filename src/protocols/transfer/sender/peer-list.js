@@ -6,6 +6,10 @@ import { createPeer } from './peer.js'
 
 const MAX_LISTED_PEERS = 100
 
+function isPeerActive (peer) {
+  return peer.hasState(PeerState.JOINED, PeerState.SENDING) && !peer.snapshot.needsAdmission
+}
+
 export function createPeerList ({ crypto, recommendedPeerCount, onChange, onProgress }) {
   let peers = []
 
@@ -50,7 +54,7 @@ export function createPeerList ({ crypto, recommendedPeerCount, onChange, onProg
     const isReviewing = peer.hasState(PeerState.JOINED) && !peer.snapshot.hasAccepted
     const hasLeft = isTransient(outcome.error) || (isAuthenticating && outcome.error === TransferReason.CANCELLED)
     if (hasLeft && (isAuthenticating || isReviewing)) deletePeer(peer)
-    else peer.disconnect(outcome)
+    else peer.markDisconnected(outcome)
   }
 
   /** A receiver can notice a lost link, and reconnect, before the sender does. */
@@ -69,14 +73,14 @@ export function createPeerList ({ crypto, recommendedPeerCount, onChange, onProg
     if (returningPeer) {
       if (newPeer) deletePeer(newPeer)
       returningPeer.channel = channel
-      returningPeer.rejoin(authMessage)
+      returningPeer.markRejoined(authMessage)
       return returningPeer
     }
 
-    const activePeers = peers.filter((peer) => peer.hasState(PeerState.JOINED, PeerState.SENDING) && !peer.snapshot.needsAdmission)
+    const activePeers = peers.filter(isPeerActive)
     const peer = newPeer ?? addPeer(channel, hello)
     peer.resumeToken = createId(crypto)
-    peer.join({ needsAdmission: activePeers.length >= recommendedPeerCount })
+    peer.markJoined({ needsAdmission: activePeers.length >= recommendedPeerCount })
     return peer
   }
 

@@ -25,15 +25,15 @@ export function createPeer ({ peerId, peerName, channel, onChange, onProgress })
       isRetrying: false
     },
     hasState: (...states) => states.includes(peer.snapshot.state),
-    join,
-    rejoin,
+    markJoined,
+    markRejoined,
     waitForStart,
     requestStart,
-    admit,
-    retry,
+    markAdmitted,
+    requestRetry,
     stopRetrying,
     addBytesSent,
-    disconnect
+    markDisconnected
   }
 
   function updateSnapshot (changes) {
@@ -49,24 +49,24 @@ export function createPeer ({ peerId, peerName, channel, onChange, onProgress })
     updateSnapshot({ state: PeerState.SENDING, error: null })
   }
 
-  function join ({ needsAdmission } = peer.snapshot) {
+  function markJoined ({ needsAdmission } = peer.snapshot) {
     clearTimeout(retryTimer)
     updateSnapshot({ state: PeerState.JOINED, error: null, needsAdmission, isRetrying: false })
   }
 
   /** An interrupted transfer stays FAILED until Retry, and a finished one stays DONE. */
-  function rejoin ({ hasManifest }) {
+  function markRejoined ({ hasManifest }) {
     const { error, isRetrying } = peer.snapshot
     const awaitsRetry = peer.hasState(PeerState.FAILED) && hasStarted && !isRetrying && error !== TransferReason.CANCELLED
     if (!hasManifest) updateSnapshot({ hasAccepted: false })
-    if (!awaitsRetry && !peer.hasState(PeerState.DONE)) join()
+    if (!awaitsRetry && !peer.hasState(PeerState.DONE)) markJoined()
   }
 
   /** Records the peer's `accept`, and resolves when its files may be sent. */
   function waitForStart ({ bytesSent, hasAllFiles }) {
     // Only the peer's `complete` was lost, so there is nothing for the user to retry.
     if (hasStarted && hasAllFiles) isStartRequested = true
-    else if (peer.hasState(PeerState.DONE)) join()
+    else if (peer.hasState(PeerState.DONE)) markJoined()
     const started = new Promise((resolve) => { resolveStart = resolve })
     updateSnapshot({ hasAccepted: true, bytesSent })
     startIfReady()
@@ -78,12 +78,12 @@ export function createPeer ({ peerId, peerName, channel, onChange, onProgress })
     startIfReady()
   }
 
-  function admit () {
+  function markAdmitted () {
     updateSnapshot({ needsAdmission: false })
   }
 
-  function retry () {
-    if (peer.channel) return join()
+  function requestRetry () {
+    if (peer.channel) return markJoined()
     clearTimeout(retryTimer)
     retryTimer = setTimeout(stopRetrying, RETRY_TIMEOUT_MS)
     updateSnapshot({ isRetrying: true })
@@ -102,7 +102,7 @@ export function createPeer ({ peerId, peerName, channel, onChange, onProgress })
   }
 
   /** `outcome` has the final `state` and `error`. Losing an idle connection does not replace an earlier outcome. */
-  function disconnect (outcome) {
+  function markDisconnected (outcome) {
     peer.channel = null
     resolveStart = null
     isStartRequested = false

@@ -31,14 +31,14 @@ function createPeerCommands ({ peerList, accessControl }) {
     retryPeer (peerId) {
       const peer = peerList.findById(peerId)
       if (!peer?.hasState(PeerState.FAILED)) return
-      peer.retry()
+      peer.requestRetry()
       if (hasTransferStarted) peer.requestStart()
     },
 
     admitPeer (peerId) {
       const peer = peerList.findById(peerId)
       if (!peer?.snapshot.needsAdmission) return
-      peer.admit()
+      peer.markAdmitted()
       if (hasTransferStarted) peer.requestStart()
     },
 
