@@ -12,7 +12,9 @@ import { convertToExternalFiles } from './system-ui.js'
 // react-native-web renders these two phone APIs correctly, but warns in favour of forms that a phone rejects.
 const PHONE_API_WARNING = /^("textShadow\*" style props are deprecated|Animated: `useNativeDriver` is not supported)/
 const logWarning = console.warn
-console.warn = (message, ...values) => PHONE_API_WARNING.test(message) || logWarning(message, ...values)
+console.warn = (message, ...values) => {
+  if (!PHONE_API_WARNING.test(message)) logWarning(message, ...values)
+}
 
 const parameters = new URLSearchParams(location.search)
 const deviceName = parameters.get('name') ?? 'Preview phone'
@@ -27,7 +29,9 @@ if (needsSamples) await store.runSaga(seedSamples, { services, samples: await re
 if (parameters.has('alone')) store.runSaga(offerSecondDevice)
 
 // Escape is Android's Back, and a dropped file is one that another app shares.
-window.addEventListener('keydown', (event) => event.key === 'Escape' && services.backButton.press(), { capture: true })
+window.addEventListener('keydown', (event) => {
+  if (event.key === 'Escape') services.backButton.press()
+}, { capture: true })
 window.addEventListener('dragover', (event) => event.preventDefault())
 window.addEventListener('drop', (event) => {
   event.preventDefault()

@@ -41,7 +41,7 @@
             <legend>App</legend>
             <label title="As if you had switched to another app"><input type="checkbox" name="background"> In background</label>
             <button type="button" name="relaunch" title="Quits and starts Handout. Its files stay.">Restart</button>
-            <button type="button" name="reinstall" title="Deletes this device’s files and settings">Erase data</button>
+            <button type="button" name="eraseData" title="Deletes this device’s files and settings">Erase data</button>
           </fieldset>
           <a title="Shows only this device">Full window</a>
         </form>

@@ -1,4 +1,4 @@
-// The page around the devices. Its controls play the part of each device's operating system.
+// The page around the devices. Its controls simulate each device's operating system.
 import { WIFI_CONNECTED, WIFI_OFF } from '#dev/stand-ins/device-state.js'
 import { AppState, BluetoothState, Permission, PermissionStatus } from '#shared/services.js'
 import { getDeviceName, getDeviceUrl } from './device-urls.js'
@@ -35,18 +35,20 @@ function addDevice () {
     frame.contentWindow.location.reload()
   }
 
-  // The stand-ins start with their defaults, whereas a phone's settings outlast a relaunch.
+  // The stand-ins start with their defaults, whereas a phone's settings persist across a relaunch.
   frame.addEventListener('deviceready', () => {
     form.inert = false
     Array.from(form.elements).filter(({ checked, defaultChecked }) => checked !== defaultChecked).forEach(applySwitch)
   })
 
-  frame.title = section.querySelector('h2').textContent = getDeviceName(deviceIndex)
-  frame.src = section.querySelector('a').href = getDeviceUrl(deviceIndex)
+  frame.title = getDeviceName(deviceIndex)
+  frame.src = getDeviceUrl(deviceIndex)
+  section.querySelector('h2').textContent = frame.title
+  section.querySelector('a').href = frame.src
   form.onchange = ({ target }) => applySwitch(target)
   form.elements.back.onclick = () => { getDevice().services.backButton.press() }
   form.elements.relaunch.onclick = relaunchApp
-  form.elements.reinstall.onclick = () => getDevice().eraseDevice().then(relaunchApp)
+  form.elements.eraseData.onclick = () => getDevice().eraseDevice().then(relaunchApp)
   return main.appendChild(section)
 }
 

@@ -1,4 +1,3 @@
-import { selectItemsById } from '#core/library/index.js'
 import { deleteRequested, itemsSaved, usageStarted } from '#core/library/slice.js'
 import { toastDismissed } from '#core/toasts/index.js'
 import { expect, test } from '#test/e2e/support/fixtures.js'
@@ -10,14 +9,10 @@ import {
   setFormFactor,
   TABLET_FORM_FACTORS
 } from './capture.js'
+import { findItem } from './find-item.js'
 
 const CONTENT = Buffer.alloc(412_000)
 const VIEW_LIMIT_MS = 10 * 60_000
-
-async function findItem (device, name) {
-  const state = await device.evaluate(({ store }) => store.getState())
-  return Object.values(selectItemsById(state)).find((item) => item.name === name)
-}
 
 /** Opens the sample documents, of which "Salary review.pdf" was received with a viewing limit. */
 async function openSampleLibrary (openDevice) {

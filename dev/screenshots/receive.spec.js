@@ -1,4 +1,5 @@
 import { createJoinLink } from '#core/receive-session/index.js'
+import { sendSessionRequested } from '#core/send-session/index.js'
 import { WIFI_DISCONNECTED } from '#dev/stand-ins/device-state.js'
 import { expect, test } from '#test/e2e/support/fixtures.js'
 import { ALL_FORM_FACTORS, captureScreen, captureWithText, PHONE_FORM_FACTORS } from './capture.js'
@@ -16,7 +17,7 @@ async function openSender (openDevice, { name, files, ...options }) {
   await device.importFiles(files)
   await expect(device.page.getByRole('checkbox', { checked: true })).toHaveCount(Object.keys(files).length)
   await device.press('Add')
-  await device.dispatch({ type: 'sendSession/sendSessionRequested', payload: { transport: 'wifi', ...options } })
+  await device.dispatch(sendSessionRequested({ transport: 'wifi', ...options }))
   return device
 }
 
@@ -26,8 +27,8 @@ async function openReceiver (openDevice) {
   return device
 }
 
-/** Runs in the sender, and holds its reads in the middle of the last file until `window.releaseReads()`. */
-function holdReads ({ services: { fileSystem } }) {
+/** Runs in the sender, and blocks its reads in the middle of the last file until `window.releaseReads()`. */
+function blockReads ({ services: { fileSystem } }) {
   const { readRange } = fileSystem
   const released = new Promise((resolve) => { window.releaseReads = resolve })
   fileSystem.readRange = (range) => range.offset > 400_000 ? released.then(() => readRange(range)) : readRange(range)
@@ -55,7 +56,7 @@ test('receive', async ({ openDevice }) => {
   await device.press('Accept')
   await captureWithText(device, 'Waiting for', 'receive-waiting')
 
-  await sender.evaluate(holdReads)
+  await sender.evaluate(blockReads)
   await sender.press('Start')
   await captureWithText(device, /^[5-9]\d%/, 'receive-progress', ALL_FORM_FACTORS)
   await device.press('Stop')
@@ -65,13 +66,13 @@ test('receive', async ({ openDevice }) => {
   await captureScreen(device, 'receive-minimized')
   await device.openTab('Receive')
 
-  await device.leaveAndReturn()
+  await device.suspendAndResumeApp()
   await captureWithText(device, 'tap Retry', 'receive-interrupted')
   await sender.evaluate(() => window.releaseReads())
   await sender.press('Retry 1 failed')
   await captureWithText(device, '100%', 'receive-done', PHONE_FORM_FACTORS)
   await device.evaluate(({ services }) => services.clock.advanceTime(1_800_000))
-  await device.leaveAndReturn()
+  await device.suspendAndResumeApp()
   await captureWithText(device, /^Deleted$/, 'receive-done-expired')
 })
 
@@ -118,7 +119,7 @@ test('receive without a sender', async ({ openDevice }) => {
   await device.evaluate(({ services }, state) => services.network.setState(state), WIFI_DISCONNECTED)
   await captureWithText(device, 'No Wi-Fi network', 'receive-no-network')
   await device.evaluate(({ services }) => services.permissions.setStatus('localNetwork', 'denied'))
-  await device.leaveAndReturn()
+  await device.suspendAndResumeApp()
   await captureWithText(device, 'Permission needed', 'receive-permission-denied')
 
   await device.evaluate(({ services }) => services.radio.setState('off'))

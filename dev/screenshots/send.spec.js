@@ -1,3 +1,6 @@
+import { sendSessionRequested } from '#core/send-session/index.js'
+import { peersChanged } from '#core/send-session/slice.js'
+import { toastDismissed } from '#core/toasts/index.js'
 import { expect, test } from '#test/e2e/support/fixtures.js'
 import { ALL_FORM_FACTORS, captureScreen, captureWithText, PHONE_FORM_FACTORS } from './capture.js'
 
@@ -13,17 +16,17 @@ async function openSendSetup (openDevice) {
   const device = await openDevice({ hasSamples: true })
   await device.importFiles({ 'Annual report.docx': Buffer.alloc(1_500_000) })
   await expect(device.findText('Annual report.docx').first()).toBeVisible()
-  await device.dispatch({ type: 'toasts/toastDismissed' })
+  await device.dispatch(toastDismissed())
   await device.openTab('Send')
   return device
 }
 
-/** Shows peers in states that real devices pass through too quickly for a picture. */
+/** Shows peers in states that real devices pass through too quickly for a screenshot. */
 function showPeers (device, changesByName, { isLocked = false } = {}) {
   const peers = Object.entries(changesByName).map(([peerName, changes]) => (
     { peerId: peerName, peerName, state: 'joined', bytesSent: 0, error: null, hasAccepted: true, ...changes }
   ))
-  return device.dispatch({ type: 'sendSession/peersChanged', payload: { peers, isLocked } })
+  return device.dispatch(peersChanged({ peers, isLocked }))
 }
 
 test('send setup', async ({ openDevice }) => {
@@ -53,7 +56,7 @@ test('session', async ({ openDevice }) => {
   const device = await openSendSetup(openDevice)
   await addFiles(device, [/^Annual report/])
   const options = { transport: 'wifi', password: 'meet42', viewLimitSeconds: 1800 }
-  await device.dispatch({ type: 'sendSession/sendSessionRequested', payload: options })
+  await device.dispatch(sendSessionRequested(options))
   await expect(device.findText(/^127\.0\.0\.1:/)).toBeVisible()
   await device.evaluate(({ services: { network } }) => network.setState({ ...network.getState(), ipAddress: '198.51.100.124' }))
   await captureScreen(device, 'session-empty')

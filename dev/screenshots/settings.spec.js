@@ -7,7 +7,7 @@ test('settings', async ({ openDevice }) => {
     permissions.setStatus('bluetooth', 'undetermined')
     permissions.setStatus('notifications', 'denied')
   })
-  await device.leaveAndReturn()
+  await device.suspendAndResumeApp()
   await device.openTab('Settings')
   await captureScreen(device, 'settings', ALL_FORM_FACTORS)
 
@@ -47,7 +47,7 @@ test('lock', async ({ openDevice }) => {
   await device.press('Ask for a password', 'switch')
   await captureScreen(device, 'lock-disable')
 
-  await device.leaveAndReturn()
+  await device.suspendAndResumeApp()
   await captureScreen(device, 'lock', ALL_FORM_FACTORS)
   for (const expectedText of ['4 tries', '3 tries', '2 tries', '1 try', 'Five wrong']) {
     await device.typeText('Password', 'wrong')

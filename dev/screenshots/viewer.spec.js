@@ -12,6 +12,7 @@ import {
   setFormFactor,
   TABLET_FORM_FACTORS
 } from './capture.js'
+import { findItem } from './find-item.js'
 
 const LONG_JAPANESE_NAME = '2027年度 第1四半期 取締役会 議事録および添付資料一式（最終確定版）.pdf'
 
@@ -40,9 +41,8 @@ async function openLibrary (openDevice, extraFiles) {
 
 /** Turns the file into one that arrived 20 minutes ago with a limit of 30. */
 async function setViewLimit (device, name) {
-  const items = await device.evaluate(({ store }) => Object.values(store.getState().library.tree.itemsById))
   const [createdAt, expiresAt] = [-20, 10].map((minutes) => new Date(Date.now() + minutes * 60_000).toISOString())
-  const item = items.find((candidate) => candidate.name === name)
+  const item = await findItem(device, name)
   await device.dispatch(itemsSaved([{ ...item, createdAt, modifiedAt: createdAt, expiresAt, senderName: 'Meeting room A' }]))
 }
 
@@ -119,7 +119,7 @@ test('other files', async ({ openDevice }) => {
     'Gijiroku.txt': SHIFT_JIS_MINUTES,
     [LONG_JAPANESE_NAME]: await createJapanesePdf()
   })
-  const namePatternsByScene = {
+  const namePatternsByScreenshot = {
     image: /^Whiteboard/,
     text: /^Seating plan/,
     unsupported: /^Supplier contract/,
@@ -128,9 +128,9 @@ test('other files', async ({ openDevice }) => {
     empty: /^Draft/,
     japanese: /^2027年度/
   }
-  for (const [sceneName, namePattern] of Object.entries(namePatternsByScene)) {
+  for (const [screenshotName, namePattern] of Object.entries(namePatternsByScreenshot)) {
     await openFile(device, namePattern)
-    await captureScreen(device, `viewer-${sceneName}`)
+    await captureScreen(device, `viewer-${screenshotName}`)
     await device.press('Back')
   }
 
