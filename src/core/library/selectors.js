@@ -58,13 +58,12 @@ export const selectDirectoryOutline = createSelector([selectTree], (tree) => {
   return listDirectories(null, 1)
 })
 
-const selectSearchIndex = createSelector(
-  [selectAllItems, selectSort],
-  (items, sort) => sortEntries(items, sort).map((item) => ({ item, nameKey: getNameKey(item.name) }))
-)
+const selectAllNameKeys = createSelector([selectAllItems], (items) => items.map(({ name }) => getNameKey(name)))
+
+const selectMatchingItems = createSelector([selectAllItems, selectAllNameKeys, selectParameter], (items, nameKeys, query) => {
+  const words = getNameKey(query).split(/\s+/)
+  return items.filter((_, index) => words.every((word) => nameKeys[index].includes(word)))
+}, { memoize: lruMemoize })
 
 /** `(state, query)`: the items of the whole Library whose name contains every word of `query`. */
-export const selectSearchResults = createSelector([selectSearchIndex, selectParameter], (searchIndex, query) => {
-  const words = getNameKey(query).split(/\s+/)
-  return searchIndex.filter(({ nameKey }) => words.every((word) => nameKey.includes(word))).map(({ item }) => item)
-}, { memoize: lruMemoize })
+export const selectSearchResults = createSelector([selectMatchingItems, selectSort], sortEntries)

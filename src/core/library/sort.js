@@ -24,16 +24,17 @@ function getNaturalKey (text) {
   return baseLetters.replace(NUMBER_PATTERN, (match, digits) => `0${String.fromCharCode(digits.length)}${digits}`)
 }
 
+/** Returns `entry` with its key for each SortField. */
 const getSortKeys = memoize((entry) => {
   const { stem, extension } = splitName(entry.name, { isDirectory: isDirectoryEntry(entry) })
   const type = extension.toLowerCase()
   return {
     entry,
     // The stem is compared on its own, so that "a.pdf" precedes "a (2).pdf".
-    [SortField.NAME]: [getNaturalKey(stem), type, entry.name].join('\0'),
-    [SortField.DATE]: Date.parse(entry.modifiedAt) || 0,
-    [SortField.SIZE]: entry.sizeBytes,
-    [SortField.TYPE]: type
+    name: [getNaturalKey(stem), type, entry.name].join('\0'),
+    date: Date.parse(entry.modifiedAt) || 0,
+    size: entry.sizeBytes,
+    type
   }
 }, { cache: new WeakMap() })
 
@@ -43,7 +44,7 @@ export function sortEntries (entries, { field, direction }) {
 
   function compareKeys (left, right) {
     if (left[field] !== right[field]) return left[field] < right[field] ? -sign : sign
-    if (left[SortField.NAME] !== right[SortField.NAME]) return left[SortField.NAME] < right[SortField.NAME] ? -1 : 1
+    if (left.name !== right.name) return left.name < right.name ? -1 : 1
     return 0
   }
 
