@@ -61,8 +61,7 @@ function createItem ({ clock }, fields) {
 }
 
 export function createFileItem (services, fields) {
-  const id = createId(services.crypto)
-  return createItem(services, { ...fields, id, kind: ItemKind.FILE, localPath: id, mimeType: getMimeType(fields.name) })
+  return createItem(services, { ...fields, kind: ItemKind.FILE, localPath: fields.id, mimeType: getMimeType(fields.name) })
 }
 
 export function createDirectoryItem (services, fields) {

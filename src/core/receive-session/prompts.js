@@ -28,10 +28,11 @@ function createEntry (path, sizeBytes) {
 }
 
 function createOffer ({ sessionId, files, emptyDirectories, viewLimitSeconds }) {
-  const entries = [
+  // Immer does not descend into a frozen array, which saves a pass over every entry.
+  const entries = Object.freeze([
     ...files.map((file) => createEntry([...file.directoryPath, file.name], file.sizeBytes)),
     ...emptyDirectories.map((directoryPath) => createEntry(directoryPath, null))
-  ]
+  ])
   return { sessionId, entries, fileCount: files.length, totalBytes: sumBy(files, (file) => file.sizeBytes), viewLimitSeconds }
 }
 

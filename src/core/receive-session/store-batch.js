@@ -13,7 +13,7 @@ export function * storeBatch ({ joinRecord, manifest, files, emptyDirectories })
 
   const expiresAt = yield call(computeExpiresAt, yield select(selectCappedViewLimit, manifest.viewLimitSeconds))
   yield call(storeFiles, files.map(({ temporaryPath, directoryPath, name, sizeBytes, fileIndex }) => (
-    { ...fields, temporaryPath, parentId: getDirectoryId(directoryPath), name, sizeBytes, fileIndex, expiresAt }
+    { temporaryPath, parentId: getDirectoryId(directoryPath), name, sizeBytes, fileIndex, expiresAt, ...fields }
   )))
   if (expiresAt) yield call(joinRecord.addExpiringFileIndexes, manifest.sessionId, files.map((file) => file.fileIndex))
 }

@@ -38,32 +38,31 @@ function createFileBatch ({ runSaga, progress }) {
   return { addFile, storeBatch }
 }
 
-async function downloadTemporaryFile ({ services, remoteFs, ...options }) {
-  const temporaryPath = createTemporaryPath(services)
+async function downloadTemporaryFile ({ fileSystem, remoteFs, file, onProgress, signal }) {
+  const { remotePath, sizeBytes, temporaryPath } = file
   try {
-    const { sizeBytes } = await remoteFs.downloadFile({ ...options, localPath: temporaryPath })
-    return { temporaryPath, sizeBytes }
+    return await remoteFs.downloadFile({ remotePath, sizeBytes, localPath: temporaryPath, onProgress, signal })
   } catch (error) {
-    await discardFiles(services.fileSystem, [temporaryPath])
+    await discardFiles(fileSystem, [temporaryPath])
     throw error
   }
 }
 
 /** Returns the error of each file that could not be read. */
-async function downloadFiles ({ services, runSaga, remoteFs, files, progress, signal }) {
+async function downloadFiles ({ services: { fileSystem }, runSaga, remoteFs, files, progress, signal }) {
   const batch = createFileBatch({ runSaga, progress })
   const errors = []
 
-  async function downloadFile ({ remotePath, sizeBytes, itemFields }, workerSignal) {
+  async function downloadFile (file, workerSignal) {
     const onProgress = createProgressListener(progress)
     try {
-      const content = await downloadTemporaryFile({ services, remoteFs, remotePath, sizeBytes, onProgress, signal: workerSignal })
-      await batch.addFile({ ...itemFields, ...content })
+      const { sizeBytes } = await downloadTemporaryFile({ fileSystem, remoteFs, file, onProgress, signal: workerSignal })
+      await batch.addFile({ temporaryPath: file.temporaryPath, sizeBytes, ...file.itemFields })
     } catch (error) {
       if (!isEntryUnreadable(error)) throw error
       errors.push(error)
     }
-    onProgress(sizeBytes)
+    onProgress(file.sizeBytes)
   }
 
   const concurrency = remoteFs.maxConcurrentTransfers
@@ -87,7 +86,9 @@ export function * downloadEntries ({ server, remoteFs, request: { remotePath, en
   const fields = { source: ItemSource.SERVER, serverAddress: formatAddress(server) }
   const getDirectoryId = yield call(createDirectories, { parentId, directoryPaths: plan.directoryPaths, fields })
   report.hasCreatedDirectory = plan.directoryPaths.length > 0
-  const files = plan.files.map(({ entry: { name, sizeBytes }, directoryPath }) => ({
+  const temporaryPathPrefix = createTemporaryPath(services)
+  const files = plan.files.map(({ entry: { name, sizeBytes }, directoryPath }, fileIndex) => ({
+    temporaryPath: `${temporaryPathPrefix}-${fileIndex}`,
     remotePath: [...remotePath, ...directoryPath, name],
     sizeBytes,
     itemFields: { ...fields, name, parentId: getDirectoryId(directoryPath) }

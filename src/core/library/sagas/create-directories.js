@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit'
 import { call, select } from 'redux-saga/effects'
 
 import { getServices } from '#core/effects.js'
@@ -37,15 +38,19 @@ export function * ensureReceivedDirectory () {
   })
 }
 
-function findSessionDirectories (tree, sessionId) {
-  return sessionId ? Object.values(tree.itemsById).filter((item) => item.sessionId === sessionId && isDirectory(item)) : []
+/** Returns a Map from `sourcePath` to the id of each directory that the session has created. */
+function findSessionDirectoryIds (tree, sessionId) {
+  if (!sessionId) return new Map()
+  const directories = Object.values(tree.itemsById).filter((item) => item.sessionId === sessionId && isDirectory(item))
+  return new Map(directories.map(({ sourcePath, id }) => [sourcePath, id]))
 }
 
 function * addDirectories ({ parentId: rootId, directoryPaths, fields = {} }) {
   const services = yield getServices()
   const tree = yield select(selectTree)
   const allocateName = createTreeNameAllocator(tree)
-  const idsBySourcePath = new Map(findSessionDirectories(tree, fields.sessionId).map(({ sourcePath, id }) => [sourcePath, id]))
+  // This visits every item of the Library, so it runs only when a path needs it.
+  const getIdsBySourcePath = once(() => findSessionDirectoryIds(tree, fields.sessionId))
   const newDirectories = []
 
   function resolveDirectoryId (directoryPath) {
@@ -54,6 +59,7 @@ function * addDirectories ({ parentId: rootId, directoryPaths, fields = {} }) {
     const sourceName = sanitizeName(directoryPath.at(-1))
     // `parentId` replaces the ancestors' names, with which a sender or server could add 8 KB to every row.
     const sourcePath = `${parentId}/${sourceName}`
+    const idsBySourcePath = getIdsBySourcePath()
     if (!idsBySourcePath.has(sourcePath)) {
       const name = allocateName({ parentId, name: sourceName, isDirectory: true })
       const directory = createDirectoryItem(services, { ...fields, parentId, name, sourcePath })

@@ -7,13 +7,16 @@ import { createFileItem } from '#core/library/item.js'
 import { sanitizeName } from '#core/library/names.js'
 import { selectTree } from '#core/library/selectors.js'
 import { createTreeNameAllocator, hasDirectory } from '#core/library/tree.js'
+import { createSequentialIds } from '#shared/create-id.js'
 import { callExclusively, saveRows } from './persistence.js'
 
 function createFileItems ({ services, tree, files }) {
   const allocateName = createTreeNameAllocator(tree)
-  return files.map((file) => {
+  const ids = createSequentialIds(services.crypto, files.length)
+  return files.map((file, index) => {
     const parentId = hasDirectory(tree, file.parentId) ? file.parentId : null
-    return createFileItem(services, { ...file, parentId, name: allocateName({ parentId, name: sanitizeName(file.name) }) })
+    const name = allocateName({ parentId, name: sanitizeName(file.name) })
+    return createFileItem(services, { ...file, id: ids[index], parentId, name })
   })
 }
 
