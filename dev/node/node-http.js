@@ -1,17 +1,19 @@
 // The Http service on node:https. It keeps connections alive, follows no redirect and connects to loopback only.
 // Short file operations are synchronous, because a round trip through the thread pool costs more than they do.
 import { once } from 'node:events'
-import { closeSync, createReadStream, openSync, readFileSync, statSync, writeFileSync } from 'node:fs'
+import { createReadStream, createWriteStream, readFileSync, statSync, writeFileSync } from 'node:fs'
 import https from 'node:https'
-import { finished } from 'node:stream/promises'
+import { finished, pipeline } from 'node:stream/promises'
 import { createSecureContext } from 'node:tls'
 import { urlToHttpOptions } from 'node:url'
 import { mapValues } from 'es-toolkit'
 
+import { addAbortListener } from '#shared/abort.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { assertLoopbackHost } from './loopback.js'
 
-const UPLOAD_CHUNK_BYTES = 1024 * 1024
+const FILE_BUFFER_BYTES = 1024 * 1024
+const MAX_UNWRITTEN_BYTES = 4 * FILE_BUFFER_BYTES
 const FILE_ERROR_CODES = { ENOENT: ErrorCode.FILE_NOT_FOUND, ENOSPC: ErrorCode.DISK_FULL }
 
 function getSocketErrorCode (socket) {
@@ -29,23 +31,33 @@ async function waitForResponse (request) {
   }
 }
 
-function readBody (response, handleChunk) {
+async function readBody (response) {
+  const chunks = []
+  await finished(response.on('data', (chunk) => chunks.push(chunk)))
+  return Buffer.concat(chunks)
+}
+
+async function receiveFile (response, { path, onProgress }) {
+  if (Number(response.headers['content-length']) <= FILE_BUFFER_BYTES) {
+    const body = await readBody(response)
+    writeFileSync(path, body)
+    onProgress(body.length)
+    return
+  }
+  let transferredBytes = 0
   response.on('data', (chunk) => {
-    try {
-      handleChunk(chunk)
-    } catch (error) {
-      response.destroy(error)
-    }
+    transferredBytes += chunk.length
+    onProgress(transferredBytes)
   })
-  return finished(response)
+  await pipeline(response, createWriteStream(path, { highWaterMark: MAX_UNWRITTEN_BYTES }))
 }
 
 function sendFile (request, { path, sizeBytes, onProgress }) {
-  if (sizeBytes <= UPLOAD_CHUNK_BYTES) {
+  if (sizeBytes <= FILE_BUFFER_BYTES) {
     request.end(readFileSync(path), () => onProgress(sizeBytes))
     return
   }
-  const file = createReadStream(path, { highWaterMark: UPLOAD_CHUNK_BYTES })
+  const file = createReadStream(path, { highWaterMark: FILE_BUFFER_BYTES })
   file.on('data', () => onProgress(file.bytesRead))
   file.on('error', (error) => request.destroy(error))
   request.on('close', () => file.destroy())
@@ -69,32 +81,22 @@ export function createNodeHttp ({ trustedCertificate } = {}) {
   const agent = new https.Agent({ keepAlive: true, secureContext: createSecureContext({ ca: trustedCertificate }) })
 
   function startRequest ({ url, method, headers, signal }) {
-    const target = urlToHttpOptions(new URL(url))
-    assertLoopbackHost(target.hostname)
-    return https.request({ ...target, method, headers, signal, agent })
+    const { hostname, port, path } = urlToHttpOptions(new URL(url))
+    assertLoopbackHost(hostname)
+    const request = https.request({ hostname, port, path, method, headers, agent })
+    const removeAbortListener = addAbortListener(signal, (reason) => request.destroy(reason))
+    return request.on('close', removeAbortListener)
   }
 
   async function sendRequest ({ url, method, headers, body, signal }) {
     const response = await waitForResponse(startRequest({ url, method, headers, signal }).end(body))
-    const chunks = []
-    await readBody(response, (chunk) => chunks.push(chunk))
-    return { status: response.statusCode, url, headers: response.headers, body: Buffer.concat(chunks) }
+    return { status: response.statusCode, url, headers: response.headers, body: await readBody(response) }
   }
 
   async function downloadFile ({ url, headers, path, signal, onProgress }) {
-    const descriptor = openSync(path, 'w')
-    let transferredBytes = 0
-    try {
-      const response = await waitForResponse(startRequest({ url, method: 'GET', headers, signal }).end())
-      await readBody(response, (chunk) => {
-        writeFileSync(descriptor, chunk)
-        transferredBytes += chunk.length
-        onProgress(transferredBytes)
-      })
-      return { status: response.statusCode, headers: response.headers }
-    } finally {
-      closeSync(descriptor)
-    }
+    const response = await waitForResponse(startRequest({ url, method: 'GET', headers, signal }).end())
+    await receiveFile(response, { path, onProgress })
+    return { status: response.statusCode, headers: response.headers }
   }
 
   async function uploadFile ({ url, headers, path, signal, onProgress }) {
@@ -102,7 +104,7 @@ export function createNodeHttp ({ trustedCertificate } = {}) {
     const request = startRequest({ url, method: 'PUT', headers: { ...headers, 'Content-Length': sizeBytes }, signal })
     sendFile(request, { path, sizeBytes, onProgress })
     const response = await waitForResponse(request)
-    await finished(response.resume())
+    await readBody(response)
     // A server may refuse before it has read the file.
     if (!request.writableEnded) request.destroy()
     return { status: response.statusCode, headers: response.headers }
