@@ -4,9 +4,10 @@ import { PeerStatus, selectPeer, selectPeerIds } from '#core/send-session/index.
 import { AppError, ErrorCode } from '#shared/errors.js'
 import { runCleanups } from '#test/support/cleanup.js'
 import { expectConsistentLibrary, readLibraryTree } from '#test/support/library.js'
-import { dispatchUntilToast, downloadAll, startConnectedDevice } from '#test/support/servers.js'
+import { downloadAllEntries, startConnectedDevice } from '#test/support/servers.js'
 import { listTemporaryFiles, startDevicePair, startTransfer } from '#test/support/sessions.js'
 import { createExternalFiles, startDevice } from '#test/support/test-device.js'
+import { dispatchUntilToast } from '#test/support/toasts.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const WRITE_METHODS_BY_SERVICE = {
@@ -58,7 +59,7 @@ test('a download reports a full disk at any write', () => fillDiskAtEveryWrite({
   expectedTree: { 'a.txt': 'A', Docs: { 'b.txt': 'B' } },
   async setUp () {
     const { device } = await startConnectedDevice({ files: { 'a.txt': 'A', 'Docs/b.txt': 'B' } })
-    return { device, runOperation: async () => (await downloadAll(device)).errorCode }
+    return { device, runOperation: async () => (await downloadAllEntries(device)).errorCode }
   }
 }))
 

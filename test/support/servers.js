@@ -9,9 +9,9 @@ import {
   uploadRequested
 } from '#core/remote-browser/index.js'
 import { saveHostKey, saveServer, ServerProtocol } from '#core/servers/index.js'
-import { selectToast, toastDismissed } from '#core/toasts/index.js'
 import { createMemoryServer } from '#dev/stand-ins/memory-remote-fs.js'
 import { startDevice } from './test-device.js'
+import { dispatchUntilToast } from './toasts.js'
 import { waitUntil } from './wait-until.js'
 
 /** What a user enters for a memory server. */
@@ -77,19 +77,12 @@ export function overrideRemoteFs (server, getOverrides) {
   }
 }
 
-/** Resolves to the toast that reports the outcome of `action`. */
-export function dispatchUntilToast (device, action) {
-  device.dispatch(toastDismissed())
-  device.dispatch(action)
-  return waitUntil(() => device.select(selectToast))
-}
-
 /** The action that downloads everything in the start directory. */
 export function createDownloadAction (device, { parentId = null } = {}) {
   return downloadRequested({ remotePath: [], entries: device.select(selectListing, 0).entries, parentId })
 }
 
-export function downloadAll (device, options) {
+export function downloadAllEntries (device, options) {
   return dispatchUntilToast(device, createDownloadAction(device, options))
 }
 

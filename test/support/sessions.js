@@ -70,7 +70,7 @@ export function waitForOffer (receiver) {
   return waitUntil(() => receiver.select(selectReceiveSession).offer)
 }
 
-export async function joinAndAccept (devices) {
+export async function acceptSession (devices) {
   await joinSession(devices)
   await waitForOffer(devices.receiver)
   devices.receiver.dispatch(offerAccepted())
@@ -79,7 +79,7 @@ export async function joinAndAccept (devices) {
 /** Opens a session, lets the receiver accept it, and starts it. */
 export async function startTransfer (devices, options) {
   await openSession(devices.sender, options)
-  await joinAndAccept(devices)
+  await acceptSession(devices)
   await waitForPeer(devices.sender, PeerStatus.READY)
   devices.sender.dispatch(transferStarted())
 }
@@ -115,7 +115,7 @@ function stallReads ({ services: { fileSystem } }, { afterBytes }) {
 }
 
 /** Starts a transfer and resolves, to the controls of `stallReads`, once the receiver has `afterBytes`. */
-export async function startHeldTransfer (devices, { afterBytes, ...options }) {
+export async function startStalledTransfer (devices, { afterBytes, ...options }) {
   const reads = stallReads(devices.sender, { afterBytes })
   await startTransfer(devices, options)
   await waitUntil(() => devices.receiver.select(selectReceiveProgress).transferredBytes >= afterBytes)

@@ -1,14 +1,14 @@
 import { AuthorizationErrorCode } from '#core/authorization/index.js'
 import { readLibraryTree, storeItems } from '#test/support/library.js'
 import { applyPolicy } from '#test/support/policy.js'
-import { downloadAll, startConnectedDevice, uploadItems } from '#test/support/servers.js'
+import { downloadAllEntries, startConnectedDevice, uploadItems } from '#test/support/servers.js'
 
 const REFUSAL = { errorCode: AuthorizationErrorCode.FORBIDDEN_BY_POLICY }
 
 test('refuses a download when allowDownload is false', async () => {
   const { device } = await startConnectedDevice({ rootPolicy: '{ "allowDownload": false }', files: { 'a.txt': 'A' } })
 
-  expect(await downloadAll(device)).toMatchObject(REFUSAL)
+  expect(await downloadAllEntries(device)).toMatchObject(REFUSAL)
   expect(readLibraryTree(device)).toEqual({})
 })
 
@@ -33,7 +33,7 @@ test('deletes an expired file although allowDelete is false', async () => {
 test('stops a running download when a new policy forbids it', async () => {
   const { device, server } = await startConnectedDevice({ files: { 'a.txt': 'A' } })
   server.isStalled = true
-  const result = downloadAll(device)
+  const result = downloadAllEntries(device)
 
   await applyPolicy(device, { allowDownload: false })
 

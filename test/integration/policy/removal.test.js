@@ -4,8 +4,9 @@ import { serverRemovalRequested } from '#core/servers/index.js'
 import { formatAddress } from '#shared/address.js'
 import { dispatchChange, readLibraryTree, storeItems } from '#test/support/library.js'
 import { isEmailAllowed, NO_EMAIL_POLICY } from '#test/support/policy.js'
-import { dispatchUntilToast, downloadAll, SERVER_FIELDS, startConnectedDevice } from '#test/support/servers.js'
+import { downloadAllEntries, SERVER_FIELDS, startConnectedDevice } from '#test/support/servers.js'
 import { openSession } from '#test/support/sessions.js'
+import { dispatchUntilToast } from '#test/support/toasts.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const SERVER_ADDRESS = formatAddress(SERVER_FIELDS)
@@ -23,7 +24,7 @@ describe('after the server is removed', () => {
     const files = { 'a.txt': 'A', 'Docs/b.txt': 'B', 'Old/c.txt': 'C' }
     const rootPolicy = '{ "allowEmail": false, "allowDelete": false }'
     const { device, serverId } = await startConnectedDevice({ rootPolicy, files })
-    await downloadAll(device)
+    await downloadAllEntries(device)
     await dispatchUntilToast(device, serverRemovalRequested(serverId))
     return device
   }

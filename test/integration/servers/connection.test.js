@@ -10,7 +10,7 @@ import { createDiskTree } from '#test/support/disk-tree.js'
 import { getTestCertificate } from '#test/support/https-server.js'
 import { expectConsistentLibrary, readLibraryTree, storeItems } from '#test/support/library.js'
 import {
-  addServer, connectServer, downloadAll, HOST_KEY, listDirectory, startConnectedDevice, uploadItems
+  addServer, connectServer, downloadAllEntries, HOST_KEY, listDirectory, startConnectedDevice, uploadItems
 } from '#test/support/servers.js'
 import { startDevelopmentSftpServer } from '#test/support/ssh/development-server.js'
 import { createDisconnectFault, startTcpProxy } from '#test/support/tcp-proxy.js'
@@ -54,7 +54,7 @@ describe('after an idle connection is dropped', () => {
     const { device, proxy } = await connectThroughProxy()
     dropIdleConnection(proxy)
 
-    await downloadAll(device)
+    await downloadAllEntries(device)
 
     expect(readLibraryTree(device)).toEqual({ 'a.txt': 'A' })
   })
@@ -73,7 +73,7 @@ describe('after an idle connection is dropped', () => {
     server.tree.writeFile(POLICY_FILE_NAME, '{ "allowDownload": false }')
     dropIdleConnection(proxy)
 
-    const toast = await downloadAll(device)
+    const toast = await downloadAllEntries(device)
 
     expect(toast).toMatchObject({ errorCode: AuthorizationErrorCode.FORBIDDEN_BY_POLICY, values: { count: 0 } })
   })
@@ -86,7 +86,7 @@ test.each([
   const { device, proxy } = await connectThroughProxy({ startServer, content: Buffer.alloc(6_000_000) })
   proxy.faults.toClient = createDisconnectFault(5_990_000)
 
-  expect(await downloadAll(device)).toMatchObject({ errorCode: ErrorCode.CONNECTION_LOST })
+  expect(await downloadAllEntries(device)).toMatchObject({ errorCode: ErrorCode.CONNECTION_LOST })
   expect(readLibraryTree(device)).toEqual({})
   await expectConsistentLibrary(device)
 })
@@ -122,7 +122,7 @@ test('does not send a password again that was refused after its transfer was can
   const { device, server } = await startConnectedDevice({ files: { 'a.txt': 'A' } })
   const login = deferNextCall(device.services.keychain, 'getSecret')
   server.errorCode = ErrorCode.CONNECTION_LOST
-  const download = downloadAll(device)
+  const download = downloadAllEntries(device)
   await login.waitForCall()
   device.dispatch(transferCancelled())
   await download

@@ -16,7 +16,7 @@ import {
   addServer,
   connectServer,
   createDownloadAction,
-  downloadAll,
+  downloadAllEntries,
   overrideRemoteFs,
   startConnectedDevice,
   startDeviceWithServer
@@ -40,7 +40,7 @@ test('downloads files and directories into the chosen directory', async () => {
   const { device } = await startConnectedDevice({ files: FILES })
   const { Inbox } = await storeItems(device, { Inbox: {} })
 
-  await downloadAll(device, { parentId: Inbox.id })
+  await downloadAllEntries(device, { parentId: Inbox.id })
 
   expect(readLibraryTree(device)).toEqual({ Inbox: TREE })
 })
@@ -50,7 +50,7 @@ test('downloads an empty directory', async () => {
   server.tree.createDirectory('Empty')
   await connectServer(device, serverId)
 
-  await downloadAll(device)
+  await downloadAllEntries(device)
 
   expect(readLibraryTree(device)).toEqual({ Empty: {} })
 })
@@ -59,7 +59,7 @@ test('adds " (2)" to a name that is taken', async () => {
   const { device } = await startConnectedDevice({ files: FILES })
   await storeItems(device, { 'A.txt': 'Mine', docs: {} })
 
-  await downloadAll(device)
+  await downloadAllEntries(device)
 
   expect(readLibraryTree(device)).toEqual({ 'A.txt': 'Mine', docs: {}, 'a (2).txt': 'A', 'Docs (2)': TREE.Docs })
 })
@@ -67,7 +67,7 @@ test('adds " (2)" to a name that is taken', async () => {
 test('leaves out policy files at every depth', async () => {
   const { device } = await startConnectedDevice({ files: { 'handout-policy.json': '{}', 'Docs/Handout-Policy.json': '{}' } })
 
-  await downloadAll(device)
+  await downloadAllEntries(device)
 
   expect(readLibraryTree(device)).toEqual({ Docs: {} })
 })
@@ -76,7 +76,7 @@ test('stores 250 small files in three writes', async () => {
   const { device } = await startConnectedDevice({ files: Object.fromEntries(range(250).map((index) => [`${index}.txt`, 'A'])) })
   const setMany = jest.spyOn(device.services.storage, 'setMany')
 
-  await downloadAll(device)
+  await downloadAllEntries(device)
 
   expect(setMany.mock.calls.map(([entries]) => Object.keys(entries).length)).toEqual([100, 100, 50])
 })
@@ -109,7 +109,7 @@ test('skips and counts a directory that cannot be read', async () => {
     listDirectory: (options) => options.remotePath.includes('2027') ? Promise.reject(denial) : remoteFs.listDirectory(options)
   }))
 
-  expect((await downloadAll(device)).values).toEqual({ count: 2, notes: '1 item couldn’t be read on the server.' })
+  expect((await downloadAllEntries(device)).values).toEqual({ count: 2, notes: '1 item couldn’t be read on the server.' })
 })
 
 test('keeps complete files and no empty directory after a failure', async () => {
@@ -119,7 +119,7 @@ test('keeps complete files and no empty directory after a failure', async () => 
     downloadFile: (options) => options.remotePath.includes('Docs') ? Promise.reject(failure) : remoteFs.downloadFile(options)
   }))
 
-  await downloadAll(device)
+  await downloadAllEntries(device)
 
   expect(readLibraryTree(device)).toEqual({ 'a.txt': 'A' })
 })
@@ -127,7 +127,7 @@ test('keeps complete files and no empty directory after a failure', async () => 
 test('keeps what the user put into a directory of a download that fails', async () => {
   const downloadFile = jest.fn(({ signal }) => new Promise((resolve, reject) => addAbortListener(signal, reject)))
   const device = await connectWithOverrides(() => ({ downloadFile }))
-  const result = downloadAll(device)
+  const result = downloadAllEntries(device)
   await waitUntil(() => downloadFile.mock.calls.length > 0)
   await storeItems(device, { Mine: {} }, { parentId: device.select(selectChildItems, null)[0].id })
 
@@ -142,7 +142,7 @@ test('skips a link cycle', async () => {
     listDirectory: async ({ remotePath }) => [{ ...createDirectoryEntry('Loop'), isCycle: remotePath.length > 0 }]
   }))
 
-  await downloadAll(device)
+  await downloadAllEntries(device)
 
   expect(readLibraryTree(device)).toEqual({ Loop: {} })
 })
@@ -154,28 +154,28 @@ test.each([
   const entries = range(subdirectoryCount).map((index) => createDirectoryEntry(String(index)))
   const device = await connectWithOverrides(() => ({ listDirectory: async () => entries }))
 
-  expect(await downloadAll(device)).toMatchObject({ errorCode })
+  expect(await downloadAllEntries(device)).toMatchObject({ errorCode })
 })
 
 test('refuses a download that exceeds the free space', async () => {
   const { device } = await startConnectedDevice({ files: FILES })
   jest.spyOn(device.services.fileSystem, 'getFreeBytes').mockResolvedValue(1)
 
-  expect(await downloadAll(device)).toMatchObject({ errorCode: ErrorCode.DISK_FULL })
+  expect(await downloadAllEntries(device)).toMatchObject({ errorCode: ErrorCode.DISK_FULL })
 })
 
 test('counts no file whose row could not be written', async () => {
   const { device } = await startConnectedDevice({ files: { 'a.txt': 'A' } })
   jest.spyOn(device.services.storage, 'setMany').mockRejectedValue(STORAGE_ERROR)
 
-  expect(await downloadAll(device)).toMatchObject({ errorCode: ErrorCode.STORAGE_FAILED, values: { count: 0 } })
+  expect(await downloadAllEntries(device)).toMatchObject({ errorCode: ErrorCode.STORAGE_FAILED, values: { count: 0 } })
 })
 
 describe('while a download is running', () => {
   async function startStalledDownload () {
     const context = await startConnectedDevice({ files: { 'a.txt': 'A' } })
     context.server.isStalled = true
-    const result = downloadAll(context.device)
+    const result = downloadAllEntries(context.device)
     return { ...context, result }
   }
 
@@ -219,7 +219,7 @@ describe('while a download is running', () => {
   test('a second transfer is refused', async () => {
     const { device } = await startStalledDownload()
 
-    expect(await downloadAll(device)).toMatchObject({ errorCode: BrowserErrorCode.TRANSFER_RUNNING })
+    expect(await downloadAllEntries(device)).toMatchObject({ errorCode: BrowserErrorCode.TRANSFER_RUNNING })
   })
 })
 

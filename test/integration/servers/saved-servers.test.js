@@ -3,9 +3,10 @@ import {
 } from '#core/servers/index.js'
 import { selectToast } from '#core/toasts/index.js'
 import { killAtEveryWrite } from '#test/support/kill-harness.js'
-import { addServer, dispatchUntilToast, HOST_KEY, SERVER_FIELDS } from '#test/support/servers.js'
+import { addServer, HOST_KEY, SERVER_FIELDS } from '#test/support/servers.js'
 import { STORAGE_ERROR } from '#test/support/service-errors.js'
 import { startDevice } from '#test/support/test-device.js'
+import { dispatchUntilToast } from '#test/support/toasts.js'
 
 async function startDeviceWithTrustedServer () {
   const device = await startDevice()

@@ -5,12 +5,12 @@ import { RemoteErrorCode } from '#core/servers/index.js'
 import { EXPIRING_FIELDS, storeItems } from '#test/support/library.js'
 import {
   connectServer,
-  dispatchUntilToast,
   overrideRemoteFs,
   startConnectedDevice,
   startDeviceWithServer,
   uploadItems
 } from '#test/support/servers.js'
+import { dispatchUntilToast } from '#test/support/toasts.js'
 
 const readText = (server, path) => Buffer.from(server.tree.readFile(path)).toString()
 

@@ -7,7 +7,7 @@ import { selectToast } from '#core/toasts/index.js'
 import { EXPIRING_FIELDS, readLibraryTree, storeItems } from '#test/support/library.js'
 import { applyPolicy } from '#test/support/policy.js'
 import {
-  completeTransfer, discoverSession, listFiles, openSession, requestSession, startDevicePair, startHeldTransfer,
+  completeTransfer, discoverSession, listFiles, openSession, requestSession, startDevicePair, startStalledTransfer,
   waitForCompletion, waitForPeer, waitForReceiverState
 } from '#test/support/sessions.js'
 
@@ -31,7 +31,7 @@ describe('allowSend false', () => {
 
   test('ends a running transfer', async () => {
     const devices = await startDevicePair(LARGE_TREE)
-    await startHeldTransfer(devices, { afterBytes: 4000 })
+    await startStalledTransfer(devices, { afterBytes: 4000 })
 
     await applyPolicy(devices.sender, { allowSend: false })
 
@@ -63,7 +63,7 @@ describe('allowReceive false', () => {
 
   test('ends a running transfer', async () => {
     const devices = await startDevicePair(LARGE_TREE)
-    await startHeldTransfer(devices, { afterBytes: 4000 })
+    await startStalledTransfer(devices, { afterBytes: 4000 })
 
     await applyPolicy(devices.receiver, { allowReceive: false })
 
@@ -83,7 +83,7 @@ describe('maxViewLimitSeconds', () => {
 
   test('applies to the files of a transfer that was already being received', async () => {
     const devices = await startDevicePair(LARGE_TREE)
-    const { releaseReads } = await startHeldTransfer(devices, { viewLimitSeconds: 3600, afterBytes: 4000 })
+    const { releaseReads } = await startStalledTransfer(devices, { viewLimitSeconds: 3600, afterBytes: 4000 })
 
     await applyPolicy(devices.receiver, { maxViewLimitSeconds: 600 })
     releaseReads()

@@ -13,7 +13,7 @@ import { AppState } from '#shared/services.js'
 import { killAtEveryWrite } from '#test/support/kill-harness.js'
 import { readLibraryTree, storeItems } from '#test/support/library.js'
 import {
-  discoverSession, joinAndAccept, listFiles, openSession, startDevicePair, startHeldTransfer, waitForCompletion,
+  discoverSession, acceptSession, listFiles, openSession, startDevicePair, startStalledTransfer, waitForCompletion,
   waitForPeer, waitForReceiverState
 } from '#test/support/sessions.js'
 import { startDevice } from '#test/support/test-device.js'
@@ -35,7 +35,7 @@ describe.each(Object.values(TransportKind))('over %s', (transport) => {
   describe.each(['sender', 'receiver'])('with the %s in the background at 90%', (role) => {
     async function interruptTransfer () {
       const devices = await startDevicePair(TREE)
-      const reads = await startHeldTransfer(devices, { transport, afterBytes: 0.9 * TOTAL_BYTES })
+      const reads = await startStalledTransfer(devices, { transport, afterBytes: 0.9 * TOTAL_BYTES })
       devices[role].services.appState.setState(AppState.BACKGROUND)
       return { ...devices, ...reads, failedPeer: await waitForPeer(devices.sender, PeerStatus.FAILED) }
     }
@@ -64,7 +64,7 @@ describe.each(Object.values(TransportKind))('over %s', (transport) => {
     const devices = await startDevicePair(TREE)
     const { radio, tcp } = devices.receiver.services
     const openConnection = jest.spyOn(tcp, 'openConnection')
-    const { releaseReads } = await startHeldTransfer(devices, { transport, afterBytes: TOTAL_BYTES / 2 })
+    const { releaseReads } = await startStalledTransfer(devices, { transport, afterBytes: TOTAL_BYTES / 2 })
 
     radio.dropLinks()
     for (const { value: connection } of openConnection.mock.results) (await connection).close()
@@ -93,7 +93,7 @@ test.each([
   ['a system dialog that the app opened', enterBackgroundWithDialog]
 ])('a transfer continues through %s', async (description, leaveApp) => {
   const devices = await startDevicePair(TREE)
-  const { releaseReads } = await startHeldTransfer(devices, { afterBytes: TOTAL_BYTES / 2 })
+  const { releaseReads } = await startStalledTransfer(devices, { afterBytes: TOTAL_BYTES / 2 })
 
   leaveApp(devices.sender)
   leaveApp(devices.receiver)
@@ -105,7 +105,7 @@ test.each([
 test('a sender that leaves the app from the iOS picker fails its peers', async () => {
   const { sender, receiver } = await startDevicePair(TREE)
   sender.services.appState.reportsDialogAsBackground = false
-  await startHeldTransfer({ sender, receiver }, { afterBytes: TOTAL_BYTES / 2 })
+  await startStalledTransfer({ sender, receiver }, { afterBytes: TOTAL_BYTES / 2 })
 
   enterBackgroundWithDialog(sender)
 
@@ -117,14 +117,14 @@ describe('a receiver that is killed after its first file', () => {
   async function killAndResumeReceiver ({ downtimeMs }) {
     const devices = await startDevicePair(TREE)
     const { sender, receiver } = devices
-    const { releaseReads } = await startHeldTransfer(devices, { viewLimitSeconds: 600, afterBytes: TOTAL_BYTES / 2 })
+    const { releaseReads } = await startStalledTransfer(devices, { viewLimitSeconds: 600, afterBytes: TOTAL_BYTES / 2 })
     await waitUntil(() => receiver.select(selectStoredFileCount) === 1)
     const filesAtKill = listFiles(receiver)
 
     receiver.stopApp()
     receiver.services.clock.advanceTime(downtimeMs)
     await receiver.startApp()
-    await joinAndAccept(devices)
+    await acceptSession(devices)
     releaseReads()
     await retryFailedPeer(sender)
     await waitForCompletion(devices)
@@ -159,13 +159,13 @@ test('a receiver that is killed at any write has each file exactly once after it
       const sender = await startDevice({ bus })
       await storeItems(sender, tree)
       await openSession(sender, { viewLimitSeconds: 600 })
-      await joinAndAccept({ sender, receiver })
+      await acceptSession({ sender, receiver })
       return { sender, peer: await waitForPeer(sender, PeerStatus.READY) }
     },
     startOperation: ({ sender }) => sender.dispatch(transferStarted()),
     isComplete: ({ device }) => isDone(device),
     async verifyState ({ device: receiver, sender, peer, reportedItems }) {
-      await joinAndAccept({ sender, receiver })
+      await acceptSession({ sender, receiver })
       sender.dispatch(peerRetryRequested(peer.peerId))
       await waitUntil(() => isDone(receiver))
 

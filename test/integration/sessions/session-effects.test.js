@@ -9,7 +9,7 @@ import { transferProgressed } from '#core/remote-browser/slice.js'
 import { PeerStatus, selectPeerCount, selectSendDraft, sendSessionEnded } from '#core/send-session/index.js'
 import { BluetoothErrorCode } from '#shared/bluetooth-services.js'
 import { Permission, PermissionStatus } from '#shared/services.js'
-import { completeTransfer, discoverSession, joinAndAccept, openSession, startDevicePair } from '#test/support/sessions.js'
+import { completeTransfer, discoverSession, acceptSession, openSession, startDevicePair } from '#test/support/sessions.js'
 import { startDevice } from '#test/support/test-device.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
@@ -17,7 +17,7 @@ test('keeps both screens awake during a session', async () => {
   const { sender, receiver } = await startDevicePair()
 
   await openSession(sender)
-  await joinAndAccept({ sender, receiver })
+  await acceptSession({ sender, receiver })
 
   expect([sender, receiver].map(({ services }) => services.keepAwake.isEnabled)).toEqual([true, true])
 })
@@ -129,7 +129,7 @@ test('holds the sixth Wi-Fi peer for admission', async () => {
   const { bus, sender } = await startDevicePair()
   await openSession(sender)
 
-  await Promise.all(range(6).map(async () => joinAndAccept({ sender, receiver: await startDevice({ bus }) })))
+  await Promise.all(range(6).map(async () => acceptSession({ sender, receiver: await startDevice({ bus }) })))
   await waitUntil(() => sender.select(selectPeerCount, [PeerStatus.READY]) >= 5)
 
   expect(sender.select(selectPeerCount, [PeerStatus.AWAITING_ADMISSION])).toBe(1)

@@ -9,8 +9,8 @@ import { AppError, ErrorCode } from '#shared/errors.js'
 import { readLibraryTree } from '#test/support/library.js'
 import { DISK_FULL_ERROR } from '#test/support/service-errors.js'
 import {
-  completeTransfer, discoverSession, joinSession, listFiles, listTemporaryFiles, openSession, startDevicePair, startHeldTransfer,
-  startTransfer, waitForPeer, waitForReceiverState
+  completeTransfer, discoverSession, joinSession, listFiles, listTemporaryFiles, openSession, startDevicePair,
+  startStalledTransfer, startTransfer, waitForPeer, waitForReceiverState
 } from '#test/support/sessions.js'
 
 const LONG_TEXT = 'x'.repeat(60_000)
@@ -59,7 +59,7 @@ test('stores many small files in batches', async () => {
 describe.each(Object.values(TransportKind))('a cancellation mid-file over %s', (transport) => {
   test('by the sender leaves no partial file', async () => {
     const devices = await startDevicePair({ 'a.txt': LONG_TEXT })
-    await startHeldTransfer(devices, { transport, afterBytes: 30_000 })
+    await startStalledTransfer(devices, { transport, afterBytes: 30_000 })
 
     devices.sender.dispatch(sendSessionEnded())
     const { reason } = await waitForReceiverState(devices.receiver, ReceiverState.FAILED)
@@ -70,7 +70,7 @@ describe.each(Object.values(TransportKind))('a cancellation mid-file over %s', (
 
   test('by the receiver reaches the sender', async () => {
     const devices = await startDevicePair({ 'a.txt': LONG_TEXT })
-    await startHeldTransfer(devices, { transport, afterBytes: 30_000 })
+    await startStalledTransfer(devices, { transport, afterBytes: 30_000 })
 
     devices.receiver.dispatch(receiveSessionClosed())
 
@@ -79,7 +79,7 @@ describe.each(Object.values(TransportKind))('a cancellation mid-file over %s', (
 
   test('lets a new session run at once', async () => {
     const devices = await startDevicePair({ 'a.txt': LONG_TEXT })
-    const { releaseReads } = await startHeldTransfer(devices, { transport, afterBytes: 30_000 })
+    const { releaseReads } = await startStalledTransfer(devices, { transport, afterBytes: 30_000 })
 
     devices.sender.dispatch(sendSessionEnded())
     devices.receiver.dispatch(receiveSessionClosed())

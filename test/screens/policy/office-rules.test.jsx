@@ -1,7 +1,8 @@
 import { disconnectRequested } from '#core/remote-browser/index.js'
 import { serverRemovalRequested } from '#core/servers/index.js'
 import { renderApp } from '#test/support/render-app.jsx'
-import { dispatchUntilToast, downloadAll, startConnectedDevice } from '#test/support/servers.js'
+import { downloadAllEntries, startConnectedDevice } from '#test/support/servers.js'
+import { dispatchUntilToast } from '#test/support/toasts.js'
 
 async function openOfficeRules ({ device }) {
   device.dispatch(disconnectRequested())
@@ -38,7 +39,7 @@ test('does not offer to drop the rules of a saved server', async () => {
 test('drops the rules of a removed server after a confirmation with the file count', async () => {
   const files = { 'a.txt': 'A', 'Docs/b.txt': 'B' }
   const { device, serverId } = await startConnectedDevice({ rootPolicy: '{ "allowEmail": false }', files })
-  await downloadAll(device)
+  await downloadAllEntries(device)
   await dispatchUntilToast(device, serverRemovalRequested(serverId))
   const app = await openOfficeRules({ device })
 

@@ -8,7 +8,7 @@ import { AppState, BluetoothState, Permission, PermissionStatus, SystemSettingsP
 import { LOCK_PASSWORD, startLockedDevice } from '#test/support/app-lock.js'
 import { registerCleanup } from '#test/support/cleanup.js'
 import { renderApp } from '#test/support/render-app.jsx'
-import { completeTransfer, openSession, startDevicePair, startHeldTransfer } from '#test/support/sessions.js'
+import { completeTransfer, openSession, startDevicePair, startStalledTransfer } from '#test/support/sessions.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const LINK = createJoinLink({ host: '127.0.0.1', port: 47120 })
@@ -155,7 +155,7 @@ describe('results', () => {
 
   test('says that the sender cancelled', async () => {
     const { app, ...devices } = await renderReceiverNearSender()
-    await startHeldTransfer(devices, { afterBytes: 4000 })
+    await startStalledTransfer(devices, { afterBytes: 4000 })
 
     devices.sender.dispatch(sendSessionEnded())
 
@@ -164,7 +164,7 @@ describe('results', () => {
 
   test('asks for Retry after an interruption', async () => {
     const { app, ...devices } = await renderReceiverNearSender()
-    await startHeldTransfer(devices, { afterBytes: 4000 })
+    await startStalledTransfer(devices, { afterBytes: 4000 })
 
     devices.sender.services.appState.setState(AppState.BACKGROUND)
 
@@ -203,7 +203,7 @@ describe('results', () => {
 
   test('"Show" opens the files of a transfer that finishes on another tab', async () => {
     const { app, ...devices } = await renderReceiverNearSender()
-    const { releaseReads } = await startHeldTransfer(devices, { afterBytes: 4000 })
+    const { releaseReads } = await startStalledTransfer(devices, { afterBytes: 4000 })
     await app.openTab('Settings')
     await app.findByRole('button', { name: 'Receiving from Meeting room' })
 

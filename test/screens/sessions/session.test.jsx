@@ -9,11 +9,11 @@ import { AppState } from '#shared/services.js'
 import { renderApp } from '#test/support/render-app.jsx'
 import {
   completeTransfer,
-  joinAndAccept,
+  acceptSession,
   joinSession,
   openSession,
   startDevicePair,
-  startHeldTransfer,
+  startStalledTransfer,
   waitForOffer,
   waitForReceiverState
 } from '#test/support/sessions.js'
@@ -30,7 +30,7 @@ async function renderSender () {
 }
 
 async function addReceiver ({ bus, sender, deviceName }) {
-  await joinAndAccept({ sender, receiver: await startDevice({ bus, deviceName }) })
+  await acceptSession({ sender, receiver: await startDevice({ bus, deviceName }) })
 }
 
 test('shows the address of a Wi-Fi session', async () => {
@@ -63,7 +63,7 @@ test('shows a peer that declined as refused', async () => {
 test('removes a peer', async () => {
   const { app, ...devices } = await renderSender()
   await openSession(devices.sender)
-  await joinAndAccept(devices)
+  await acceptSession(devices)
 
   await app.press('Front desk: Ready')
   await app.press('Remove from session')
@@ -125,7 +125,7 @@ test('announces the result of each peer', async () => {
 
 test('retries a failed peer', async () => {
   const { app, ...devices } = await renderSender()
-  const { releaseReads } = await startHeldTransfer(devices, { afterBytes: 4000 })
+  const { releaseReads } = await startStalledTransfer(devices, { afterBytes: 4000 })
   await app.setAppState(AppState.BACKGROUND)
   await app.setAppState(AppState.ACTIVE)
   releaseReads()
@@ -137,7 +137,7 @@ test('retries a failed peer', async () => {
 
 test('stops a transfer after a confirmation', async () => {
   const { app, ...devices } = await renderSender()
-  await startHeldTransfer(devices, { afterBytes: 4000 })
+  await startStalledTransfer(devices, { afterBytes: 4000 })
 
   await app.press('Stop')
   await app.findByText('Stop sending?')
@@ -149,14 +149,14 @@ test('stops a transfer after a confirmation', async () => {
 
 test('gives a screen reader the percentage of a peer as the value of its row', async () => {
   const { app, ...devices } = await renderSender()
-  await startHeldTransfer(devices, { afterBytes: 4000 })
+  await startStalledTransfer(devices, { afterBytes: 4000 })
 
   expect(await app.findByLabelText('Front desk: Sending')).toHaveAccessibilityValue({ text: /^\d+%$/ })
 })
 
 test('reopens a minimized session from its compact panel', async () => {
   const { app, ...devices } = await renderSender()
-  await startHeldTransfer(devices, { afterBytes: 4000 })
+  await startStalledTransfer(devices, { afterBytes: 4000 })
   await app.findByRole('button', { name: 'Stop' })
 
   await app.press('Minimize')
