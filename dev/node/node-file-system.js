@@ -1,55 +1,38 @@
-// A native module does a file operation in one round trip, while node:fs/promises takes one through the thread pool for each
-// of open, read or write, and close. Those cost more than a short operation does, so short operations are synchronous.
+// A native module reads or appends in one round trip to another thread. node:fs/promises takes three or more, each of which
+// waits for a busy JavaScript thread. So `readRange` and `appendFile` open and close their file synchronously.
 import { createHash } from 'node:crypto'
-import { closeSync, constants, openSync, readSync, renameSync, writeFileSync } from 'node:fs'
+import { closeSync, constants, openSync, read, writeFile } from 'node:fs'
 import fs from 'node:fs/promises'
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises'
 import { pathToFileURL } from 'node:url'
+import { promisify } from 'node:util'
 import { mapValues } from 'es-toolkit'
 
 import { AppError, ErrorCode } from '#shared/errors.js'
 
 const HASH_CHUNK_BYTES = 1024 * 1024
-const MAX_SYNCHRONOUS_BYTES = 128 * 1024
-const APPEND_FLAG = constants.O_WRONLY | constants.O_APPEND
 const ERROR_CODES = { ENOENT: ErrorCode.FILE_NOT_FOUND, ENOSPC: ErrorCode.DISK_FULL }
 
-async function readIntoSmallBuffer ({ path, offset, buffer }) {
-  await yieldToEventLoop()
+const readFromDescriptor = promisify(read)
+const writeToDescriptor = promisify(writeFile)
+
+async function readRange ({ path, offset, length }) {
   const descriptor = openSync(path)
   try {
-    return readSync(descriptor, buffer, { position: offset })
+    const { buffer, bytesRead } = await readFromDescriptor(descriptor, Buffer.allocUnsafe(length), 0, length, offset)
+    if (bytesRead < length) throw new RangeError(`offset ${offset} + length ${length} exceeds the size of ${path}`)
+    return buffer
   } finally {
     closeSync(descriptor)
   }
 }
 
-async function readIntoLargeBuffer ({ path, offset, buffer }) {
-  const handle = await fs.open(path)
+async function appendFile (path, bytes) {
+  const descriptor = openSync(path, constants.O_WRONLY | constants.O_APPEND)
   try {
-    return (await handle.read(buffer, { position: offset })).bytesRead
+    await writeToDescriptor(descriptor, bytes)
   } finally {
-    await handle.close()
+    closeSync(descriptor)
   }
-}
-
-async function readRange ({ path, offset, length }) {
-  const buffer = Buffer.allocUnsafe(length)
-  const readIntoBuffer = length > MAX_SYNCHRONOUS_BYTES ? readIntoLargeBuffer : readIntoSmallBuffer
-  const readBytes = await readIntoBuffer({ path, offset, buffer })
-  if (readBytes < length) throw new RangeError(`offset ${offset} + length ${length} exceeds the size of ${path}`)
-  return buffer
-}
-
-async function writeFile (path, bytes, options) {
-  if (bytes.length > MAX_SYNCHRONOUS_BYTES) return fs.writeFile(path, bytes, options)
-  await yieldToEventLoop()
-  writeFileSync(path, bytes, options)
-}
-
-async function moveFile (sourcePath, destinationPath) {
-  await yieldToEventLoop()
-  renameSync(sourcePath, destinationPath)
 }
 
 async function hashFile (path) {
@@ -75,14 +58,14 @@ function translateErrors (operation) {
 export function createNodeFileSystem (rootDirectory) {
   const operations = {
     readRange,
-    writeFile,
-    moveFile,
+    appendFile,
     hashFile,
     createDirectory: async (path) => { await fs.mkdir(path, { recursive: true }) },
     listDirectory: (path) => fs.readdir(path),
     removePath: (path) => fs.rm(path, { recursive: true, force: true }),
     getFileSize: async (path) => (await fs.stat(path)).size,
-    appendFile: (path, bytes) => writeFile(path, bytes, { flag: APPEND_FLAG }),
+    writeFile: (path, bytes) => fs.writeFile(path, bytes),
+    moveFile: (sourcePath, destinationPath) => fs.rename(sourcePath, destinationPath),
     copyFile: (sourcePath, destinationPath) => fs.copyFile(sourcePath, destinationPath, constants.COPYFILE_EXCL),
     getFileUri: (path) => pathToFileURL(path).href,
     async getFreeBytes () {

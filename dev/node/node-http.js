@@ -10,6 +10,7 @@ import { mapValues } from 'es-toolkit'
 
 import { addAbortListener } from '#shared/abort.js'
 import { AppError, ErrorCode } from '#shared/errors.js'
+import { PROGRESS_INTERVAL_MS } from '#shared/limits.js'
 import { assertLoopbackHost } from './loopback.js'
 
 const FILE_BUFFER_BYTES = 1024 * 1024
@@ -37,6 +38,7 @@ async function readBody (response) {
   return Buffer.concat(chunks)
 }
 
+/** Like the native module, it writes a large body on another thread and reports progress at an interval. */
 async function receiveFile (response, { path, onProgress }) {
   if (Number(response.headers['content-length']) <= FILE_BUFFER_BYTES) {
     const body = await readBody(response)
@@ -45,11 +47,15 @@ async function receiveFile (response, { path, onProgress }) {
     return
   }
   let transferredBytes = 0
+  let nextReportMs = 0
   response.on('data', (chunk) => {
     transferredBytes += chunk.length
+    if (Date.now() < nextReportMs) return
+    nextReportMs = Date.now() + PROGRESS_INTERVAL_MS
     onProgress(transferredBytes)
   })
   await pipeline(response, createWriteStream(path, { highWaterMark: MAX_UNWRITTEN_BYTES }))
+  onProgress(transferredBytes)
 }
 
 function sendFile (request, { path, sizeBytes, onProgress }) {
