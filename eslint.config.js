@@ -47,6 +47,7 @@ export default [
   {
     plugins: { 'react-hooks': reactHooks },
     rules: {
+      '@stylistic/max-len': ['error', 130],
       'no-empty': 'error',
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error'
@@ -84,6 +85,7 @@ export default [
     allowNativeLibraries: true,
     allowReact: true
   }),
+  { files: ['src/locales/**'], rules: { '@stylistic/max-len': 'off' } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
   { files: ['dev/preview/**', 'dev/screenshots/**', 'viewer/**', 'test/e2e/**'], languageOptions: { globals: globals.browser } }
 ]
