@@ -36,7 +36,9 @@ export function Page ({ title, leading, actions, primaryAction, footer, hidesTab
       <View style={styles.header}>
         {leadingButton}
         <View style={[styles.title, !leadingButton && styles.firstTitle]}>
-          {typeof title === 'string' ? <Text role='heading' variant='title' numberOfLines={1}>{title}</Text> : title}
+          {typeof title === 'string'
+            ? <Text role='heading' variant='title' numberOfLines={1} adjustsFontSizeToFit>{title}</Text>
+            : title}
         </View>
         {actions}
         {primaryAction && <View style={styles.primaryAction}>{primaryAction}</View>}
