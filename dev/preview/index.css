@@ -22,7 +22,7 @@ main { display: flex; justify-content: safe center; gap: 32px; padding: 0 16px 1
 section { display: flex; flex: none; border: 1px solid light-dark(#948b7e, #413930); background: light-dark(#e5e0d5, #14110e); }
 
 .screen { position: relative; width: 390px; height: clamp(568px, 100vh - 84px, 844px); overflow: hidden; outline: 1px solid light-dark(#948b7e, #413930); }
-iframe { width: 100%; height: 100%; border: 0; }
+iframe { display: block; width: 100%; height: 100%; border: 0; }
 section:has([name='tablet']:checked) .screen { width: clamp(768px, 100vw - 730px, 1194px); }
 
 .background-note { position: absolute; inset: 0; display: none; place-content: center; margin: 0; background: #2c2c2e; color: #fff; text-align: center; }
