@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import QrCodeIcon from 'lucide-react-native/icons/qr-code'
+import UserPlus from 'lucide-react-native/icons/user-plus'
 import X from 'lucide-react-native/icons/x'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -54,7 +54,7 @@ function OpenSession ({ session }) {
   useBackButton(hasStarted ? minimizeSession : requestEnd)
 
   const minimizeButton = <IconButton label={t('session.minimize')} icon={ChevronDown} onPress={minimizeSession} />
-  const inviteButton = <IconButton label={t('join.invite')} icon={QrCodeIcon} onPress={() => setIsJoinSheetOpen(true)} />
+  const inviteButton = <IconButton label={t('join.invite')} icon={UserPlus} onPress={() => setIsJoinSheetOpen(true)} />
   return (
     <Page
       title={t('session.title')}
