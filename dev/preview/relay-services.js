@@ -1,16 +1,13 @@
 // The services that run in the dev server, as seen from a preview device.
 import { createNanoEvents } from 'nanoevents'
-import pTimeout from 'p-timeout'
 
 import { createRpc, RELAY_PATH } from '#dev/relay/rpc.js'
-import { addAbortListener } from '#shared/abort.js'
+import { addAbortListener, rejectOnAbort } from '#shared/abort.js'
 
 const FILE_SYSTEM_METHODS = [
   'createDirectory', 'listDirectory', 'removePath', 'getFileSize', 'readRange', 'writeFile',
   'appendFile', 'moveFile', 'copyFile', 'hashFile', 'getFreeBytes'
 ]
-
-const rejectOnAbort = (promise, signal) => pTimeout(promise, { milliseconds: Infinity, signal })
 
 function forwardMethods (methods, callRemote) {
   return Object.fromEntries(methods.map((method) => [method, (...parameters) => callRemote(method, parameters)]))
