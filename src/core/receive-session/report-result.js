@@ -6,7 +6,9 @@ import { requestNotificationPermission, showNotification } from '#core/notificat
 import { toastShown, ToastTone } from '#core/toasts/index.js'
 import { i18n } from '#locales/index.js'
 import { ReceiverState, TransferReason } from '#protocols/transfer/index.js'
-import { selectIsCurrentJoin, selectIsReceiveActive, selectReceiveSession, selectRequestedTransport } from './selectors.js'
+import {
+  selectIsCurrentJoin, selectIsReceiveActive, selectOpenReceiver, selectReceiveSession, selectRequestedTransport
+} from './selectors.js'
 import { receiveSessionClosed } from './slice.js'
 
 // After these the user has no step left to take on the Receive screen, so a toast reports them.
@@ -20,6 +22,8 @@ function * reportCompletion ({ joinId, senderName, offer }) {
     const directoryId = (yield select(selectReceivedDirectory))?.id ?? null
     yield put(toastShown({ textKey: 'receive:received', values, button: { labelKey: 'common:show', directoryId } }))
   }
+  // Closing the session cancels the receiver, which must first have told the sender that it is done.
+  yield waitForState((state) => selectOpenReceiver(state)?.joinId !== joinId)
   yield waitForState((state) => !selectRequestedTransport(state) || !selectIsCurrentJoin(state, joinId))
   if (yield select(selectIsCurrentJoin, joinId)) yield put(receiveSessionClosed())
   yield call(requestNotificationPermission)

@@ -4,19 +4,21 @@ import { TransportKind } from '#core/connectivity/index.js'
 import { selectItemsById } from '#core/library/index.js'
 import { callWithSystemDialog } from '#core/lifecycle/index.js'
 import {
-  ReceiverState, selectNearbySessions, selectReceiveSession, selectStoredFileCount, TransferReason
+  discoveryRequested, ReceiverState, selectNearbySessions, selectReceiveSession, selectStoredFileCount, TransferReason
 } from '#core/receive-session/index.js'
 import { peerRetryRequested, PeerStatus, selectPeerIds, transferStarted } from '#core/send-session/index.js'
 import { WIFI_CONNECTED, WIFI_OFF } from '#dev/stand-ins/device-state.js'
 import { createMessageBus } from '#dev/stand-ins/message-bus.js'
+import { FrameType } from '#protocols/transfer/frames.js'
 import { AppState } from '#shared/services.js'
 import { killAtEveryWrite } from '#test/support/kill-harness.js'
 import { readLibraryTree, storeItems } from '#test/support/library.js'
 import {
-  discoverSession, acceptSession, listFiles, openSession, startDevicePair, startStalledTransfer, waitForCompletion,
-  waitForPeer, waitForReceiverState
+  discoverSession, acceptSession, listFiles, openSession, startDevicePair, startStalledTransfer, startTransfer,
+  waitForCompletion, waitForPeer, waitForReceiverState
 } from '#test/support/sessions.js'
 import { startDevice } from '#test/support/test-device.js'
+import { createFrameDisconnect } from '#test/support/transfer/links.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const TOTAL_BYTES = 100_000
@@ -174,3 +176,16 @@ test('a receiver that is killed at any write has each file exactly once after it
     }
   })
 }, 120_000)
+
+test('a receiver on another tab reports completion again when the link is lost at COMPLETE', async () => {
+  const { sender, receiver } = await startDevicePair()
+  const { openConnection } = receiver.services.tcp
+  const disconnectAtComplete = createFrameDisconnect(FrameType.COMPLETE)
+  jest.spyOn(receiver.services.tcp, 'openConnection')
+    .mockImplementationOnce(async (options) => disconnectAtComplete(await openConnection(options)))
+
+  await startTransfer({ sender, receiver })
+  receiver.dispatch(discoveryRequested(null))
+
+  expect(await waitForPeer(sender, PeerStatus.DONE)).toMatchObject({ error: null })
+})
