@@ -1,11 +1,11 @@
 // Every use of the launch password passes through one loop, so the lock screen and Settings share a counter and a block.
-import { compare, encodeBase64, hash } from 'bcryptjs'
+import { compare, hash } from 'bcryptjs'
 import { actionChannel, call, delay, flush, put, select, take } from 'redux-saga/effects'
 
 import { getServices } from '#core/effects.js'
 import { appBackgrounded } from '#core/lifecycle/index.js'
 import { AppError, getErrorCode } from '#shared/errors.js'
-import { passwordSchema } from '#shared/password.js'
+import { createBcryptSalt, passwordSchema } from '#shared/password.js'
 import { DISABLED_LOCK, NO_FAILURES, readLockRecord, updateLockRecord } from './record.js'
 import {
   blockEnded, blockStarted, lockChangeRequested, lockEngaged, LockErrorCode, lockReleased, lockRequestChanged, LockRequestStatus,
@@ -15,9 +15,8 @@ import {
 const BLOCK_DURATION_MS = 60_000
 const BLOCK_POLL_INTERVAL_MS = 250
 
-// Cost 8: without a JIT, cost 10 takes seconds.
-const SALT_PREFIX = '$2b$08$'
-const SALT_BYTES = 16
+// Without a JIT, cost 10 takes seconds.
+const BCRYPT_COST = 8
 
 /** The attempt is stored as failed before the hash is compared, so killing the app during the comparison resets nothing. */
 function * assertPassword (password) {
@@ -35,7 +34,7 @@ function * assertPassword (password) {
 
 function * createEnabledLock (password) {
   const { crypto } = yield getServices()
-  const salt = SALT_PREFIX + encodeBase64(crypto.randomBytes(SALT_BYTES), SALT_BYTES)
+  const salt = createBcryptSalt({ crypto, cost: BCRYPT_COST })
   return { enabled: true, salt, passwordHash: yield call(hash, passwordSchema.parse(password).normalize('NFC'), salt) }
 }
 

@@ -5,24 +5,24 @@ import { utf8fromString } from '@exodus/bytes/utf8.js'
 import { hkdf } from '@noble/hashes/hkdf.js'
 import { hmac } from '@noble/hashes/hmac.js'
 import { sha256 } from '@noble/hashes/sha2.js'
-import { encodeBase64, hashSync } from 'bcryptjs'
+import { hashSync } from 'bcryptjs'
 import { delay } from 'es-toolkit'
 
+import { createBcryptSalt } from '#shared/password.js'
 import { calculateGenerator, calculateSharedPoint, deriveSessionKey, sampleScalar } from './cpace.js'
 import { encodeMessage } from './messages.js'
 
 const CHANNEL_ID = utf8fromString('handout-transfer')
 const KEY_BYTES = 32
-const SALT_BYTES = 16
 // The lowest bcrypt cost is enough, because the hash never leaves memory.
-const SALT_PREFIX = '$2b$04$'
+const BCRYPT_COST = 4
 
 function yieldToEventLoop () {
   return delay(0)
 }
 
 export function createSalt (crypto) {
-  return SALT_PREFIX + encodeBase64(crypto.randomBytes(SALT_BYTES), SALT_BYTES)
+  return createBcryptSalt({ crypto, cost: BCRYPT_COST })
 }
 
 /** Returns bytes, which are empty for a session without a password. */
