@@ -1,9 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 
 import { ItemKind, selectItemsById } from '#core/library/index.js'
-import { ReceiverState } from '#protocols/transfer/index.js'
-
-const FINAL_STATES = [ReceiverState.DONE, ReceiverState.REFUSED, ReceiverState.FAILED]
+import { FINAL_RECEIVER_STATES, ReceiverState } from '#protocols/transfer/index.js'
 
 export const selectRequestedTransport = (state) => state.receiveSession.requestedTransport
 export const selectOpenReceiver = (state) => state.receiveSession.openReceiver
@@ -16,7 +14,7 @@ export const selectStoredFileCount = (state) => state.receiveSession.progress.st
 
 export function selectIsReceiveActive (state) {
   const session = selectReceiveSession(state)
-  return session !== null && !FINAL_STATES.includes(session.state)
+  return session !== null && !FINAL_RECEIVER_STATES.includes(session.state)
 }
 
 export function selectReceiveProgress (state) {

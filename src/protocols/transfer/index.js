@@ -3,7 +3,7 @@ export { findExceededLimit, ManifestLimit } from './manifest.js'
 export { TransferReason } from './reasons.js'
 export { createReceiver } from './receiver/receiver.js'
 export { createSender } from './sender/sender.js'
-export { PeerState, ReceiverState } from './states.js'
+export { FINAL_RECEIVER_STATES, PeerState, ReceiverState } from './states.js'
 
 /**
  * `findExceededLimit(content)` returns a ManifestLimit or null, and reads no file.

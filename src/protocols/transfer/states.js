@@ -8,7 +8,6 @@ export const PeerState = Object.freeze({
   FAILED: 'failed'
 })
 
-/** DONE, REFUSED and FAILED are final. */
 export const ReceiverState = Object.freeze({
   /** Connecting, or verifying a password. */
   CONNECTING: 'connecting',
@@ -24,3 +23,5 @@ export const ReceiverState = Object.freeze({
   REFUSED: 'refused',
   FAILED: 'failed'
 })
+
+export const FINAL_RECEIVER_STATES = Object.freeze([ReceiverState.DONE, ReceiverState.REFUSED, ReceiverState.FAILED])

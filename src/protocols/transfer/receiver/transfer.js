@@ -2,12 +2,10 @@ import { throttle } from 'es-toolkit'
 
 import { FrameType } from '#protocols/transfer/frames.js'
 import { createProtocolError } from '#protocols/transfer/reasons.js'
-import { ReceiverState } from '#protocols/transfer/states.js'
+import { FINAL_RECEIVER_STATES, ReceiverState } from '#protocols/transfer/states.js'
 import { PROGRESS_INTERVAL_MS } from '#shared/limits.js'
 import { createAuthenticator } from './authenticator.js'
 import { createIncomingFiles } from './incoming-files.js'
-
-const FINAL_STATES = [ReceiverState.DONE, ReceiverState.REFUSED, ReceiverState.FAILED]
 
 /** What a receiver has achieved so far. `runOnChannel` continues from there on each new connection. */
 export function createReceiverTransfer (options) {
@@ -25,7 +23,7 @@ export function createReceiverTransfer (options) {
   }
 
   function setState (state, reason = null) {
-    if (hasState(state, ...FINAL_STATES)) return
+    if (hasState(state, ...FINAL_RECEIVER_STATES)) return
     status = { state, reason }
     onProgress.flush()
     onProgress.cancel()
@@ -34,7 +32,7 @@ export function createReceiverTransfer (options) {
 
   /** Resolves to the first final status that was set. */
   async function setFinalState (state, reason) {
-    if (!hasState(...FINAL_STATES)) await incomingFiles?.removeTemporaryFiles()
+    if (!hasState(...FINAL_RECEIVER_STATES)) await incomingFiles?.removeTemporaryFiles()
     setState(state, reason)
     return status
   }
